@@ -1,0 +1,36 @@
+import type { ReactElement, Ref } from 'react';
+
+import type { Bounds, Coordinate } from '@towboard/domain';
+
+export interface MapViewMarker {
+  id: string;
+  coordinate: Coordinate;
+  /** A view of exactly `width` × `height` dp. The map centres it on `coordinate`. */
+  view: ReactElement;
+  width: number;
+  height: number;
+  /** Changes whenever `view` would draw differently. */
+  appearanceKey: string;
+  accessibilityLabel: string;
+  zIndex: number;
+}
+
+export interface MapViewHandle {
+  /** Moves the viewport so that all of `bounds` is visible. */
+  showBounds(bounds: Bounds): void;
+}
+
+/** A map only draws. Grouping, colours and labels are computed in `features/map`. */
+export interface MapViewProps {
+  ref?: Ref<MapViewHandle>;
+  /** Read once, when the map mounts. */
+  initialBounds: Bounds;
+  markers: readonly MapViewMarker[];
+  track?: { coordinates: readonly Coordinate[]; color: string };
+  isDark: boolean;
+  /** False for a mini map inside a scrolling screen, which must not capture gestures. */
+  isInteractive: boolean;
+  /** Called when the map is ready and after each pan or zoom. `west` is always below `east`. */
+  onViewportChange?: (bounds: Bounds) => void;
+  onMarkerPress?: (markerId: string) => void;
+}

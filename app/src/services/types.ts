@@ -1,0 +1,94 @@
+import type { ComponentType } from 'react';
+
+import type { Coordinate } from '@towboard/domain';
+
+import type { MapViewProps } from './mapTypes';
+
+export type Unsubscribe = () => void;
+
+export interface KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** Atomic: writes every entry or none. The cache and the queue depend on this. */
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+export interface TokenStore {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  clearToken(): Promise<void>;
+}
+
+export interface Connectivity {
+  /** Calls `listener` with the current state once it is known, and then on every change. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+  /** Tests again whether the server is reachable. Subscribers receive the result. */
+  checkReachability(): void;
+}
+
+export interface AppLifecycle {
+  /** Calls `listener` when the app enters or leaves the foreground. */
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface LocationService {
+  /** Shows the system prompt, and resolves to whether the user granted the permission. */
+  requestPermission(): Promise<boolean>;
+  /** Never prompts. Without the permission, `listener` is not called. */
+  watchLocation(listener: (coordinate: Coordinate) => void): Unsubscribe;
+}
+
+export interface AuthorizationRequest {
+  authorizationEndpoint: string;
+  clientId: string;
+  scope: string;
+  nonce: string;
+}
+
+export interface AuthorizationGrant {
+  code: string;
+  codeVerifier: string;
+  redirectUri: string;
+}
+
+export interface SignInBrowser {
+  /** Runs the authorization code flow with PKCE. Resolves to null when the user cancels. */
+  requestAuthorization(request: AuthorizationRequest): Promise<AuthorizationGrant | null>;
+}
+
+export interface PickedFile {
+  name: string;
+  byteCount: number;
+  /** Decodes the file as UTF-8. Invalid bytes either become U+FFFD or reject the promise. */
+  readText(): Promise<string>;
+}
+
+export interface FilePicker {
+  /** Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}
+
+/** Dismissing the share sheet is not an error. */
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+  shareCsvFile(fileName: string, content: string): Promise<void>;
+  copyText(text: string): void;
+}
+
+/** Everything that needs a device. An entry point passes one implementation to `App`. */
+export interface Services {
+  /** The server's address. `App` validates it. */
+  apiUrl: string;
+  MapView: ComponentType<MapViewProps>;
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  connectivity: Connectivity;
+  lifecycle: AppLifecycle;
+  location: LocationService;
+  signInBrowser: SignInBrowser;
+  filePicker: FilePicker;
+  sharing: Sharing;
+  /** The device's clock in epoch milliseconds, which may be wrong. */
+  getDeviceTime(): number;
+}

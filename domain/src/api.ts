@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import { createTextSchema } from './validation';
+import type { Member, User, Workspace } from './workspaces';
+
+export const MAX_BODY_MEGABYTES = 5;
+export const MAX_BODY_BYTES = MAX_BODY_MEGABYTES * 1024 * 1024;
+
+/** Names the workspace that the caller's cache and queue belong to. */
+export const WORKSPACE_HEADER = 'X-Workspace-Id';
+
+export const ERROR_STATUSES = {
+  unreadable: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_a_member: 403,
+  not_found: 404,
+  invite_not_found: 404,
+  invite_used: 409,
+  invite_expired: 409,
+  already_a_member: 409,
+  last_admin: 409,
+  resync_required: 409,
+  duplicate_number: 409,
+  duplicate_mmsi: 409,
+  asset_deleted: 409,
+  asset_not_found: 409,
+  asset_limit: 409,
+  superseded: 409,
+  too_large: 413,
+  invalid: 422,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export interface ErrorReply {
+  error: { code: ErrorCode; message: string };
+}
+
+export interface AuthConfig {
+  issuer: string;
+  client_id: string;
+  authorization_endpoint: string;
+  scope: string;
+}
+
+export const signInRequestSchema = z.object({
+  code: createTextSchema(4096).min(1),
+  code_verifier: createTextSchema(128).min(1),
+  redirect_uri: createTextSchema(2048).pipe(z.url()),
+  nonce: createTextSchema(256).min(1),
+});
+
+export type SignInRequest = z.infer<typeof signInRequestSchema>;
+
+export interface Account {
+  user: User;
+  member: Member | null;
+}
+
+export interface SessionReply extends Account {
+  token: string;
+}
+
+export interface MembershipReply {
+  workspace: Workspace;
+  member: Member;
+}
+
+export interface VersionReply {
+  version: number;
+}

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+
+import type { Timestamp } from './time';
+import { createTextSchema } from './validation';
+
+export const ASSET_TYPES = ['barge', 'vessel'] as const;
+export type AssetType = (typeof ASSET_TYPES)[number];
+
+export const EDITABLE_ASSET_FIELDS = ['number', 'name', 'mmsi', 'notes'] as const;
+export type EditableAssetField = (typeof EDITABLE_ASSET_FIELDS)[number];
+
+export const MAX_ASSET_COUNT = 50_000;
+const MAX_NUMBER_LENGTH = 20;
+const MAX_NAME_LENGTH = 80;
+const MAX_NOTES_LENGTH = 1000;
+
+export interface Asset {
+  id: string;
+  type: AssetType;
+  number: string;
+  name?: string | null;
+  mmsi?: string | null;
+  notes: string;
+  updated_at: Timestamp;
+  deleted_at?: Timestamp | null;
+}
+
+export const editableAssetFieldsSchema = z.object({
+  number: z
+    .string()
+    .trim()
+    .min(1, 'Enter a number')
+    .max(MAX_NUMBER_LENGTH, `Use at most ${MAX_NUMBER_LENGTH} characters`)
+    .regex(/^[A-Za-z0-9-]*$/, 'Use only letters A–Z, digits and hyphens')
+    .toUpperCase(),
+  name: createTextSchema(MAX_NAME_LENGTH)
+    .nullable()
+    .transform(name => name || null)
+    .optional(),
+  mmsi: z
+    .string()
+    .trim()
+    .regex(/^(\d{9})?$/, 'An MMSI has exactly 9 digits')
+    .nullable()
+    .transform(mmsi => mmsi || null)
+    .optional(),
+  notes: createTextSchema(MAX_NOTES_LENGTH)
+    .nullable()
+    .transform(notes => notes ?? '')
+    .optional(),
+});
+
+export type AssetEdit = Partial<z.infer<typeof editableAssetFieldsSchema>>;
+
+/** A vessel must have an MMSI and a barge must not. Returns null when that holds. */
+export function getMmsiError({ type, mmsi }: Pick<Asset, 'type' | 'mmsi'>): string | null {
+  if (type === 'vessel' && !mmsi) return 'Enter the vessel’s 9-digit MMSI';
+  if (type === 'barge' && mmsi) return 'Only a vessel has an MMSI';
+  return null;
+}
+
+export const assetFieldsSchema = editableAssetFieldsSchema
+  .extend({ type: z.enum(ASSET_TYPES, 'The type must be barge or vessel') })
+  .superRefine((fields, context) => {
+    const message = getMmsiError(fields);
+    if (message) context.addIssue({ code: 'custom', path: ['mmsi'], message });
+  });
+
+export type AssetFields = z.infer<typeof assetFieldsSchema>;
+
+export function buildAsset(fields: AssetFields & { id: string }, createdAt: Timestamp): Asset {
+  return { ...fields, notes: fields.notes ?? '', updated_at: createdAt };
+}
+
+/** Turns a number as fleet lists print it, such as "M/G-T 11B", into a valid one: "M-G-T-11B". */
+export function convertAssetNumber(text: string): string {
+  const number = text.trim().toUpperCase();
+  if (/^[A-Z0-9-]*$/.test(number)) return number;
+  return number.replace(/[^\p{L}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
+}
+
+/** Pads each run of digits, so that keys in string order put B-9 before B-10. */
+export function getNumberSortKey(number: string): string {
+  return number.replace(/\d+/g, digits => digits.padStart(MAX_NUMBER_LENGTH, '0'));
+}
+
+export function describeDuplicate(
+  field: 'number' | 'mmsi',
+  owner: Pick<Asset, 'name' | 'number'>,
+): string {
+  return `${field === 'number' ? 'Number' : 'MMSI'} already used by ${owner.name ?? owner.number}`;
+}

@@ -1,0 +1,17 @@
+export const ROLES = ['admin', 'dispatcher', 'crew'] as const;
+export type Role = (typeof ROLES)[number];
+
+const ROLES_BY_PERMISSION = {
+  moveBarges: ['admin', 'dispatcher', 'crew'],
+  editAssets: ['admin', 'dispatcher'],
+  deleteAssets: ['admin'],
+  manageMembers: ['admin'],
+  editWorkspace: ['admin'],
+} satisfies Record<string, Role[]>;
+
+export type Permission = keyof typeof ROLES_BY_PERMISSION;
+
+export function hasPermission(role: Role, permission: Permission): boolean {
+  const allowedRoles: Role[] = ROLES_BY_PERMISSION[permission];
+  return allowedRoles.includes(role);
+}

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+import { type Asset, ASSET_TYPES } from './assets';
+import type { ModuleInterest } from './modules';
+import type { Position, TrackPoint } from './positions';
+import type { Timestamp } from './time';
+import type { TowAssignment } from './tows';
+import { idSchema } from './validation';
+import type { Member, Workspace } from './workspaces';
+
+export const MAX_PAGE_SIZE = 2000;
+const DEFAULT_PAGE_SIZE = 50;
+
+export interface PageProgress {
+  fetched: number;
+  total: number;
+  cursor: string | null;
+  next_since: number;
+}
+
+export interface Track {
+  asset_id: string;
+  points: TrackPoint[];
+}
+
+export interface WorkspaceRecords {
+  workspace: Workspace;
+  members: Member[];
+  module_interests: ModuleInterest[];
+}
+
+export interface SyncPage extends PageProgress, Partial<WorkspaceRecords> {
+  server_time: Timestamp;
+  assets: Asset[];
+  positions: Position[];
+  tracks: Track[];
+  /** Each barge's assignments are in order, oldest first. */
+  tow_assignments: TowAssignment[];
+}
+
+const integerParameterSchema = z
+  .string()
+  .regex(/^\d{1,15}$/, 'Expected an integer')
+  .transform(Number);
+
+const cursorSchema = z
+  .string()
+  .transform(cursor => cursor.split('.'))
+  .pipe(
+    z.tuple([
+      z.enum(ASSET_TYPES),
+      idSchema,
+      integerParameterSchema,
+      integerParameterSchema,
+      integerParameterSchema,
+    ]),
+  )
+  .transform(([type, id, fetched, total, nextSince]) => ({ type, id, fetched, total, nextSince }));
+
+export type Cursor = z.infer<typeof cursorSchema>;
+
+/** An empty query parameter, as in `?since=&cursor=`, means the same as an absent one. */
+function omitEmptyParameter(value: unknown): unknown {
+  return value === '' ? undefined : value;
+}
+
+export const syncQuerySchema = z.object({
+  since: z.preprocess(omitEmptyParameter, integerParameterSchema.default(0)),
+  cursor: z.preprocess(omitEmptyParameter, cursorSchema.optional()),
+  limit: z.preprocess(
+    omitEmptyParameter,
+    integerParameterSchema.pipe(z.number().min(1).max(MAX_PAGE_SIZE)).default(DEFAULT_PAGE_SIZE),
+  ),
+});
+
+export type SyncQuery = z.infer<typeof syncQuerySchema>;
+
+/**
+ * The progress of a pull after one more page. Assets that change during a pull can make it longer
+ * or shorter than its first page announced, so `fetched` stays below `total` until the last page.
+ */
+export function getPageProgress(
+  previous: Pick<Cursor, 'fetched' | 'total' | 'nextSince'>,
+  pageAssets: readonly Pick<Asset, 'type' | 'id'>[],
+  hasNextPage: boolean,
+): PageProgress {
+  const { total, nextSince } = previous;
+  const lastAsset = pageAssets.at(-1);
+  if (!hasNextPage || !lastAsset) {
+    return { fetched: total, total, cursor: null, next_since: nextSince };
+  }
+  const fetched = Math.min(previous.fetched + pageAssets.length, total - 1);
+  const cursor = [lastAsset.type, lastAsset.id, fetched, total, nextSince].join('.');
+  return { fetched, total, cursor, next_since: nextSince };
+}
+
+export function getProgressPercent(fetched: number, total: number): number {
+  return total === 0 ? 0 : Math.floor((fetched * 100) / total);
+}
