@@ -61,11 +61,16 @@ export interface Account {
   member: Member | null;
 }
 
-export interface SessionReply extends Account {
+interface FleetSize {
+  /** Lets the first sync's progress start at "0 of y" before a page has arrived. */
+  asset_count: number;
+}
+
+export interface SessionReply extends Account, FleetSize {
   token: string;
 }
 
-export interface MembershipReply {
+export interface MembershipReply extends FleetSize {
   workspace: Workspace;
   member: Member;
 }

@@ -45,7 +45,8 @@ export interface FleetState {
   assetsByNumber: Map<string, StoredAsset>;
   assetsByMmsi: Map<string, StoredAsset>;
   towHistories: Map<string, TowHistory>;
-  assignmentIds: Set<string>;
+  /** The ids of assets and assignments, in any workspace. */
+  usedIds: Set<string>;
   results: Map<string, ChangeResult>;
 }
 
@@ -89,7 +90,7 @@ function findDuplicate(state: FleetState, asset: Asset): Refusal {
 }
 
 function createAsset(state: FleetState, change: AssetChange<'create'>): Refusal {
-  if (state.assets.has(change.payload.id)) return ID_IN_USE;
+  if (state.usedIds.has(change.payload.id)) return ID_IN_USE;
   const asset = buildAsset(change.payload, change.created_at);
   const duplicate = findDuplicate(state, asset);
   if (duplicate) return duplicate;
@@ -98,6 +99,7 @@ function createAsset(state: FleetState, change: AssetChange<'create'>): Refusal 
     return { code: 'asset_limit', message };
   }
   putAsset(state, { ...asset, created_at: change.created_at, field_times: {} });
+  state.usedIds.add(asset.id);
   state.assetCount += 1;
   return null;
 }
@@ -163,8 +165,8 @@ function moveBarge(state: FleetState, change: TowChange, userId: string): Refusa
     putTowHistory(state, barge.id, { assignments, releases: [...releases, release] });
     return null;
   }
-  if (state.assignmentIds.has(change.payload.id)) return ID_IN_USE;
-  state.assignmentIds.add(change.payload.id);
+  if (state.usedIds.has(change.payload.id)) return ID_IN_USE;
+  state.usedIds.add(change.payload.id);
   const assignment = { ...change.payload, assigned_by: userId, assigned_at: movedAt };
   putTowHistory(state, barge.id, { assignments: [...assignments, assignment], releases });
   return null;

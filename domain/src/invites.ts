@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import type { ErrorCode } from './api';
 import { type Role, ROLES } from './permissions';
 import { DAY_MS, type Timestamp, toTimestamp } from './time';
 import { createTextSchema } from './validation';
@@ -45,9 +44,6 @@ export function generateInvite(
   };
 }
 
-/** Why `invite` cannot be redeemed, or null when it can. */
-export function getInviteErrorCode(invite: StoredInvite, nowMs: number): ErrorCode | null {
-  if (invite.used_by !== null) return 'invite_used';
-  if (Date.parse(invite.expires_at) <= nowMs) return 'invite_expired';
-  return null;
+export function isInviteExpired(invite: StoredInvite, nowMs: number): boolean {
+  return invite.used_by === null && Date.parse(invite.expires_at) <= nowMs;
 }

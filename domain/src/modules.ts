@@ -139,3 +139,6 @@ export const moduleWithdrawalSchema = z.object({
   module: moduleIdSchema,
   id: idSchema.optional(),
 });
+
+export type ModuleRequest = z.infer<typeof moduleInterestSchema>;
+export type ModuleWithdrawal = z.infer<typeof moduleWithdrawalSchema>;

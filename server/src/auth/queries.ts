@@ -1,0 +1,66 @@
+import {
+  type Account,
+  DAY_MS,
+  HOUR_MS,
+  type Member,
+  type Timestamp,
+  type User,
+} from '@towboard/domain';
+
+import { type Database, queryRows } from '../database';
+import { generateToken, hashToken } from './tokens';
+
+const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
+
+/** `last_used_at` is only this precise, so that a routine refresh writes nothing. */
+const SESSION_RENEWAL_INTERVAL_MS = HOUR_MS;
+
+/** Stores `user`, and returns the token of a new session. */
+export async function createSession(database: Database, user: User): Promise<string> {
+  const token = generateToken();
+  await database.query(
+    `INSERT INTO users (id, name, email) VALUES ($1, $2, $3)
+     ON CONFLICT (id) DO UPDATE SET name = excluded.name, email = excluded.email`,
+    [user.id, user.name, user.email],
+  );
+  await database.query('INSERT INTO sessions (token_hash, user_id) VALUES ($1, $2)', [
+    hashToken(token),
+    user.id,
+  ]);
+  return token;
+}
+
+export async function deleteSession(database: Database, token: string): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE token_hash = $1', [hashToken(token)]);
+}
+
+export async function findMemberByUser(database: Database, userId: string): Promise<Member | null> {
+  const [member] = await queryRows<Member>(
+    database,
+    'SELECT * FROM member_profiles WHERE user_id = $1',
+    [userId],
+  );
+  return member ?? null;
+}
+
+/** Returns the session's account and renews the session, or null when it has ended. */
+export async function resumeSession(database: Database, token: string): Promise<Account | null> {
+  const tokenHash = hashToken(token);
+  const [session] = await queryRows<User & { last_used_at: Timestamp }>(
+    database,
+    `SELECT users.*, sessions.last_used_at
+     FROM sessions JOIN users ON users.id = sessions.user_id
+     WHERE token_hash = $1`,
+    [tokenHash],
+  );
+  if (!session) return null;
+  const { last_used_at: lastUsedAt, ...user } = session;
+  const idleMs = Date.now() - Date.parse(lastUsedAt);
+  if (idleMs > SESSION_IDLE_TIMEOUT_MS) return null;
+  if (idleMs > SESSION_RENEWAL_INTERVAL_MS) {
+    await database.query('UPDATE sessions SET last_used_at = now() WHERE token_hash = $1', [
+      tokenHash,
+    ]);
+  }
+  return { user, member: await findMemberByUser(database, user.id) };
+}

@@ -1,0 +1,33 @@
+import { applyChange, type ChangesReply, type Member, type ParsedChange } from '@towboard/domain';
+
+import type { Database } from '../database';
+import { incrementVersion } from '../workspaces/queries';
+import { loadFleetState } from './loadFleetState';
+import { saveFleetState } from './saveFleetState';
+
+/**
+ * Loads the records that the changes concern, applies the domain's rules to them in memory, and
+ * saves the difference, so 200 changes cost as many statements as one.
+ */
+export async function applyChanges(
+  database: Database,
+  member: Member,
+  parsedChanges: ParsedChange[],
+): Promise<ChangesReply> {
+  const workspaceId = member.workspace_id;
+  const version = await incrementVersion(database, workspaceId);
+  const nowMs = Date.now();
+  const validChanges = parsedChanges.flatMap(({ change }) => change ?? []);
+
+  const state = await loadFleetState(database, workspaceId, validChanges, nowMs);
+  const snapshot = {
+    assets: new Map(state.assets),
+    towHistories: new Map(state.towHistories),
+    results: new Map(state.results),
+  };
+  const results = parsedChanges.map(({ change, refusal }) =>
+    change ? applyChange(state, change, member, nowMs) : refusal,
+  );
+  await saveFleetState({ database, workspaceId, version }, state, snapshot);
+  return { version, results };
+}

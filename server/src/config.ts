@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { describeValidationError } from '@towboard/domain';
+
+const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+const requiredSchema = z.string('This environment variable must be set');
+
+function createUrlSchema(isAllowed: (url: URL) => boolean, message: string): z.ZodString {
+  return requiredSchema.refine(text => URL.canParse(text) && isAllowed(new URL(text)), message);
+}
+
+const configSchema = z.object({
+  DATABASE_URL: requiredSchema,
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TRUST_PROXY: z.string().default('loopback'),
+  OIDC_ISSUER: createUrlSchema(
+    url =>
+      url.protocol === 'https:' ||
+      (url.protocol === 'http:' && LOOPBACK_HOSTNAME.test(url.hostname)),
+    'Expected an https URL, or an http URL on loopback',
+  ),
+  OIDC_CLIENT_ID: requiredSchema,
+  OIDC_CLIENT_SECRET: z.string().optional(),
+  AIS_INGEST_TOKEN: z.string().optional(),
+  AIS_FEED_URL: createUrlSchema(
+    url => url.protocol === 'tcp:' && url.port !== '',
+    'Expected tcp://host:port',
+  ).optional(),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+function parseEnvironment<Output>(
+  schema: z.ZodType<Output>,
+  environment: NodeJS.ProcessEnv,
+): Output {
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const { success, data, error } = schema.safeParse(Object.fromEntries(nonEmptyEntries));
+  if (!success) throw new Error(describeValidationError(error));
+  return data;
+}
+
+export function loadConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseEnvironment(configSchema, environment);
+}
+
+export function loadDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseEnvironment(configSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+}

@@ -1,0 +1,76 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MS = 60_000;
+
+export type Database = Pick<pg.ClientBase, 'query'>;
+
+/** Rows carry times as the API's timestamps, and 64-bit integers as numbers. */
+function createTypeParsers(): pg.TypeOverrides {
+  const { INT8, TIMESTAMPTZ } = pg.types.builtins;
+  const parseDate: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(INT8, Number);
+  types.setTypeParser(TIMESTAMPTZ, text => parseDate(text).toISOString());
+  return types;
+}
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    // Frees the workspace lock of a process that vanished without closing its connection.
+    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+    types: createTypeParsers(),
+  });
+  // Without listeners, a PostgreSQL restart would crash the process. The pool only covers idle clients.
+  pool.on('error', err => logger.debug({ err }, 'Removed an idle database connection'));
+  pool.on('connect', client => {
+    client.on('error', err => logger.warn({ err }, 'Lost a database connection'));
+  });
+  return pool;
+}
+
+export async function runTransaction<Result>(
+  pool: pg.Pool,
+  execute: (database: Database) => Promise<Result>,
+  isolationLevel: 'READ COMMITTED' | 'REPEATABLE READ' = 'READ COMMITTED',
+): Promise<Result> {
+  const client = await pool.connect();
+  let isConnectionBroken = false;
+  try {
+    await client.query(`BEGIN ISOLATION LEVEL ${isolationLevel}`);
+    const result = await execute(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => {
+      isConnectionBroken = true;
+    });
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}
+
+export async function queryRows<Row extends pg.QueryResultRow>(
+  database: Database,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row[]> {
+  const { rows } = await database.query<Row>(sql, values);
+  return rows;
+}
+
+/** For a statement that always returns a row. */
+export async function queryRow<Row extends pg.QueryResultRow>(
+  database: Database,
+  sql: string,
+  values: unknown[],
+): Promise<Row> {
+  const [row] = await queryRows<Row>(database, sql, values);
+  if (!row) throw new Error(`Expected a row from: ${sql}`);
+  return row;
+}

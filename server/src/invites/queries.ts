@@ -1,0 +1,40 @@
+import type { Invite, Member, StoredInvite } from '@towboard/domain';
+
+import { type Database, queryRows } from '../database';
+
+export async function insertInvite(
+  database: Database,
+  invite: Invite,
+  admin: Member,
+): Promise<void> {
+  await database.query(
+    `INSERT INTO invites (code, role, expires_at, workspace_id, created_by)
+     VALUES ($1, $2, $3, $4, $5)`,
+    [invite.code, invite.role, invite.expires_at, admin.workspace_id, admin.user_id],
+  );
+}
+
+export async function findInvite(
+  database: Database,
+  code: string,
+): Promise<StoredInvite | undefined> {
+  const [invite] = await queryRows<StoredInvite>(
+    database,
+    'SELECT * FROM invites WHERE code = $1',
+    [code],
+  );
+  return invite;
+}
+
+/** Returns false when another redemption was first. */
+export async function claimInvite(
+  database: Database,
+  code: string,
+  userId: string,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    'UPDATE invites SET used_by = $2 WHERE code = $1 AND used_by IS NULL',
+    [code, userId],
+  );
+  return rowCount === 1;
+}

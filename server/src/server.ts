@@ -1,0 +1,46 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import type { Logger } from 'pino';
+
+import { startFeed } from './ais/feed';
+import { createApp } from './app';
+import type { Config } from './config';
+import { createPool } from './database';
+import { applyMigrations } from './migrations';
+
+/** Longer than the app's 30 s refresh interval and the 60 s idle timeout of common proxies. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const SHUTDOWN_TIMEOUT_MS = 8000;
+const SHUTDOWN_POLL_INTERVAL_MS = 50;
+
+export interface RunningServer {
+  port: number;
+  /** Finishes the requests in flight and stores the buffered AIS reports. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(config: Config, logger: Logger): Promise<RunningServer> {
+  await applyMigrations(config.DATABASE_URL, logger);
+  const pool = createPool(config.DATABASE_URL, logger);
+  const app = createApp({ pool, config, logger });
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  await once(server.listen(config.PORT, config.HOST), 'listening');
+  const { port } = server.address() as AddressInfo;
+  const feed = config.AIS_FEED_URL ? startFeed({ url: config.AIS_FEED_URL, pool, logger }) : null;
+  logger.info({ host: config.HOST, port }, 'Listening');
+
+  async function stop(): Promise<void> {
+    // `close` leaves open a keep-alive connection that becomes idle after the call.
+    const idleTimer = setInterval(() => server.closeIdleConnections(), SHUTDOWN_POLL_INTERVAL_MS);
+    const shutdownTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    await Promise.all([once(server.close(), 'close'), feed?.stop()]);
+    clearInterval(idleTimer);
+    clearTimeout(shutdownTimer);
+    await pool.end();
+    logger.info('Stopped');
+  }
+
+  return { port, stop };
+}

@@ -1,0 +1,148 @@
+import {
+  type Asset,
+  type Cursor,
+  getTrackBucket,
+  type Position,
+  toTimestamp,
+  type TowAssignment,
+  type Track,
+} from '@towboard/domain';
+
+import { type Database, queryRow, queryRows } from '../database';
+
+interface WorkspaceVersions {
+  version: number;
+  records_version: number;
+  min_sync_version: number;
+}
+
+export interface PageEntry extends Pick<Asset, 'id' | 'type'> {
+  /** False for a vessel that only moved. */
+  is_whole: boolean;
+}
+
+/** The assets of workspace $1 that changed or moved after version $2. */
+const PAGE_ENTRIES = `
+  SELECT id, type, true AS is_whole FROM assets
+  WHERE workspace_id = $1 AND version > $2 AND (deleted_at IS NULL OR $2 > 0)
+  UNION ALL
+  SELECT id, type, false FROM assets
+  WHERE workspace_id = $1 AND type = 'vessel' AND version <= $2
+    AND (SELECT version FROM current_positions WHERE asset_id = assets.id) > $2`;
+
+export function getWorkspaceVersions(
+  database: Database,
+  workspaceId: string,
+): Promise<WorkspaceVersions> {
+  return queryRow(
+    database,
+    'SELECT version, records_version, min_sync_version FROM workspaces WHERE id = $1',
+    [workspaceId],
+  );
+}
+
+export async function countPageEntries(
+  database: Database,
+  workspaceId: string,
+  since: number,
+): Promise<number> {
+  const { count } = await queryRow<{ count: number }>(
+    database,
+    `SELECT count(*) FROM (${PAGE_ENTRIES}) AS entries`,
+    [workspaceId, since],
+  );
+  return count;
+}
+
+export function listPageEntries(
+  database: Database,
+  workspaceId: string,
+  since: number,
+  cursor: Cursor | undefined,
+  limit: number,
+): Promise<PageEntry[]> {
+  return queryRows(
+    database,
+    `SELECT * FROM (${PAGE_ENTRIES}) AS entries
+     WHERE $3::asset_type IS NULL OR (type, id) > ($3, $4)
+     ORDER BY type, id
+     LIMIT $5`,
+    [workspaceId, since, cursor?.type, cursor?.id, limit],
+  );
+}
+
+export async function listAssets(database: Database, assetIds: string[]): Promise<Asset[]> {
+  if (assetIds.length === 0) return [];
+  return queryRows(
+    database,
+    `SELECT id, type, name, mmsi, deleted_at, number, notes, updated_at FROM assets
+     WHERE id = ANY ($1)
+     ORDER BY type, id`,
+    [assetIds],
+  );
+}
+
+export async function listCurrentPositions(
+  database: Database,
+  assetIds: string[],
+): Promise<Position[]> {
+  if (assetIds.length === 0) return [];
+  // Barges that were dropped together become neighbours, which compresses well.
+  return queryRows(
+    database,
+    `SELECT asset_id, mmsi, lat, lon, sog_knots, cog_deg, heading_deg, reported_at
+     FROM current_positions
+     WHERE asset_id = ANY ($1)
+     ORDER BY reported_at, asset_id`,
+    [assetIds],
+  );
+}
+
+/** A whole vessel gets all of its points from `fromMs` on, and any other those after `since`. */
+export async function listTracks(
+  database: Database,
+  vessels: PageEntry[],
+  since: number,
+  fromMs: number,
+): Promise<Track[]> {
+  if (vessels.length === 0) return [];
+  return queryRows(
+    database,
+    `SELECT assets.id AS asset_id, track.points
+     FROM unnest($1::uuid[], $2::bigint[]) AS vessel (id, since)
+     JOIN assets ON assets.id = vessel.id AND assets.deleted_at IS NULL
+     JOIN LATERAL (
+       SELECT json_agg(json_build_array(epoch_seconds, lat, lon) ORDER BY bucket) AS points
+       FROM track_points
+       WHERE asset_id = assets.id AND mmsi = assets.mmsi AND version > vessel.since
+         AND bucket >= $3 AND epoch_seconds * 1000 >= $4
+     ) AS track ON track.points IS NOT NULL`,
+    [
+      vessels.map(vessel => vessel.id),
+      vessels.map(vessel => (vessel.is_whole ? 0 : since)),
+      getTrackBucket(fromMs),
+      fromMs,
+    ],
+  );
+}
+
+/** Each barge's newest assignment, and those released from `fromMs` on, oldest first. */
+export async function listRecentAssignments(
+  database: Database,
+  bargeIds: string[],
+  fromMs: number,
+): Promise<TowAssignment[]> {
+  if (bargeIds.length === 0) return [];
+  return queryRows(
+    database,
+    `SELECT id, barge_id, vessel_id, assigned_by, assigned_at, released_by, released_at
+     FROM (
+       SELECT *, row_number() OVER (PARTITION BY barge_id ORDER BY assigned_at DESC, id DESC) AS rank
+       FROM tow_assignments
+       WHERE barge_id = ANY ($1)
+     ) AS ranked
+     WHERE rank = 1 OR released_at >= $2
+     ORDER BY assigned_at, id`,
+    [bargeIds, toTimestamp(fromMs)],
+  );
+}

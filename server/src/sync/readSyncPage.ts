@@ -1,0 +1,88 @@
+import {
+  getPageProgress,
+  type SyncPage,
+  type SyncQuery,
+  toTimestamp,
+  TRACK_DURATION_MS,
+  type WorkspaceRecords,
+} from '@towboard/domain';
+
+import type { Database } from '../database';
+import { ApiError } from '../http/errors';
+import { listMembers } from '../members/queries';
+import { listModuleInterests } from '../modules/queries';
+import { getWorkspace } from '../workspaces/queries';
+import {
+  countPageEntries,
+  getWorkspaceVersions,
+  listAssets,
+  listCurrentPositions,
+  listPageEntries,
+  listRecentAssignments,
+  listTracks,
+  type PageEntry,
+} from './queries';
+
+type AssetRecords = Pick<SyncPage, 'assets' | 'positions' | 'tracks' | 'tow_assignments'>;
+
+async function readWorkspaceRecords(
+  database: Database,
+  workspaceId: string,
+): Promise<WorkspaceRecords> {
+  return {
+    workspace: await getWorkspace(database, workspaceId),
+    members: await listMembers(database, workspaceId),
+    module_interests: await listModuleInterests(database, workspaceId),
+  };
+}
+
+async function readAssetRecords(
+  database: Database,
+  entries: PageEntry[],
+  since: number,
+): Promise<AssetRecords> {
+  const fromMs = Date.now() - TRACK_DURATION_MS;
+  const assetIds = entries.map(entry => entry.id);
+  const wholeAssetIds = entries.filter(entry => entry.is_whole).map(entry => entry.id);
+  const vessels = entries.filter(entry => entry.type === 'vessel');
+  const assets = await listAssets(database, wholeAssetIds);
+  const bargeIds = assets
+    .filter(asset => asset.type === 'barge' && !asset.deleted_at)
+    .map(asset => asset.id);
+  return {
+    assets,
+    positions: await listCurrentPositions(database, assetIds),
+    tracks: await listTracks(database, vessels, since, fromMs),
+    tow_assignments: await listRecentAssignments(database, bargeIds, fromMs),
+  };
+}
+
+/** `database` must be a REPEATABLE READ transaction, so that the page is one snapshot. */
+export async function readSyncPage(
+  database: Database,
+  workspaceId: string,
+  { since, cursor, limit }: SyncQuery,
+): Promise<SyncPage> {
+  const versions = await getWorkspaceVersions(database, workspaceId);
+  const hasUnknownVersion = [since, cursor?.nextSince ?? 0].some(
+    version => version > versions.version || (version > 0 && version < versions.min_sync_version),
+  );
+  if (hasUnknownVersion) {
+    throw new ApiError('resync_required', 'since or cursor is not from this database; sync from 0');
+  }
+
+  const previousProgress = cursor ?? {
+    fetched: 0,
+    total: await countPageEntries(database, workspaceId, since),
+    nextSince: versions.version,
+  };
+  const entries = await listPageEntries(database, workspaceId, since, cursor, limit + 1);
+  const pageEntries = entries.slice(0, limit);
+  const hasWorkspaceRecords = !cursor && versions.records_version > since;
+  return {
+    ...getPageProgress(previousProgress, pageEntries, entries.length > limit),
+    ...(hasWorkspaceRecords && (await readWorkspaceRecords(database, workspaceId))),
+    ...(await readAssetRecords(database, pageEntries, since)),
+    server_time: toTimestamp(Date.now()),
+  };
+}

@@ -1,0 +1,21 @@
+import { Router } from 'express';
+import type { Pool } from 'pg';
+
+import { syncQuerySchema } from '@towboard/domain';
+
+import { requireMember } from '../auth/guards';
+import { runTransaction } from '../database';
+import { readSyncPage } from './readSyncPage';
+
+export function createSyncRouter(pool: Pool): Router {
+  return Router().get('/sync', async (request, response) => {
+    const member = await requireMember(pool, request);
+    const query = syncQuerySchema.parse(request.query);
+    const page = await runTransaction(
+      pool,
+      database => readSyncPage(database, member.workspace_id, query),
+      'REPEATABLE READ',
+    );
+    response.json(page);
+  });
+}

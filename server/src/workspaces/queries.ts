@@ -1,0 +1,74 @@
+import { DEFAULT_STALE_MINUTES, type Workspace } from '@towboard/domain';
+
+import { type Database, queryRow } from '../database';
+
+/** A transaction that holds the workspace's lock, and the version to stamp on its rows. */
+export interface WorkspaceTransaction {
+  database: Database;
+  workspaceId: string;
+  version: number;
+}
+
+const WORKSPACE_COLUMNS = 'id, name, stale_minutes, created_at';
+
+export function insertWorkspace(database: Database, name: string): Promise<Workspace> {
+  return queryRow(
+    database,
+    `INSERT INTO workspaces (name, stale_minutes) VALUES ($1, $2) RETURNING ${WORKSPACE_COLUMNS}`,
+    [name, DEFAULT_STALE_MINUTES],
+  );
+}
+
+export function getWorkspace(database: Database, workspaceId: string): Promise<Workspace> {
+  return queryRow(database, `SELECT ${WORKSPACE_COLUMNS} FROM workspaces WHERE id = $1`, [
+    workspaceId,
+  ]);
+}
+
+export async function getAssetCount(database: Database, workspaceId: string): Promise<number> {
+  const row = await queryRow<{ asset_count: number }>(
+    database,
+    'SELECT asset_count FROM workspaces WHERE id = $1',
+    [workspaceId],
+  );
+  return row.asset_count;
+}
+
+/**
+ * The first statement of a write transaction. It locks the workspace until the commit, so versions
+ * commit in order and `version > since` misses nothing.
+ */
+export async function incrementVersion(database: Database, workspaceId: string): Promise<number> {
+  const { version } = await queryRow<{ version: number }>(
+    database,
+    'UPDATE workspaces SET version = version + 1 WHERE id = $1 RETURNING version',
+    [workspaceId],
+  );
+  return version;
+}
+
+/** `incrementVersion`, for a transaction that changes members or module interests. */
+export async function incrementRecordsVersion(
+  database: Database,
+  workspaceId: string,
+): Promise<number> {
+  const version = await incrementVersion(database, workspaceId);
+  await database.query('UPDATE workspaces SET records_version = version WHERE id = $1', [
+    workspaceId,
+  ]);
+  return version;
+}
+
+/**
+ * Makes every phone download again, and returns the number of workspaces. A restored counter would
+ * reissue versions that phones have already seen, so it jumps to the epoch time in milliseconds,
+ * which grows faster than any workspace commits.
+ */
+export async function requireFullSync(database: Database): Promise<number> {
+  const { rowCount } = await database.query(
+    `UPDATE workspaces
+     SET version = greatest(version + 1, $1), min_sync_version = greatest(version + 1, $1)`,
+    [Date.now()],
+  );
+  return rowCount ?? 0;
+}
