@@ -1,0 +1,13 @@
+import { AppState } from 'react-native';
+
+import type { AppLifecycle } from '../types';
+
+export const lifecycle: AppLifecycle = {
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', state => {
+      // iOS reports 'inactive' under a system prompt, while the app is still on screen.
+      if (state !== 'inactive') listener(state === 'active');
+    });
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,24 @@
+import { Share } from 'react-native';
+import { Dirs, FileSystem } from 'react-native-file-access';
+import Clipboard from '@react-native-clipboard/clipboard';
+
+import type { Sharing } from '../types';
+import { shareCsvUrl } from './shareCsvUrl';
+
+/** Characters that would change the meaning of a path or of a file URL. */
+const UNSAFE_FILE_NAME_PATTERN = /[^\w.-]+/g;
+
+export const sharing: Sharing = {
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+
+  async shareCsvFile(fileName, content) {
+    // The file is not deleted here: on Android the receiving app reads it after the sheet closes.
+    const path = `${Dirs.CacheDir}/${fileName.replace(UNSAFE_FILE_NAME_PATTERN, '-')}`;
+    await FileSystem.writeFile(path, content, 'utf8');
+    await shareCsvUrl(`file://${path}`);
+  },
+
+  copyText: text => Clipboard.setString(text),
+};
