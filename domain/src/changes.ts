@@ -47,9 +47,6 @@ export type AssetChange<Op = Change['op']> = Extract<Change, { entity: 'asset'; 
 export type TowChange = Extract<Change, { entity: 'tow_assignment' | 'tow_release' }>;
 export type WorkspaceChange = Extract<Change, { entity: 'workspace' }>;
 
-/** Each change is validated separately, so that a malformed one does not block the rest. */
-export const changesRequestSchema = z.object({ changes: z.array(z.unknown()) });
-
 export interface ChangeResult {
   /** Null when the change had no readable id. */
   id: string | null;

@@ -106,6 +106,10 @@ export function getModule(moduleId: ModuleId): PlatformModule {
   return platformModule;
 }
 
+export function listModules(availability: PlatformModule['availability']): PlatformModule[] {
+  return MODULE_CATALOG.filter(platformModule => platformModule.availability === availability);
+}
+
 /** The longest valid email address. */
 const MAX_CONTACT_LENGTH = 254;
 const MIN_PHONE_DIGIT_COUNT = 7;

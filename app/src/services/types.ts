@@ -9,7 +9,7 @@ export type Unsubscribe = () => void;
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** Atomic: writes every entry or none. The cache and the queue depend on this. */
+  /** Writes every entry or none, which the cache and the queue depend on. At most 999 entries. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }
@@ -59,6 +59,7 @@ export interface SignInBrowser {
 
 export interface PickedFile {
   name: string;
+  /** 0 when the file's provider does not report a size. */
   byteCount: number;
   /** Decodes the file as UTF-8. Invalid bytes either become U+FFFD or reject the promise. */
   readText(): Promise<string>;

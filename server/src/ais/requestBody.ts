@@ -40,7 +40,7 @@ function parseAisCatcherMessage(input: unknown, receivedAtMs: number): ParseResu
 }
 
 /** Returns one result for each line or array item of `body`. */
-export function parseRequestBody(body: unknown, receivedAtMs: number): ParseResult[] {
+export function parseAisBody(body: unknown, receivedAtMs: number): ParseResult[] {
   if (body === undefined) {
     throw new ApiError('unreadable', 'Content-Type must be text/plain or application/json');
   }

@@ -8,7 +8,7 @@ import type { Config } from '../config';
 import { parseJsonBody, parseTextBody } from '../http/bodyParsers';
 import { ApiError } from '../http/errors';
 import { ingestReports } from './ingest';
-import { parseRequestBody } from './requestBody';
+import { parseAisBody } from './requestBody';
 
 function createIngestGuard(ingestToken: string | undefined): RequestHandler {
   return (request, _response, next) => {
@@ -24,6 +24,6 @@ export function createAisRouter(pool: Pool, config: Config): Router {
   const middleware = [createIngestGuard(config.AIS_INGEST_TOKEN), parseJsonBody, parseTextBody];
   return Router().post('/ais/positions', ...middleware, async (request, response) => {
     const nowMs = Date.now();
-    response.json(await ingestReports(pool, parseRequestBody(request.body, nowMs), nowMs));
+    response.json(await ingestReports(pool, parseAisBody(request.body, nowMs), nowMs));
   });
 }

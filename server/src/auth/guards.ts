@@ -1,15 +1,10 @@
 import type { Request } from 'express';
 
-import {
-  type Account,
-  hasPermission,
-  type Member,
-  type Permission,
-  WORKSPACE_HEADER,
-} from '@towboard/domain';
+import type { Account, Member, Permission } from '@towboard/domain';
 
 import type { Database } from '../database';
 import { ApiError } from '../http/errors';
+import { authorizeMember } from './authorization';
 import { resumeSession } from './queries';
 import { getBearerToken } from './tokens';
 
@@ -17,25 +12,6 @@ export async function requireAccount(database: Database, request: Request): Prom
   const account = await resumeSession(database, getBearerToken(request));
   if (!account) throw new ApiError('unauthenticated', 'The session has ended');
   return account;
-}
-
-export function authorizeMember(
-  member: Member | null,
-  request: Request,
-  permission?: Permission,
-): Member {
-  // A user who moved to another workspace may still have a phone with the old one's queue.
-  const expectedWorkspaceId = request.get(WORKSPACE_HEADER) ?? member?.workspace_id;
-  if (!member || member.workspace_id !== expectedWorkspaceId) {
-    throw new ApiError('not_a_member', 'The user is not a member of the workspace');
-  }
-  if (permission && !hasPermission(member.role, permission)) {
-    throw new ApiError(
-      'forbidden',
-      `The role "${member.role}" lacks the permission "${permission}"`,
-    );
-  }
-  return member;
 }
 
 export async function requireMember(

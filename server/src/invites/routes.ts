@@ -60,7 +60,8 @@ export function createInvitesRouter(pool: Pool): Router {
   });
 
   router.post('/invites/redeem', parseJsonBody, async (request, response) => {
-    const { user } = await requireAccount(pool, request);
+    const { user, member } = await requireAccount(pool, request);
+    if (member) throw new ApiError('already_a_member', 'The user already belongs to a workspace');
     const { code } = inviteRedemptionSchema.parse(request.body);
     const reply = await limitFailures(user.id, () =>
       runTransaction(pool, database => redeemInvite(database, code, user)),

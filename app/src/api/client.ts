@@ -1,0 +1,129 @@
+import axios, { type AxiosRequestConfig } from 'axios';
+
+import {
+  type Account,
+  type AuthConfig,
+  type Change,
+  type ChangesReply,
+  type Invite,
+  type MembershipReply,
+  type ModuleRequest,
+  type ModuleWithdrawal,
+  type Role,
+  type SessionReply,
+  type SignInRequest,
+  type SyncPage,
+  type VersionReply,
+  WORKSPACE_HEADER,
+} from '@towboard/domain';
+
+import { RequestError, toRequestError } from './errors';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+export interface PageRequest {
+  since: number;
+  cursor?: string;
+  limit: number;
+}
+
+/** Every method rejects with a `RequestError`. */
+export class ApiClient {
+  token: string | null = null;
+  workspaceId: string | null = null;
+  timeoutMs = REQUEST_TIMEOUT_MS;
+  private readonly apiUrl: string;
+
+  constructor(apiUrl: string) {
+    this.apiUrl = apiUrl;
+  }
+
+  getAuthConfig(): Promise<AuthConfig> {
+    return this.sendRequest({ url: '/auth/config' }, 'client_id');
+  }
+
+  createSession(data: SignInRequest): Promise<SessionReply> {
+    return this.sendRequest({ method: 'POST', url: '/auth/session', data }, 'token');
+  }
+
+  getAccount(): Promise<Account> {
+    return this.sendRequest({ url: '/auth/session' }, 'user');
+  }
+
+  deleteSession(): Promise<void> {
+    return this.sendRequest({ method: 'DELETE', url: '/auth/session' });
+  }
+
+  createWorkspace(name: string): Promise<MembershipReply> {
+    return this.sendRequest({ method: 'POST', url: '/workspaces', data: { name } }, 'member');
+  }
+
+  createInvite(role: Role): Promise<Invite> {
+    return this.sendRequest({ method: 'POST', url: '/invites', data: { role } }, 'expires_at');
+  }
+
+  redeemInvite(code: string): Promise<MembershipReply> {
+    return this.sendRequest({ method: 'POST', url: '/invites/redeem', data: { code } }, 'member');
+  }
+
+  deleteMember(memberId: string): Promise<void> {
+    return this.sendRequest({ method: 'DELETE', url: `/members/${memberId}` });
+  }
+
+  getSyncPage(params: PageRequest, signal: AbortSignal): Promise<SyncPage> {
+    return this.sendRequest({ url: '/sync', params, signal }, 'next_since');
+  }
+
+  postChanges(changes: Change[], signal: AbortSignal): Promise<ChangesReply> {
+    // Callers may keep local fields on a change, and those stay on the phone.
+    const data = {
+      changes: changes.map(({ id, entity, op, payload, created_at }) => ({
+        id,
+        entity,
+        op,
+        payload,
+        created_at,
+      })),
+    };
+    return this.sendRequest({ method: 'POST', url: '/changes', data, signal }, 'results');
+  }
+
+  postFeedback(data: { id: string; body: string }, signal: AbortSignal): Promise<{ id: string }> {
+    return this.sendRequest({ method: 'POST', url: '/feedback', data, signal }, 'id');
+  }
+
+  postModuleInterest(data: ModuleRequest, signal: AbortSignal): Promise<VersionReply> {
+    return this.sendRequest({ method: 'POST', url: '/module-interest', data, signal }, 'version');
+  }
+
+  deleteModuleInterest(withdrawal: ModuleWithdrawal, signal: AbortSignal): Promise<VersionReply> {
+    const url = `/module-interest/${withdrawal.module}`;
+    return this.sendRequest(
+      { method: 'DELETE', url, params: { id: withdrawal.id }, signal },
+      'version',
+    );
+  }
+
+  /**
+   * A captive portal answers 200 to anything, so a reply must have `expectedField`, or be a 204
+   * where no field is expected.
+   */
+  private async sendRequest<Reply>(
+    request: AxiosRequestConfig,
+    expectedField?: NoInfer<keyof Reply>,
+  ): Promise<Reply> {
+    const headers = {
+      Authorization: this.token && `Bearer ${this.token}`,
+      [WORKSPACE_HEADER]: this.workspaceId,
+    };
+    const { status, data } = await axios
+      .request<Reply>({ ...request, baseURL: this.apiUrl, timeout: this.timeoutMs, headers })
+      .catch((error: unknown) => {
+        throw toRequestError(error);
+      });
+    const isApiReply = expectedField ? data?.[expectedField] !== undefined : status === 204;
+    if (!isApiReply)
+      throw new RequestError('unreachable', `The reply to ${request.url} is not the API's`);
+    return data;
+  }
+}

@@ -1,0 +1,42 @@
+import { type Timestamp, toTimestamp } from '@towboard/domain';
+
+import type { CacheTables } from '../cache/tables';
+import type { ChangeDraft, Queue } from './types';
+
+/** Changes with the same subject must have increasing times. */
+function getSubjectKey(change: ChangeDraft): string {
+  if (change.entity === 'asset') return change.payload.id;
+  return 'barge_id' in change.payload ? change.payload.barge_id : change.entity;
+}
+
+/**
+ * Returns a function that gives each new change its `created_at`: `nowMs`, or just after the
+ * asset's queued changes and cached edit and tow times. The server orders changes by that time, so
+ * a slow clock must not put an edit before the state that the user was looking at.
+ */
+export function createTimeAllocator(
+  queue: Queue,
+  tables: CacheTables,
+  nowMs: number,
+): (draft: ChangeDraft) => Timestamp {
+  const now = toTimestamp(nowMs);
+  const queuedTimes = new Map<string, Timestamp>();
+  for (const { change } of queue.values())
+    queuedTimes.set(getSubjectKey(change), change.created_at);
+
+  return draft => {
+    const subjectKey = getSubjectKey(draft);
+    const newestAssignment = tables.assignments.get(subjectKey)?.at(-1);
+    const knownTimes = [
+      queuedTimes.get(subjectKey),
+      tables.assets.get(subjectKey)?.updated_at,
+      newestAssignment?.released_at ?? newestAssignment?.assigned_at,
+    ];
+    let createdAt = now;
+    for (const time of knownTimes) {
+      if (time && time >= createdAt) createdAt = toTimestamp(Date.parse(time) + 1);
+    }
+    queuedTimes.set(subjectKey, createdAt);
+    return createdAt;
+  };
+}

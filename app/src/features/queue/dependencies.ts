@@ -1,0 +1,25 @@
+import { type Asset, getReferencedAssetIds, type ModuleId } from '@towboard/domain';
+
+import { isFleetChange, type QueuedChange } from './types';
+
+// A change provides a key when it creates an asset (the key is its id), frees a number or an MMSI,
+// or withdraws a module request. A later change that requires the key must not overtake it.
+
+export function getIdentifierKeys({
+  number,
+  mmsi,
+}: Partial<Pick<Asset, 'number' | 'mmsi'>>): string[] {
+  return [...(number ? [`number:${number}`] : []), ...(mmsi ? [`mmsi:${mmsi}`] : [])];
+}
+
+export function getModuleKey(moduleId: ModuleId): string {
+  return `module:${moduleId}`;
+}
+
+export function getRequiredKeys(change: QueuedChange): string[] {
+  if (change.entity === 'module_interest') return [getModuleKey(change.payload.module)];
+  if (!isFleetChange(change)) return [];
+  const assetIds = getReferencedAssetIds(change);
+  if (change.entity !== 'asset' || change.op === 'delete') return assetIds;
+  return [...assetIds, ...getIdentifierKeys(change.payload)];
+}

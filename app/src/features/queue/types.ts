@@ -1,0 +1,49 @@
+import type {
+  Change,
+  ModuleRequest,
+  ModuleWithdrawal,
+  Position,
+  Timestamp,
+} from '@towboard/domain';
+
+/** These share the queue with the fleet's changes, but have their own endpoints. */
+export type VendorMessage = { id: string; created_at: Timestamp } & (
+  | { entity: 'feedback'; op: 'create'; payload: { id: string; body: string } }
+  | { entity: 'module_interest'; op: 'create'; payload: ModuleRequest }
+  | { entity: 'module_interest'; op: 'delete'; payload: ModuleWithdrawal }
+);
+
+/** The fields of a change that never leave the phone. */
+interface LocalFields {
+  /** The change in the user's words, such as "Assign CBC-212 to MV-ALTON". */
+  description: string;
+  /** What the change creates or frees. See `dependencies.ts`. */
+  providedKeys?: string[];
+  /** Where to show the barges that the change releases, until the server's answer arrives. */
+  lastKnownPositions?: Position[];
+}
+
+export type QueuedFleetChange = Change & LocalFields;
+export type QueuedChange = QueuedFleetChange | (VendorMessage & LocalFields);
+
+type OmitEnvelope<Union> = Union extends unknown ? Omit<Union, 'id' | 'created_at'> : never;
+export type ChangeDraft = OmitEnvelope<QueuedChange>;
+
+export interface PendingChange {
+  change: QueuedChange;
+  status: 'waiting' | 'needs_attention' | 'accepted';
+  attempts: number;
+  last_error: string | null;
+  /** The workspace version that contains the change, once the server has accepted it. */
+  acceptedVersion?: number;
+}
+
+/** Pending changes by change id, oldest first. */
+export type Queue = ReadonlyMap<string, PendingChange>;
+
+/** The changes of one request. */
+export type Batch = [QueuedChange, ...QueuedChange[]];
+
+export function isFleetChange(change: QueuedChange): change is QueuedFleetChange {
+  return change.entity !== 'feedback' && change.entity !== 'module_interest';
+}

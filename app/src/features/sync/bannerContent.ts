@@ -1,0 +1,67 @@
+import { formatFraction, formatQuantity, formatTime, joinDetails } from '../../formatting';
+import type { RootState } from '../../redux/types';
+import { selectNow } from '../clock/slice';
+import { selectWaitingChanges } from '../queue/selectors';
+import { selectIsFleetPartial, selectIsOffline, selectSyncProblem } from './selectors';
+
+/** A few changes leave within a second or two, and a banner for them would only flicker. */
+const MIN_ANNOUNCED_PUSH_COUNT = 50;
+
+export interface BannerContent {
+  kind: 'paused' | 'offline' | 'failed' | 'working';
+  title: string;
+  detail: string;
+  actionLabel?: 'Resume' | 'Retry';
+}
+
+/** The one thing that the user should know about sync, or null when all is well. */
+export function selectBannerContent(state: RootState): BannerContent | null {
+  const { partialPull, lastSyncedAt } = state.cache;
+  const waitingCount = selectWaitingChanges(state).length;
+  const waiting = waitingCount > 0 && `${formatQuantity(waitingCount, 'change')} waiting`;
+  const fraction = partialPull && formatFraction(partialPull);
+  const problem = selectSyncProblem(state);
+
+  if (state.sync.isDownloadPaused) {
+    return {
+      kind: 'paused',
+      title: fraction ? `Paused at ${fraction}` : 'Download paused',
+      detail: joinDetails([
+        'The fleet isn’t complete',
+        selectIsOffline(state) && 'Offline',
+        waiting,
+      ]),
+      actionLabel: 'Resume',
+    };
+  }
+  if (selectIsOffline(state)) {
+    const lastSync = lastSyncedAt
+      ? `Last sync ${formatTime(lastSyncedAt, selectNow(state))}`
+      : 'Not synced yet';
+    const detail = joinDetails([lastSync, fraction && `${fraction} downloaded`, waiting]);
+    return { kind: 'offline', title: 'Offline', detail, actionLabel: 'Retry' };
+  }
+  if (problem) {
+    const title = fraction ? `Stopped at ${fraction}` : 'Sync failed';
+    return { kind: 'failed', title, detail: problem, actionLabel: 'Retry' };
+  }
+  if (state.sync.hasCacheSaveFailed) {
+    const detail = 'Free up some storage, or the fleet won’t be here offline.';
+    return { kind: 'failed', title: 'Can’t save to this phone', detail, actionLabel: 'Retry' };
+  }
+  if (selectIsFleetPartial(state)) {
+    return {
+      kind: 'working',
+      title: `Downloading ${fraction ?? 'your fleet'}`,
+      detail: 'The fleet isn’t complete yet',
+    };
+  }
+  if (waitingCount >= MIN_ANNOUNCED_PUSH_COUNT) {
+    return {
+      kind: 'working',
+      title: `Sending ${formatQuantity(waitingCount, 'change')}`,
+      detail: 'You can keep working',
+    };
+  }
+  return null;
+}

@@ -1,0 +1,51 @@
+import dayjs from 'dayjs';
+
+import { formatCount, type Timestamp, type User } from '@towboard/domain';
+
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+/** "1 barge", "1,200 barges". */
+export function formatQuantity(count: number, noun: string): string {
+  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatFraction({ fetched, total }: { fetched: number; total: number }): string {
+  return `${formatCount(fetched)} of ${formatCount(total)}`;
+}
+
+export function formatAge(ageMinutes: number): string {
+  if (ageMinutes < 1) return 'just now';
+  if (ageMinutes < 2 * MINUTES_PER_HOUR) return `${Math.floor(ageMinutes)} min ago`;
+  if (ageMinutes < 2 * MINUTES_PER_DAY) return `${Math.floor(ageMinutes / MINUTES_PER_HOUR)} h ago`;
+  return `${Math.floor(ageMinutes / MINUTES_PER_DAY)} days ago`;
+}
+
+/** Local time, with as much of the date as differs from today's. */
+export function formatTime(timestamp: Timestamp, nowMs: number): string {
+  const time = dayjs(timestamp);
+  if (time.isSame(nowMs, 'day')) return time.format('[today at] h:mm A');
+  return time.format(time.isSame(nowMs, 'year') ? 'MMM D [at] h:mm A' : 'MMM D, YYYY [at] h:mm A');
+}
+
+export function formatMiles(miles: number): string {
+  return `${miles < 100 ? miles.toFixed(1) : formatCount(Math.round(miles))} mi`;
+}
+
+export function formatByteCount(byteCount: number): string {
+  if (byteCount < 1e6) return `${Math.ceil(byteCount / 1e3)} kB`;
+  return `${(byteCount / 1e6).toFixed(1)} MB`;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatPersonName({ name, email }: Pick<User, 'name' | 'email'>): string {
+  return name ?? email ?? 'Unnamed member';
+}

@@ -1,0 +1,18 @@
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+
+import type { RootState } from './types';
+
+// The default memoizer would keep a result for every clock tick and every search query.
+const LAST_RESULT_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };
+
+function hasSameItems(left: unknown[], right: unknown[]): boolean {
+  return left.length === right.length && left.every((item, index) => item === right[index]);
+}
+
+export const createAppSelector = createSelectorCreator(LAST_RESULT_ONLY).withTypes<RootState>();
+
+/** For a selector that returns a list: it returns the previous list while the items are the same. */
+export const createListSelector = createSelectorCreator({
+  ...LAST_RESULT_ONLY,
+  memoizeOptions: { resultEqualityCheck: hasSameItems },
+}).withTypes<RootState>();
