@@ -1,0 +1,79 @@
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Portal, ThemeProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as ReduxProvider } from 'react-redux';
+
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { Hero } from './components/Hero';
+import { ScreenLayout } from './components/ScreenLayout';
+import { startClock } from './features/clock/slice';
+import { Toast } from './features/overlays/Toast';
+import { SyncOverlay } from './features/sync/components/SyncOverlay';
+import { startSyncScheduler } from './features/sync/scheduler';
+import { usePalette } from './hooks/usePalette';
+import { ServicesContext } from './hooks/useServices';
+import { RootNavigator } from './navigation/RootNavigator';
+import { createStore } from './redux/store';
+import type { Services } from './services/types';
+import { createPaperTheme } from './theme';
+
+const API_URL_PATTERN = /^https?:\/\/[^\s/]\S*$/;
+
+interface Props {
+  services: Services;
+}
+
+function ConnectedApp({ services }: Props): ReactElement {
+  const [store] = useState(() => createStore(services));
+  useEffect(() => store.dispatch(startClock()), [store]);
+  useEffect(() => store.dispatch(startSyncScheduler()), [store]);
+
+  return (
+    <ServicesContext value={services}>
+      <ReduxProvider store={store}>
+        <ErrorBoundary>
+          <Portal.Host>
+            <RootNavigator />
+            <SyncOverlay />
+            <Toast />
+          </Portal.Host>
+        </ErrorBoundary>
+      </ReduxProvider>
+    </ServicesContext>
+  );
+}
+
+function MissingApiUrlScreen(): ReactElement {
+  return (
+    <ScreenLayout>
+      <Hero
+        tile={{ icon: 'server-off', tint: 'slate' }}
+        title="No server address"
+        message="This copy of Towboard was built without a valid API_URL. Ask whoever gave it to you for a new one."
+      />
+    </ScreenLayout>
+  );
+}
+
+export function App({ services }: Props): ReactElement {
+  const palette = usePalette();
+  const paperTheme = useMemo(() => createPaperTheme(palette), [palette]);
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: palette.page }]}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider theme={paperTheme}>
+          <StatusBar barStyle={paperTheme.dark ? 'light-content' : 'dark-content'} />
+          {API_URL_PATTERN.test(services.apiUrl) ? (
+            <ConnectedApp services={services} />
+          ) : (
+            <MissingApiUrlScreen />
+          )}
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,55 @@
+import dayjs from 'dayjs';
+import Papa from 'papaparse';
+import { v7 as generateUuid } from 'uuid';
+
+import { formatCsv } from '@towboard/domain';
+
+import type { AppThunk } from '../../redux/types';
+import { mapInSlices } from '../../scheduling';
+import type { PickedFile } from '../../services/types';
+import { selectNow } from '../clock/slice';
+import { getEntryLocation } from '../fleet/entries';
+import { selectEntries, selectIdentifierIndex, selectVesselPositions } from '../fleet/selectors';
+import { buildAssetCreation } from '../fleet/thunks';
+import { enqueueChanges } from '../queue/thunks';
+import { createImportPlan, type ImportPlan } from './importPlan';
+import { ASSET_COLUMNS, readFleetFile } from './readFleetFile';
+
+const EXPORT_COLUMNS = [...ASSET_COLUMNS, 'towed_by', 'lat', 'lon', 'reported_at', 'last_known'];
+
+export function previewImport(file: PickedFile): AppThunk<Promise<ImportPlan>> {
+  return async (_dispatch, getState) =>
+    createImportPlan(await readFleetFile(file), selectIdentifierIndex(getState()));
+}
+
+export function importAssets({ newRows }: ImportPlan): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const drafts = await mapInSlices(newRows, row =>
+      buildAssetCreation(generateUuid(), row.fields),
+    );
+    await dispatch(enqueueChanges(drafts));
+  };
+}
+
+export function exportFleet(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { services }) => {
+    const state = getState();
+    const rows = await mapInSlices(selectEntries(state), entry => {
+      const { position, isLastKnown } = getEntryLocation(entry, selectVesselPositions(state)) ?? {};
+      return [
+        ...ASSET_COLUMNS.map(column => entry.asset[column]),
+        entry.towingVessel?.number,
+        position?.lat,
+        position?.lon,
+        position?.reported_at,
+        isLastKnown ? 'yes' : null,
+      ];
+    });
+    const fileName = `towboard-fleet-${dayjs(selectNow(state)).format('YYYY-MM-DD')}.csv`;
+    // Without a byte-order mark, Excel does not read a CSV file as UTF-8.
+    await services.sharing.shareCsvFile(
+      fileName,
+      Papa.BYTE_ORDER_MARK + formatCsv(EXPORT_COLUMNS, rows),
+    );
+  };
+}

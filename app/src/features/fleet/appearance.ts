@@ -1,0 +1,17 @@
+import type { AssetType } from '@towboard/domain';
+
+import type { Tile } from '../../components/IconTile';
+import type { StatusStyle } from '../../components/StatusLabel';
+import type { PositionStatus } from './selectors';
+
+export const ASSET_TILES: Record<AssetType, Tile> = {
+  vessel: { icon: 'ferry', tint: 'navy' },
+  barge: { icon: 'tray-full', tint: 'teal' },
+};
+
+export const STATUS_STYLES: Record<PositionStatus, StatusStyle> = {
+  fresh: { label: 'Fresh', icon: 'check-bold', color: 'fresh' },
+  stale: { label: 'Stale', icon: 'clock-outline', color: 'stale' },
+  lost: { label: 'Lost', icon: 'exclamation-thick', color: 'lost' },
+  unknown: { label: 'No position', icon: 'map-marker-off-outline', color: 'unknown' },
+};

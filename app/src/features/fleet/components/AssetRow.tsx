@@ -1,0 +1,71 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Asset, type Coordinate, getDistanceMiles } from '@towboard/domain';
+
+import { AppText } from '../../../components/AppText';
+import { ListRow } from '../../../components/ListRow';
+import { StatusLabel } from '../../../components/StatusLabel';
+import { formatMiles, formatQuantity, joinDetails } from '../../../formatting';
+import { useAppSelector } from '../../../redux/hooks';
+import { ASSET_TILES, STATUS_STYLES } from '../appearance';
+import type { FleetEntry } from '../entries';
+import { useAssetStatus } from '../hooks/useAssetStatus';
+import { selectTow } from '../selectors';
+
+interface Props {
+  entry: FleetEntry;
+  onPress: (asset: Asset) => void;
+  /** Shows the distance from here. */
+  origin?: Coordinate;
+  /** Makes the row a checkbox. */
+  isSelected?: boolean;
+}
+
+function describeTow({ asset, towingVessel }: FleetEntry, towSize: number): string {
+  if (asset.type === 'vessel')
+    return towSize > 0 ? `${formatQuantity(towSize, 'barge')} in tow` : 'No tow';
+  return towingVessel ? `With ${towingVessel.number}` : 'Not in a tow';
+}
+
+export const AssetRow = memo(function AssetRow({
+  entry,
+  onPress,
+  origin,
+  isSelected,
+}: Props): ReactElement {
+  const { asset } = entry;
+  const { status, position, isLastKnown, age, hasUnsentChanges } = useAssetStatus(entry);
+  const towSize = useAppSelector(state => selectTow(state, asset.id).length);
+  const isCheckbox = isSelected !== undefined;
+  const isDropped = isLastKnown && !entry.towingVessel;
+
+  return (
+    <ListRow
+      label={asset.number}
+      labelVariant="number"
+      detail={joinDetails([
+        origin && position && formatMiles(getDistanceMiles(origin, position)),
+        asset.name,
+        !isDropped && describeTow(entry, towSize),
+        isLastKnown && 'Last known',
+        hasUnsentChanges && 'Not sent yet',
+      ])}
+      tile={isCheckbox ? undefined : ASSET_TILES[asset.type]}
+      selection={isCheckbox ? { role: 'checkbox', isChecked: isSelected } : undefined}
+      accessory={
+        <View style={styles.status}>
+          <StatusLabel {...STATUS_STYLES[status]} />
+          {age !== undefined && (
+            <AppText variant="small" color="secondaryText">
+              {age}
+            </AppText>
+          )}
+        </View>
+      }
+      onPress={() => onPress(asset)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ status: { alignItems: 'flex-end', gap: 3 } });

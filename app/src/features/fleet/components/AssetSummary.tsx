@@ -1,0 +1,71 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { IconTile } from '../../../components/IconTile';
+import { StatusLabel } from '../../../components/StatusLabel';
+import { capitalizeText, joinDetails } from '../../../formatting';
+import { useServices } from '../../../hooks/useServices';
+import { ASSET_TILES, STATUS_STYLES } from '../appearance';
+import type { FleetEntry } from '../entries';
+import { useAssetStatus } from '../hooks/useAssetStatus';
+
+const COPY_CONFIRMATION_MS = 2000;
+
+function CopyNumberButton({ number }: { number: string }): ReactElement {
+  const { sharing } = useServices();
+  const [isCopied, setIsCopied] = useState(false);
+
+  useEffect(() => {
+    if (!isCopied) return undefined;
+    const timer = setTimeout(() => setIsCopied(false), COPY_CONFIRMATION_MS);
+    return () => clearTimeout(timer);
+  }, [isCopied]);
+
+  function copyNumber(): void {
+    sharing.copyText(number);
+    setIsCopied(true);
+  }
+
+  return (
+    <IconButton
+      icon={isCopied ? 'check' : 'content-copy'}
+      label={isCopied ? 'Number copied' : 'Copy number'}
+      onPress={copyNumber}
+    />
+  );
+}
+
+/** The heading of the quick view and of Asset Detail. */
+export function AssetSummary({ entry }: { entry: FleetEntry }): ReactElement {
+  const { asset } = entry;
+  const { status, age, isLastKnown, hasUnsentChanges } = useAssetStatus(entry);
+  const statusStyle = STATUS_STYLES[status];
+  return (
+    <View style={styles.summary}>
+      <IconTile tile={ASSET_TILES[asset.type]} size={48} />
+      <View style={styles.text}>
+        <AppText variant="largeNumber" role="heading" maxFontSizeMultiplier={1.4}>
+          {asset.number}
+        </AppText>
+        <AppText color="secondaryText">
+          {joinDetails([capitalizeText(asset.type), asset.name])}
+        </AppText>
+        <StatusLabel
+          {...statusStyle}
+          label={joinDetails([statusStyle.label, age, isLastKnown && 'last known'])}
+        />
+        {hasUnsentChanges && (
+          <StatusLabel icon="cloud-upload-outline" label="Not sent yet" color="secondaryText" />
+        )}
+      </View>
+      <CopyNumberButton number={asset.number} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -10 },
+  text: { flex: 1, gap: 3, marginLeft: 12, marginTop: -3 },
+});

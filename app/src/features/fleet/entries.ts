@@ -1,0 +1,81 @@
+import {
+  type Asset,
+  compareStrings,
+  createSearchKey,
+  getNumberSortKey,
+  getOpenAssignment,
+  type Position,
+  type SearchKey,
+  type TowAssignment,
+} from '@towboard/domain';
+
+interface IndexedAsset {
+  asset: Asset;
+  searchKey: SearchKey;
+  sortKey: string;
+}
+
+/** An asset with everything about it that does not change when a vessel moves. */
+export interface FleetEntry {
+  asset: Asset;
+  searchKey: SearchKey;
+  /** The vessel that tows this barge. */
+  towingVessel: Asset | null;
+  lastKnownPosition: Position | null;
+}
+
+const indexedAssets = new WeakMap<Asset, IndexedAsset>();
+
+/** Computes an asset's keys once, because they cost far more than a sort or a search does. */
+function indexAsset(asset: Asset): IndexedAsset {
+  let indexed = indexedAssets.get(asset);
+  if (!indexed) {
+    const searchKey = createSearchKey(asset.name ? [asset.number, asset.name] : [asset.number]);
+    indexed = { asset, searchKey, sortKey: getNumberSortKey(asset.number) };
+    indexedAssets.set(asset, indexed);
+  }
+  return indexed;
+}
+
+export function sortAssetsByNumber(assets: ReadonlyMap<string, Asset>): IndexedAsset[] {
+  return Array.from(assets.values(), indexAsset).sort((left, right) =>
+    compareStrings(left.sortKey, right.sortKey),
+  );
+}
+
+export function buildFleetEntries(
+  sortedAssets: IndexedAsset[],
+  assets: ReadonlyMap<string, Asset>,
+  assignments: ReadonlyMap<string, TowAssignment[]>,
+  lastKnownPositions: ReadonlyMap<string, Position>,
+): FleetEntry[] {
+  return sortedAssets.map(({ asset, searchKey }) => {
+    const openAssignment = getOpenAssignment(assignments.get(asset.id) ?? []);
+    return {
+      asset,
+      searchKey,
+      towingVessel: (openAssignment && assets.get(openAssignment.vessel_id)) ?? null,
+      lastKnownPosition: lastKnownPositions.get(asset.id) ?? null,
+    };
+  });
+}
+
+/** The id under which `vesselPositions` would have the position that `entry` follows. */
+export function getFollowedId(entry: FleetEntry): string {
+  return (entry.towingVessel ?? entry.asset).id;
+}
+
+export interface AssetLocation {
+  position: Position;
+  isLastKnown: boolean;
+}
+
+/** A barge in a tow is where its vessel is. Otherwise it is where it was last known to be. */
+export function getEntryLocation(
+  entry: FleetEntry,
+  vesselPositions: ReadonlyMap<string, Position>,
+): AssetLocation | null {
+  const position = vesselPositions.get(getFollowedId(entry));
+  if (position) return { position, isLastKnown: false };
+  return entry.lastKnownPosition && { position: entry.lastKnownPosition, isLastKnown: true };
+}

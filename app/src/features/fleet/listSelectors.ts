@@ -1,0 +1,65 @@
+import { FRESHNESS_LEVELS, groupByKey, searchItems } from '@towboard/domain';
+
+import { createAppSelector } from '../../redux/selectors';
+import type { RootState } from '../../redux/types';
+import { selectNow } from '../clock/slice';
+import type { FleetEntry } from './entries';
+import { getGroupFreshness, listGroupEntries } from './groups';
+import { selectEntries, selectGroups, selectPartition, selectStaleMinutes } from './selectors';
+
+export const SORT_FIELDS = ['number', 'type', 'freshness', 'lastUpdate'] as const;
+export type SortField = (typeof SORT_FIELDS)[number];
+
+export interface SortOrder {
+  field: SortField;
+  isReversed: boolean;
+}
+
+const selectEntriesByType = createAppSelector([selectEntries], entries => {
+  const entriesByType = groupByKey(entries, entry => entry.asset.type);
+  return [...(entriesByType.get('vessel') ?? []), ...(entriesByType.get('barge') ?? [])];
+});
+
+const selectEntriesByFreshness = createAppSelector(
+  [selectEntries, selectGroups, selectNow, selectStaleMinutes],
+  (entries, groups, nowMs, staleMinutes) => {
+    const ranks = new Map<FleetEntry, number>();
+    for (const group of groups) {
+      const rank = FRESHNESS_LEVELS.indexOf(getGroupFreshness(group, nowMs, staleMinutes));
+      for (const entry of group.entries) ranks.set(entry, rank);
+    }
+    const entriesByRank: FleetEntry[][] = [];
+    for (const entry of entries) {
+      (entriesByRank[ranks.get(entry) ?? FRESHNESS_LEVELS.length] ??= []).push(entry);
+    }
+    return entriesByRank.flat();
+  },
+);
+
+const selectEntriesByLastUpdate = createAppSelector(
+  [selectGroups, selectPartition],
+  (groups, { unpositionedEntries }) => {
+    const newestFirst = [...groups].sort((left, right) => right.reportedAtMs - left.reportedAtMs);
+    return listGroupEntries(newestFirst).concat(unpositionedEntries);
+  },
+);
+
+const SELECTORS_BY_FIELD: Record<SortField, (state: RootState) => FleetEntry[]> = {
+  number: selectEntries,
+  type: selectEntriesByType,
+  freshness: selectEntriesByFreshness,
+  lastUpdate: selectEntriesByLastUpdate,
+};
+
+/** The rows of the Fleet List. A search puts its best matches first, each kind in `order`. */
+export const selectListEntries = createAppSelector(
+  [
+    (state, order: SortOrder) => SELECTORS_BY_FIELD[order.field](state),
+    (_state, order: SortOrder) => order.isReversed,
+    (_state, _order: SortOrder, query: string) => query.trim(),
+  ],
+  (entries, isReversed, query) => {
+    const orderedEntries = isReversed ? [...entries].reverse() : entries;
+    return query === '' ? orderedEntries : searchItems(orderedEntries, query);
+  },
+);

@@ -1,0 +1,67 @@
+import {
+  type Asset,
+  type AssetEdit,
+  type AssetFields,
+  EDITABLE_ASSET_FIELDS,
+} from '@towboard/domain';
+
+import type { AppThunk } from '../../redux/types';
+import { getIdentifierKeys } from '../queue/dependencies';
+import { enqueueChanges } from '../queue/thunks';
+import type { ChangeDraft } from '../queue/types';
+import { getReleasePositions } from '../tows/thunks';
+import { selectTow } from './selectors';
+
+/** The fields that differ from `original`. An empty text and a missing value are the same. */
+function getChangedFields(fields: AssetFields, original: Partial<Asset>): AssetEdit {
+  const changedFields = EDITABLE_ASSET_FIELDS.filter(
+    field => (fields[field] ?? '') !== (original[field] ?? ''),
+  );
+  return Object.fromEntries(changedFields.map(field => [field, fields[field]]));
+}
+
+export function buildAssetCreation(id: string, fields: AssetFields): ChangeDraft {
+  const { type, number } = fields;
+  return {
+    entity: 'asset',
+    op: 'create',
+    payload: { id, type, ...getChangedFields(fields, {}), number },
+    description: `Add ${type} ${number}`,
+    providedKeys: [id],
+  };
+}
+
+export function createAsset(id: string, fields: AssetFields): AppThunk<Promise<void>> {
+  return enqueueChanges([buildAssetCreation(id, fields)]);
+}
+
+/** `original` is the asset as the form opened it, so a colleague's edit of another field stays. */
+export function updateAsset(original: Asset, fields: AssetFields): AppThunk<Promise<void>> {
+  const edit = getChangedFields(fields, original);
+  const keptKeys = getIdentifierKeys(fields);
+  const draft: ChangeDraft = {
+    entity: 'asset',
+    op: 'update',
+    payload: { id: original.id, ...edit },
+    description: edit.number
+      ? `Renumber ${original.number} to ${edit.number}`
+      : `Edit ${original.number}`,
+    providedKeys: getIdentifierKeys(original).filter(key => !keptKeys.includes(key)),
+  };
+  return enqueueChanges(Object.keys(edit).length > 0 ? [draft] : []);
+}
+
+export function deleteAsset(asset: Asset): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const tow = selectTow(getState(), asset.id);
+    const draft: ChangeDraft = {
+      entity: 'asset',
+      op: 'delete',
+      payload: { id: asset.id },
+      description: `Delete ${asset.number}`,
+      providedKeys: getIdentifierKeys(asset),
+      lastKnownPositions: getReleasePositions(getState(), tow),
+    };
+    return dispatch(enqueueChanges([draft]));
+  };
+}

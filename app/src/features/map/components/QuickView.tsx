@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import type { Asset } from '@towboard/domain';
+
+import { Button } from '../../../components/Button';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { ContentSheet } from '../../../components/Sheet';
+import { formatQuantity } from '../../../formatting';
+import { useAppSelector } from '../../../redux/hooks';
+import { ASSET_TILES } from '../../fleet/appearance';
+import { AssetSummary } from '../../fleet/components/AssetSummary';
+import { DeletedAssetMessage } from '../../fleet/components/DeletedAssetMessage';
+import { PositionRows } from '../../fleet/components/PositionRows';
+import { selectEntriesById, selectTow } from '../../fleet/selectors';
+import { BargeTowRow } from '../../tows/components/BargeTowRow';
+
+const LISTED_BARGE_COUNT = 3;
+
+interface Props {
+  assetId: string;
+  onOpenAsset: (asset: Asset) => void;
+  onClose: () => void;
+}
+
+function VesselTowRow({ vesselId }: { vesselId: string }): ReactElement {
+  const tow = useAppSelector(state => selectTow(state, vesselId));
+  const numbers = tow.slice(0, LISTED_BARGE_COUNT).map(barge => barge.asset.number);
+  return (
+    <ListRow
+      tile={ASSET_TILES.barge}
+      label={tow.length > 0 ? `${formatQuantity(tow.length, 'barge')} in tow` : 'No barges in tow'}
+      detail={numbers.join(', ') + (tow.length > numbers.length ? ', …' : '')}
+    />
+  );
+}
+
+export function QuickView({ assetId, onOpenAsset, onClose }: Props): ReactElement {
+  const entry = useAppSelector(state => selectEntriesById(state).get(assetId));
+  return (
+    <ContentSheet onClose={onClose}>
+      {entry ? (
+        <>
+          <AssetSummary entry={entry} />
+          <ListGroup>
+            {entry.asset.type === 'vessel' ? (
+              <VesselTowRow vesselId={assetId} />
+            ) : (
+              <BargeTowRow bargeId={assetId} onVesselPress={onOpenAsset} />
+            )}
+            <PositionRows entry={entry} />
+          </ListGroup>
+          <Button label="Open details" onPress={() => onOpenAsset(entry.asset)} />
+        </>
+      ) : (
+        <DeletedAssetMessage />
+      )}
+    </ContentSheet>
+  );
+}

@@ -1,0 +1,86 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { Pressable, StyleSheet, useColorScheme, View } from 'react-native';
+
+import { usePalette } from '../../../hooks/usePalette';
+import { useServices } from '../../../hooks/useServices';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { useAppSelector } from '../../../redux/hooks';
+import type { MapViewHandle } from '../../../services/mapTypes';
+import { selectNow } from '../../clock/slice';
+import type { AssetLocation, FleetEntry } from '../../fleet/entries';
+import { selectAssignments, selectStaleMinutes } from '../../fleet/selectors';
+import { createCluster } from '../clusters';
+import { buildMarker } from '../markers';
+import { getTrackCoordinates } from '../track';
+import { frameCoordinates } from '../viewport';
+import { toMapViewMarker } from './mapViewMarkers';
+
+/** The mini map of Asset Detail. A tap shows the position on the Fleet Map. */
+export function TrackMap({
+  entry,
+  location,
+}: {
+  entry: FleetEntry;
+  location: AssetLocation;
+}): ReactElement {
+  const { MapView } = useServices();
+  const navigation = useAppNavigation();
+  const palette = usePalette();
+  const isDark = useColorScheme() === 'dark';
+  const mapRef = useRef<MapViewHandle>(null);
+  const nowMs = useAppSelector(selectNow);
+  const staleMinutes = useAppSelector(selectStaleMinutes);
+  const tracks = useAppSelector(state => state.cache.tables.tracks);
+  const assignments = useAppSelector(selectAssignments);
+
+  const { lat, lon, reported_at: reportedAt } = location.position;
+  const coordinates = getTrackCoordinates(
+    entry.asset,
+    location.position,
+    { tracks, assignments },
+    nowMs,
+  );
+  const { west, south, east, north } = frameCoordinates(coordinates);
+  const cluster = createCluster({
+    ...location,
+    id: entry.asset.id,
+    reportedAtMs: Date.parse(reportedAt),
+    entries: [entry],
+  });
+
+  useEffect(
+    () => mapRef.current?.showBounds({ west, south, east, north }),
+    [west, south, east, north],
+  );
+
+  return (
+    <Pressable
+      role="button"
+      aria-label="Show on the fleet map"
+      onPress={() =>
+        navigation.navigate('MapTab', {
+          screen: 'FleetMap',
+          params: { focus: { lat, lon } },
+          pop: true,
+        })
+      }
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <View style={styles.map}>
+        <MapView
+          ref={mapRef}
+          initialBounds={{ west, south, east, north }}
+          markers={[toMapViewMarker(buildMarker(cluster, nowMs, staleMinutes), isDark)]}
+          track={{ coordinates, color: palette.primary }}
+          isDark={isDark}
+          isInteractive={false}
+        />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 220, pointerEvents: 'none' },
+  pressed: { opacity: 0.7 },
+});

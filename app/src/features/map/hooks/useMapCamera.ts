@@ -1,0 +1,55 @@
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { Bounds, Coordinate } from '@towboard/domain';
+
+import { useAppSelector } from '../../../redux/hooks';
+import type { MapViewHandle } from '../../../services/mapTypes';
+import { selectGroups } from '../../fleet/selectors';
+import { createViewport, frameCoordinates, type Viewport } from '../viewport';
+
+interface MapCamera {
+  mapRef: RefObject<MapViewHandle | null>;
+  initialBounds: Bounds;
+  viewport: Viewport;
+  handleViewportChange: (bounds: Bounds) => void;
+  showBounds: (bounds: Bounds) => void;
+  showFleet: () => void;
+}
+
+/** Fits the map to the fleet's first positions, or to `focus`. No later sync moves it. */
+export function useMapCamera(focus: Coordinate | undefined): MapCamera {
+  const { width } = useWindowDimensions();
+  const groups = useAppSelector(selectGroups);
+  const hasPositions = groups.length > 0;
+  const mapRef = useRef<MapViewHandle>(null);
+  const wasFitted = useRef(hasPositions);
+  const [initialBounds] = useState(getFleetBounds);
+  const [viewport, setViewport] = useState(() => createViewport(initialBounds, width));
+
+  function getFleetBounds(): Bounds {
+    return frameCoordinates(groups.map(group => group.position));
+  }
+
+  function showFleet(): void {
+    wasFitted.current = hasPositions;
+    mapRef.current?.showBounds(getFleetBounds());
+  }
+
+  const handleFirstPositions = useEffectEvent(showFleet);
+  useEffect(() => {
+    if (hasPositions && !wasFitted.current) handleFirstPositions();
+  }, [hasPositions]);
+  useEffect(() => {
+    if (focus) mapRef.current?.showBounds(frameCoordinates([focus]));
+  }, [focus]);
+
+  return {
+    mapRef,
+    initialBounds,
+    viewport,
+    handleViewportChange: bounds => setViewport(createViewport(bounds, width)),
+    showBounds: bounds => mapRef.current?.showBounds(bounds),
+    showFleet,
+  };
+}

@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+
+import type { Coordinate } from '@towboard/domain';
+
+import { useServices } from '../../../hooks/useServices';
+import type { Services } from '../../../services/types';
+import { readEntry, writeEntries } from '../../../storage/entries';
+
+const PROMPTED_KEY = 'location-prompted';
+
+/** The flag is written first: without working storage, no prompt is better than one at each start. */
+async function requestPermissionOnce({ storage, location }: Services): Promise<void> {
+  if (await readEntry(storage, PROMPTED_KEY)) return;
+  await writeEntries(storage, { [PROMPTED_KEY]: 'true' });
+  await location.requestPermission();
+}
+
+/** Lives in component state only, so it is never stored or sent. Null without the permission. */
+export function useUserLocation(): Coordinate | null {
+  const services = useServices();
+  const isFocused = useIsFocused();
+  const [isForeground, setIsForeground] = useState(true);
+  const [isPromptSettled, setIsPromptSettled] = useState(false);
+  const [coordinate, setCoordinate] = useState<Coordinate | null>(null);
+  const shouldWatch = isPromptSettled && isFocused && isForeground;
+
+  useEffect(() => services.lifecycle.subscribe(setIsForeground), [services]);
+  useEffect(() => {
+    void Promise.allSettled([requestPermissionOnce(services)]).then(() => setIsPromptSettled(true));
+  }, [services]);
+  useEffect(
+    () => (shouldWatch ? services.location.watchLocation(setCoordinate) : undefined),
+    [services, shouldWatch],
+  );
+
+  return coordinate;
+}

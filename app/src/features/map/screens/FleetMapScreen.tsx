@@ -1,0 +1,169 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type Asset, searchItems } from '@towboard/domain';
+
+import { FloatingCard } from '../../../components/FloatingCard';
+import { IconButton } from '../../../components/IconButton';
+import { SearchField } from '../../../components/SearchField';
+import { ListSheet } from '../../../components/Sheet';
+import { formatQuantity } from '../../../formatting';
+import { useSearchText } from '../../../hooks/useSearchText';
+import { useServices } from '../../../hooks/useServices';
+import { useOpenAsset } from '../../../navigation/hooks';
+import type { ScreenProps } from '../../../navigation/types';
+import { useAppSelector } from '../../../redux/hooks';
+import { AssetList } from '../../fleet/components/AssetList';
+import { type FleetEntry, getEntryLocation } from '../../fleet/entries';
+import { listGroupEntries } from '../../fleet/groups';
+import { type PositionStatus, selectEntries, selectVesselPositions } from '../../fleet/selectors';
+import { SyncBanner } from '../../sync/components/SyncBanner';
+import { getExpansionBounds } from '../clusters';
+import { Legend } from '../components/Legend';
+import { MapResults } from '../components/MapResults';
+import { createUserMarker, toMapViewMarker } from '../components/mapViewMarkers';
+import { QuickView } from '../components/QuickView';
+import { useMapCamera } from '../hooks/useMapCamera';
+import { useUserLocation } from '../hooks/useUserLocation';
+import { selectMarkers } from '../selectors';
+import { frameAboveSheet, frameCoordinates } from '../viewport';
+
+const CONTROL_MARGIN = 12;
+
+type OpenSheet = { assetId: string } | { entries: FleetEntry[] } | null;
+
+export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement {
+  const { MapView } = useServices();
+  const openAsset = useOpenAsset();
+  const insets = useSafeAreaInsets();
+  const isDark = useColorScheme() === 'dark';
+  const search = useSearchText();
+  const userLocation = useUserLocation();
+  const camera = useMapCamera(route.params?.focus);
+  const [statusFilter, setStatusFilter] = useState<PositionStatus | null>(null);
+  const [sheet, setSheet] = useState<OpenSheet>(null);
+
+  // A search looks through the whole fleet, so a forgotten filter cannot hide its match.
+  const options = useMemo(
+    () => ({
+      query: search.query,
+      statusFilter: search.query ? null : statusFilter,
+      viewport: camera.viewport,
+    }),
+    [search.query, statusFilter, camera.viewport],
+  );
+  const entries = useAppSelector(selectEntries);
+  const vesselPositions = useAppSelector(selectVesselPositions);
+  const markers = useAppSelector(state => selectMarkers(state, options));
+  const fleetMarkers = useMemo(
+    () => markers.map(marker => toMapViewMarker(marker, isDark)),
+    [markers, isDark],
+  );
+
+  function showAsset(asset: Asset): void {
+    const entry = entries.find(candidate => candidate.asset.id === asset.id);
+    const location = entry && getEntryLocation(entry, vesselPositions);
+    if (location) camera.showBounds(frameAboveSheet(location.position));
+    setSheet({ assetId: asset.id });
+  }
+
+  function showFirstMatch(): void {
+    const [match] = searchItems(entries, search.text);
+    if (match) showAsset(match.asset);
+  }
+
+  function handleMarkerPress(markerId: string): void {
+    const marker = markers.find(({ id }) => id === markerId);
+    if (!marker) return;
+    const expansionBounds = getExpansionBounds(marker.cluster);
+    if (expansionBounds) camera.showBounds(expansionBounds);
+    else if (marker.assetId) setSheet({ assetId: marker.assetId });
+    else setSheet({ entries: listGroupEntries(marker.cluster.groups) });
+  }
+
+  function handleFilterChange(filter: PositionStatus | null): void {
+    search.setText('');
+    setStatusFilter(filter);
+  }
+
+  function openAssetDetail(asset: Asset): void {
+    setSheet(null);
+    openAsset(asset);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <MapView
+        ref={camera.mapRef}
+        initialBounds={camera.initialBounds}
+        markers={userLocation ? [createUserMarker(userLocation), ...fleetMarkers] : fleetMarkers}
+        isDark={isDark}
+        isInteractive
+        onViewportChange={camera.handleViewportChange}
+        onMarkerPress={handleMarkerPress}
+      />
+      <View style={[styles.controls, { top: insets.top + CONTROL_MARGIN }]}>
+        <FloatingCard>
+          <SearchField label="Find a barge or vessel" search={search} onSubmit={showFirstMatch} />
+        </FloatingCard>
+        <SyncBanner isFloating />
+        {!sheet && <MapResults options={options} onAssetPress={showAsset} />}
+      </View>
+      <View style={[styles.controls, styles.bottomControls]}>
+        <View style={styles.buttons}>
+          {userLocation && (
+            <IconButton
+              isFloating
+              icon="crosshairs-gps"
+              label="Go to my location"
+              onPress={() => camera.showBounds(frameCoordinates([userLocation]))}
+            />
+          )}
+          <IconButton
+            isFloating
+            icon="fit-to-screen-outline"
+            label="Fit the fleet"
+            onPress={camera.showFleet}
+          />
+        </View>
+        {entries.length > 0 && (
+          <Legend filter={options.statusFilter} onFilterChange={handleFilterChange} />
+        )}
+      </View>
+      {sheet && 'assetId' in sheet && (
+        <QuickView
+          assetId={sheet.assetId}
+          onOpenAsset={openAssetDetail}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet && 'entries' in sheet && (
+        <ListSheet
+          title={`${formatQuantity(sheet.entries.length, 'asset')} here`}
+          onClose={() => setSheet(null)}
+        >
+          <AssetList
+            isInSheet
+            entries={sheet.entries}
+            onPress={({ id }) => setSheet({ assetId: id })}
+          />
+        </ListSheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  controls: {
+    position: 'absolute',
+    left: CONTROL_MARGIN,
+    right: CONTROL_MARGIN,
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+  // The platform's map draws its logo and legal link along the bottom edge, and they must stay visible.
+  bottomControls: { bottom: 34 },
+  buttons: { alignSelf: 'flex-end', gap: 8 },
+});

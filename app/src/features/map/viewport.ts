@@ -1,0 +1,59 @@
+import { type Bounds, type Coordinate, getBounds } from '@towboard/domain';
+
+export interface Viewport {
+  bounds: Bounds;
+  /** The Web Mercator zoom level, rounded down. */
+  zoom: number;
+}
+
+export const TILE_SIZE_DP = 256;
+const MAX_ZOOM = 20;
+
+/** The Mississippi River system, shown until the fleet has a position. */
+export const DEFAULT_BOUNDS: Bounds = { west: -96, south: 28.5, east: -82, north: 45 };
+
+/** About three miles: a vessel with the river around it. */
+const DEFAULT_MIN_SPAN_DEGREES = 0.05;
+
+/** Keeps the markers at the edge, and their labels, clear of the map's controls. */
+const FRAME_MARGIN_RATIO = 0.25;
+
+export function createViewport(bounds: Bounds, widthDp: number): Viewport {
+  const zoom = Math.floor(
+    Math.log2((360 * widthDp) / (TILE_SIZE_DP * (bounds.east - bounds.west))),
+  );
+  return { bounds, zoom: Math.min(Math.max(zoom, 0), MAX_ZOOM) };
+}
+
+export function expandBounds(bounds: Bounds, marginRatio: number, minSpanDegrees = 0): Bounds {
+  function getMargin(span: number): number {
+    return Math.max(span * marginRatio, (minSpanDegrees - span) / 2);
+  }
+
+  const lonMargin = getMargin(bounds.east - bounds.west);
+  const latMargin = getMargin(bounds.north - bounds.south);
+  return {
+    west: Math.max(bounds.west - lonMargin, -180),
+    east: Math.min(bounds.east + lonMargin, 180),
+    south: Math.max(bounds.south - latMargin, -90),
+    north: Math.min(bounds.north + latMargin, 90),
+  };
+}
+
+/** Bounds that show all of `coordinates` with a margin. */
+export function frameCoordinates(
+  coordinates: readonly Coordinate[],
+  minSpanDegrees = DEFAULT_MIN_SPAN_DEGREES,
+): Bounds {
+  const bounds = getBounds(coordinates);
+  return bounds ? expandBounds(bounds, FRAME_MARGIN_RATIO, minSpanDegrees) : DEFAULT_BOUNDS;
+}
+
+export function containsCoordinate(bounds: Bounds, { lat, lon }: Coordinate): boolean {
+  return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
+}
+
+/** Bounds that put `coordinate` in the upper part of the map, clear of the quick view. */
+export function frameAboveSheet({ lat, lon }: Coordinate): Bounds {
+  return frameCoordinates([{ lat: lat - DEFAULT_MIN_SPAN_DEGREES / 4, lon }]);
+}

@@ -1,0 +1,17 @@
+import type { Invite, Role } from '@towboard/domain';
+
+import type { AppThunk } from '../../redux/types';
+import { syncRequested } from '../sync/slice';
+
+// These need a connection: an admin must know at once whether someone has access.
+
+export function createInvite(role: Role): AppThunk<Promise<Invite>> {
+  return (_dispatch, _getState, { api }) => api.createInvite(role);
+}
+
+export function removeMember(memberId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api }) => {
+    await api.deleteMember(memberId);
+    dispatch(syncRequested());
+  };
+}

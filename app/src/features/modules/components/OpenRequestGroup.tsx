@@ -1,0 +1,54 @@
+import { type ReactElement, useState } from 'react';
+
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { formatTime } from '../../../formatting';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { selectNow } from '../../clock/slice';
+import type { OpenModuleRequest } from '../selectors';
+import { withdrawModuleRequest } from '../thunks';
+
+const EXPLANATIONS: Record<OpenModuleRequest['status'], string> = {
+  accepted: 'The vendor has your company’s request.',
+  waiting: 'It’s on this phone, and goes out when there’s a signal.',
+  needs_attention: 'It couldn’t be sent. Retry it on the Sync screen.',
+};
+
+export function OpenRequestGroup({ request }: { request: OpenModuleRequest }): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const nowMs = useAppSelector(selectNow);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const verb = request.status === 'accepted' ? 'Requested' : 'Saved';
+
+  return (
+    <>
+      <ListGroup header="Your company’s request">
+        <ListRow
+          label={`${verb} ${formatTime(request.created_at, nowMs)}`}
+          detail={EXPLANATIONS[request.status]}
+        />
+        {request.status === 'needs_attention' && (
+          <ListRow label="Open Sync" hasChevron onPress={() => navigation.navigate('Sync')} />
+        )}
+        <ListRow
+          label="Withdraw request"
+          labelColor="error"
+          onPress={() => setIsConfirming(true)}
+        />
+      </ListGroup>
+      {isConfirming && (
+        <ConfirmDialog
+          title="Withdraw this request?"
+          message="It’s withdrawn for your whole company, and its contact detail is deleted."
+          confirmLabel="Withdraw"
+          isDestructive
+          onConfirm={() => dispatch(withdrawModuleRequest(request))}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { formatCount, LOST_AFTER_HOURS } from '@towboard/domain';
+
+import { Button } from '../../../components/Button';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { useAppSelector } from '../../../redux/hooks';
+import { ASSET_TILES, STATUS_STYLES } from '../../fleet/appearance';
+import {
+  type PositionStatus,
+  selectStaleMinutes,
+  selectStatusCounts,
+  selectTypeCounts,
+} from '../../fleet/selectors';
+
+/** What the AIS tracking module does for this workspace, from the cache. */
+export function TrackingFigures(): ReactElement {
+  const navigation = useAppNavigation();
+  const typeCounts = useAppSelector(selectTypeCounts);
+  const statusCounts = useAppSelector(selectStatusCounts);
+  const staleMinutes = useAppSelector(selectStaleMinutes);
+
+  function renderStatus(status: PositionStatus, detail: string): ReactElement {
+    return (
+      <ListRow
+        label={STATUS_STYLES[status].label}
+        labelVariant="strong"
+        labelColor={status}
+        detail={detail}
+        value={formatCount(statusCounts[status])}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Button
+        label="Open the map"
+        onPress={() => navigation.navigate('MapTab', { screen: 'FleetMap', pop: true })}
+      />
+      <ListGroup header="Your fleet">
+        <ListRow tile={ASSET_TILES.vessel} label="Vessels" value={formatCount(typeCounts.vessel)} />
+        <ListRow tile={ASSET_TILES.barge} label="Barges" value={formatCount(typeCounts.barge)} />
+        <ListRow
+          tile={{ icon: 'link-variant', tint: 'blue' }}
+          label="Barges in tow"
+          value={formatCount(typeCounts.bargeInTow)}
+        />
+      </ListGroup>
+      <ListGroup header="Positions">
+        {renderStatus('fresh', `Up to ${staleMinutes} min old`)}
+        {renderStatus('stale', `Up to ${LOST_AFTER_HOURS} hours old`)}
+        {renderStatus('lost', `More than ${LOST_AFTER_HOURS} hours old`)}
+        {renderStatus('unknown', 'Not on the map yet')}
+      </ListGroup>
+    </>
+  );
+}

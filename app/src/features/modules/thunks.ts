@@ -1,0 +1,38 @@
+import { v7 as generateUuid } from 'uuid';
+
+import { getModule, type ModuleId } from '@towboard/domain';
+
+import type { AppThunk } from '../../redux/types';
+import { getModuleKey } from '../queue/dependencies';
+import { enqueueChanges } from '../queue/thunks';
+import type { ChangeDraft } from '../queue/types';
+import type { OpenModuleRequest } from './selectors';
+
+export function requestModules(
+  moduleIds: readonly ModuleId[],
+  contactInfo: string,
+): AppThunk<Promise<void>> {
+  return enqueueChanges(
+    moduleIds.map(moduleId => ({
+      entity: 'module_interest',
+      op: 'create',
+      payload: { id: generateUuid(), module: moduleId, contact_info: contactInfo || undefined },
+      description: `Request contact about ${getModule(moduleId).name}`,
+    })),
+  );
+}
+
+/**
+ * Removes an unsent request, and its contact detail, from the queue. The withdrawal is sent even
+ * then, because the request may have reached the server without its reply reaching the phone.
+ */
+export function withdrawModuleRequest(request: OpenModuleRequest): AppThunk<Promise<void>> {
+  const draft: ChangeDraft = {
+    entity: 'module_interest',
+    op: 'delete',
+    payload: { id: request.id, module: request.module },
+    description: `Withdraw the request about ${getModule(request.module).name}`,
+    providedKeys: [getModuleKey(request.module)],
+  };
+  return enqueueChanges([draft], request.changeId);
+}

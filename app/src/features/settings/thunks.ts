@@ -1,0 +1,23 @@
+import type { AppThunk } from '../../redux/types';
+import { toastQueued } from '../overlays/slice';
+import { enqueueChanges } from '../queue/thunks';
+
+export function setStaleMinutes(staleMinutes: number): AppThunk<Promise<void>> {
+  return enqueueChanges([
+    {
+      entity: 'workspace',
+      op: 'update',
+      payload: { stale_minutes: staleMinutes },
+      description: `Set the stale threshold to ${staleMinutes} min`,
+    },
+  ]);
+}
+
+export function sendFeedback(payload: { id: string; body: string }): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(
+      enqueueChanges([{ entity: 'feedback', op: 'create', payload, description: 'Send feedback' }]),
+    );
+    dispatch(toastQueued('Thank you. Your feedback goes out with the next sync.'));
+  };
+}

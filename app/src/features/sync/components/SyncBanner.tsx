@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Icon, type IconName } from '../../../components/Icon';
+import { HEADER_MAX_FONT_SCALE } from '../../../components/ScreenHeader';
+import { usePalette } from '../../../hooks/usePalette';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { CORNER_RADIUS, FLOATING_SHADOW } from '../../../theme';
+import { type BannerContent, selectBannerContent } from '../bannerContent';
+import { runManualSync } from '../thunks';
+
+const ICONS: Record<BannerContent['kind'], IconName> = {
+  paused: 'pause-circle',
+  offline: 'cloud-off-outline',
+  failed: 'alert-circle',
+  working: 'sync',
+};
+
+export function SyncBanner({ isFloating }: { isFloating?: boolean }): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const palette = usePalette();
+  const content = useAppSelector(selectBannerContent, shallowEqual);
+  if (!content) return null;
+  return (
+    <View
+      style={[
+        styles.banner,
+        isFloating && styles.floating,
+        { backgroundColor: palette.primaryContainer },
+      ]}
+    >
+      <Icon name={ICONS[content.kind]} color={content.kind === 'failed' ? 'error' : 'primary'} />
+      <View accessible aria-live="polite" style={styles.text}>
+        <AppText variant="strong" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+          {content.title}
+        </AppText>
+        <AppText variant="small" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+          {content.detail}
+        </AppText>
+      </View>
+      {content.actionLabel && (
+        <Button
+          label={content.actionLabel}
+          variant="plain"
+          maxFontScale={HEADER_MAX_FONT_SCALE}
+          onPress={() => dispatch(runManualSync())}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 12,
+    borderRadius: CORNER_RADIUS,
+  },
+  floating: { boxShadow: FLOATING_SHADOW },
+  text: { flex: 1, paddingLeft: 10, paddingVertical: 8 },
+});

@@ -1,0 +1,47 @@
+import { v7 as generateUuid } from 'uuid';
+
+import type { Asset, Position } from '@towboard/domain';
+
+import type { AppThunk, RootState } from '../../redux/types';
+import { type FleetEntry, getFollowedId } from '../fleet/entries';
+import { selectVesselPositions } from '../fleet/selectors';
+import { enqueueChanges } from '../queue/thunks';
+import type { ChangeDraft } from '../queue/types';
+
+/** Where `barges` stay if they leave their tows now: their vessels' cached positions. */
+export function getReleasePositions(state: RootState, barges: readonly FleetEntry[]): Position[] {
+  return barges.flatMap(barge => {
+    const position = selectVesselPositions(state).get(getFollowedId(barge));
+    return position ? { ...position, asset_id: barge.asset.id } : [];
+  });
+}
+
+/** Picks `barges` up, or transfers them from their present tows. */
+export function assignBarges(
+  barges: readonly FleetEntry[],
+  vessel: Asset,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const drafts = barges.map((barge): ChangeDraft => ({
+      entity: 'tow_assignment',
+      op: 'create',
+      payload: { id: generateUuid(), barge_id: barge.asset.id, vessel_id: vessel.id },
+      description: `Assign ${barge.asset.number} to ${vessel.number}`,
+      lastKnownPositions: getReleasePositions(getState(), [barge]),
+    }));
+    return dispatch(enqueueChanges(drafts));
+  };
+}
+
+export function dropBarges(barges: readonly FleetEntry[], vessel: Asset): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const drafts = barges.map((barge): ChangeDraft => ({
+      entity: 'tow_release',
+      op: 'create',
+      payload: { barge_id: barge.asset.id, vessel_id: vessel.id },
+      description: `Drop ${barge.asset.number} from ${vessel.number}`,
+      lastKnownPositions: getReleasePositions(getState(), [barge]),
+    }));
+    return dispatch(enqueueChanges(drafts));
+  };
+}

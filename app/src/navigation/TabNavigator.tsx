@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { Icon, type IconName } from '../components/Icon';
+import { AssetDetailScreen } from '../features/fleet/screens/AssetDetailScreen';
+import { FleetListScreen } from '../features/fleet/screens/FleetListScreen';
+import { FleetMapScreen } from '../features/map/screens/FleetMapScreen';
+import { MembersScreen } from '../features/members/screens/MembersScreen';
+import { ModuleScreen } from '../features/modules/screens/ModuleScreen';
+import { ModulesScreen } from '../features/modules/screens/ModulesScreen';
+import { selectChangesNeedingAttention } from '../features/queue/selectors';
+import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { SyncScreen } from '../features/sync/screens/SyncScreen';
+import { formatQuantity } from '../formatting';
+import { usePalette } from '../hooks/usePalette';
+import { useAppSelector } from '../redux/hooks';
+import { FONTS, TAB_BAR_HEIGHT } from '../theme';
+import type { TabParams, TabStackParams } from './types';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+const Stack = createNativeStackNavigator<TabStackParams>();
+
+function MapStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="FleetMap" component={FleetMapScreen} />
+      <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
+    </Stack.Navigator>
+  );
+}
+
+function FleetStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="FleetList" component={FleetListScreen} />
+      <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
+    </Stack.Navigator>
+  );
+}
+
+function SettingsStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="Modules" component={ModulesScreen} />
+      <Stack.Screen name="Module" component={ModuleScreen} />
+    </Stack.Navigator>
+  );
+}
+
+function getTabOptions(
+  title: string,
+  icon: IconName,
+  attentionCount = 0,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => <Icon name={icon} color={focused ? 'primary' : 'secondaryText'} />,
+    tabBarBadge: attentionCount || undefined,
+    tabBarAccessibilityLabel:
+      attentionCount > 0
+        ? `${title}, ${formatQuantity(attentionCount, 'change')} needing attention`
+        : title,
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const attentionCount = useAppSelector(state => selectChangesNeedingAttention(state).length);
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarLabelStyle: styles.label,
+        tabBarAllowFontScaling: false,
+        tabBarActiveBackgroundColor: palette.primaryContainer,
+        tabBarInactiveTintColor: palette.secondaryText,
+        tabBarBadgeStyle: { color: palette.onFill, fontFamily: FONTS.semiBold },
+      }}
+    >
+      <Tabs.Screen name="MapTab" component={MapStack} options={getTabOptions('Map', 'map')} />
+      <Tabs.Screen
+        name="FleetTab"
+        component={FleetStack}
+        options={getTabOptions('Fleet', 'ferry')}
+      />
+      <Tabs.Screen
+        name="SettingsTab"
+        component={SettingsStack}
+        options={getTabOptions('Settings', 'cog', attentionCount)}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontFamily: FONTS.semiBold, fontWeight: 'normal', fontSize: 12 },
+});
