@@ -1,0 +1,139 @@
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { createPortal } from 'react-dom';
+import L from 'leaflet';
+import { feature } from 'topojson-client';
+import statesJson from 'us-atlas/states-10m.json?raw';
+
+import type { MapViewMarker, MapViewProps } from '@towboard/app/services/mapTypes';
+import type { Bounds } from '@towboard/domain';
+
+const STATE_OUTLINES = feature(JSON.parse(statesJson), 'states');
+const LIGHT_COLORS = { water: '#B9D6EE', land: '#E9EDE4', border: '#8FB0CF' };
+const DARK_COLORS = { water: '#0E1B2C', land: '#252D38', border: '#4A6480' };
+
+function toLeafletBounds({ west, south, east, north }: Bounds): L.LatLngBounds {
+  return L.latLngBounds([south, west], [north, east]);
+}
+
+function PreviewMarker({
+  map,
+  marker,
+  onPress,
+}: {
+  map: L.Map;
+  marker: MapViewMarker;
+  onPress: () => void;
+}): ReactElement {
+  const { width, height, zIndex } = marker;
+  const { lat, lon } = marker.coordinate;
+  const [element] = useState(() => document.createElement('div'));
+  useEffect(() => {
+    const icon = L.divIcon({ html: element, className: '', iconSize: [width, height] });
+    const layer = L.marker([lat, lon], {
+      icon,
+      keyboard: false,
+      zIndexOffset: zIndex * 1000,
+    }).addTo(map);
+    return () => void layer.remove();
+  }, [map, element, lat, lon, width, height, zIndex]);
+  return createPortal(
+    <div role="button" aria-label={marker.accessibilityLabel} onClick={onPress}>
+      {marker.view}
+    </div>,
+    element,
+  );
+}
+
+/** Draws state outlines from a package, so that the preview loads no hosted tiles. */
+export function PreviewMap(props: MapViewProps): ReactElement {
+  const { ref, markers, track, isDark, onMarkerPress } = props;
+  const containerRef = useRef<HTMLDivElement>(null);
+  const requestedBounds = useRef<Bounds | null>(props.initialBounds);
+  const [map, setMap] = useState<L.Map | null>(null);
+  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+
+  /** A map in a hidden tab has no size, so the requested bounds wait until it is shown. */
+  function applyRequestedBounds(target: L.Map | null): void {
+    if (!target?.getContainer().clientWidth) return;
+    target.invalidateSize();
+    if (requestedBounds.current)
+      target.fitBounds(toLeafletBounds(requestedBounds.current), { animate: false });
+    requestedBounds.current = null;
+  }
+
+  const reportViewport = useEffectEvent((bounds: L.LatLngBounds) => {
+    props.onViewportChange?.({
+      west: bounds.getWest(),
+      south: bounds.getSouth(),
+      east: bounds.getEast(),
+      north: bounds.getNorth(),
+    });
+  });
+
+  useEffect(() => {
+    if (!containerRef.current) return undefined;
+    const options = {
+      zoomControl: false,
+      attributionControl: false,
+      trackResize: false,
+      zoomSnap: 0,
+      maxZoom: 20,
+    };
+    const createdMap = L.map(containerRef.current, options);
+    createdMap.on('moveend', () => reportViewport(createdMap.getBounds()));
+    const observer = new ResizeObserver(() => applyRequestedBounds(createdMap));
+    observer.observe(containerRef.current);
+    setMap(createdMap);
+    return () => {
+      observer.disconnect();
+      createdMap.remove();
+    };
+  }, []);
+
+  useImperativeHandle(ref, () => ({
+    showBounds(bounds) {
+      requestedBounds.current = bounds;
+      applyRequestedBounds(map);
+    },
+  }));
+
+  useEffect(() => {
+    const style = { color: colors.border, weight: 1.5, fillColor: colors.land, fillOpacity: 1 };
+    const layer =
+      map && L.geoJSON(STATE_OUTLINES, { style, interactive: false, pane: 'tilePane' }).addTo(map);
+    return () => void layer?.remove();
+  }, [map, colors]);
+
+  useEffect(() => {
+    if (!map || !track) return undefined;
+    const layer = L.polyline(
+      track.coordinates.map(({ lat, lon }) => [lat, lon]),
+      { color: track.color },
+    ).addTo(map);
+    return () => void layer.remove();
+  }, [map, track]);
+
+  return (
+    <div
+      ref={containerRef}
+      style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.water }}
+    >
+      {map &&
+        markers.map(marker => (
+          <PreviewMarker
+            key={marker.id}
+            map={map}
+            marker={marker}
+            onPress={() => onMarkerPress?.(marker.id)}
+          />
+        ))}
+    </div>
+  );
+}

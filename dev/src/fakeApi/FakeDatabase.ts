@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Request } from 'express';
+
+import {
+  type Account,
+  type Member,
+  type MembershipReply,
+  type Permission,
+  type Role,
+  type StoredInvite,
+  toTimestamp,
+  type User,
+} from '@towboard/domain';
+import { authorizeMember } from '@towboard/server/auth/authorization';
+import { getBearerToken } from '@towboard/server/auth/tokens';
+import { ApiError } from '@towboard/server/http/errors';
+
+import type { FakeWorkspace } from './FakeWorkspace';
+
+export class FakeDatabase {
+  readonly usersByToken = new Map<string, User>();
+  readonly workspaces = new Map<string, FakeWorkspace>();
+  readonly invites = new Map<string, StoredInvite>();
+
+  getWorkspace(workspaceId: string): FakeWorkspace {
+    const workspace = this.workspaces.get(workspaceId);
+    if (!workspace) throw new Error(`No workspace has the id ${workspaceId}`);
+    return workspace;
+  }
+
+  findMember(user: User): Member | null {
+    const members = [...this.workspaces.values()].flatMap(workspace => workspace.members);
+    return members.find(member => member.user_id === user.id) ?? null;
+  }
+
+  requireAccount(request: Request): Account {
+    const user = this.usersByToken.get(getBearerToken(request));
+    if (!user) throw new ApiError('unauthenticated', 'The session has ended');
+    return { user, member: this.findMember(user) };
+  }
+
+  requireNonMember(request: Request): User {
+    const { user, member } = this.requireAccount(request);
+    if (member) throw new ApiError('already_a_member', 'The user already belongs to a workspace');
+    return user;
+  }
+
+  requireMember(
+    request: Request,
+    permission?: Permission,
+  ): { member: Member; workspace: FakeWorkspace } {
+    const member = authorizeMember(this.requireAccount(request).member, request, permission);
+    return { member, workspace: this.getWorkspace(member.workspace_id) };
+  }
+
+  addMember(workspace: FakeWorkspace, user: User, role: Role): MembershipReply {
+    const member = {
+      ...user,
+      id: randomUUID(),
+      workspace_id: workspace.id,
+      user_id: user.id,
+      role,
+      joined_at: toTimestamp(Date.now()),
+    };
+    workspace.members.push(member);
+    workspace.incrementRecordsVersion();
+    return { workspace: workspace.getRecord(), member, asset_count: workspace.fleet.assetCount };
+  }
+}

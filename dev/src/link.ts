@@ -1,0 +1,84 @@
+import { connect, createServer, type Socket } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { type Listener, listenOnLoopback } from './listen';
+
+const SEGMENT_BYTE_COUNT = 1460;
+
+export interface LinkProfile {
+  kilobitsPerSecond: number;
+  roundTripMs: number;
+}
+
+export const UNLIMITED_LINK: LinkProfile = { kilobitsPerSecond: Infinity, roundTripMs: 0 };
+
+export interface Link extends Listener {
+  /** Null takes the link down. */
+  setProfile(profile: LinkProfile | null): void;
+  /** Counts both directions. */
+  getByteCount(): number;
+}
+
+/** All connections share a direction's bandwidth. */
+interface Direction {
+  busyUntilMs: number;
+}
+
+/** A TCP proxy with limited bandwidth and added latency. It models no handshake and no packet loss. */
+export async function startLink(targetUrl: string, initialProfile = UNLIMITED_LINK): Promise<Link> {
+  const { hostname, port } = new URL(targetUrl);
+  const upload = { busyUntilMs: 0 };
+  const download = { busyUntilMs: 0 };
+  let profile: LinkProfile | null = initialProfile;
+  let byteCount = 0;
+
+  function forwardData(source: Socket, destination: Socket, direction: Direction): void {
+    let delivery = Promise.resolve();
+    source.on('data', data => {
+      const { kilobitsPerSecond, roundTripMs } = profile ?? UNLIMITED_LINK;
+      for (let offset = 0; offset < data.length; offset += SEGMENT_BYTE_COUNT) {
+        const segment = data.subarray(offset, offset + SEGMENT_BYTE_COUNT);
+        direction.busyUntilMs =
+          Math.max(direction.busyUntilMs, performance.now()) +
+          (segment.length * 8) / kilobitsPerSecond;
+        const arrivalMs = direction.busyUntilMs + roundTripMs / 2;
+        delivery = delivery.then(async () => {
+          if (destination.destroyed) return;
+          if (arrivalMs > performance.now()) await sleep(arrivalMs - performance.now());
+          byteCount += segment.length;
+          destination.write(segment);
+        });
+      }
+    });
+    source.on('close', () => void delivery.then(() => destination.destroySoon()));
+    source.on('error', () => destination.destroy());
+  }
+
+  const listener = await listenOnLoopback(
+    createServer({ noDelay: true }, client => {
+      if (!profile) {
+        client.destroy();
+        return;
+      }
+      const target = connect({ host: hostname, port: Number(port), noDelay: true });
+      forwardData(client, target, upload);
+      forwardData(target, client, download);
+    }),
+  );
+
+  function cutConnections(): void {
+    listener.cutConnections();
+    upload.busyUntilMs = 0;
+    download.busyUntilMs = 0;
+  }
+
+  return {
+    ...listener,
+    cutConnections,
+    getByteCount: () => byteCount,
+    setProfile(nextProfile) {
+      profile = nextProfile;
+      if (!profile) cutConnections();
+    },
+  };
+}

@@ -1,0 +1,108 @@
+import { EventEmitter } from 'node:events';
+
+import type { PickedFile, Services, Unsubscribe } from '@towboard/app/services/types';
+import type { Coordinate } from '@towboard/domain';
+
+import { MemoryStorage } from './MemoryStorage';
+
+export function createPickedFile(content: string | Buffer, name = 'fleet.csv'): PickedFile {
+  return { name, byteCount: Buffer.byteLength(content), readText: async () => content.toString() };
+}
+
+/** An in-memory phone for tests and benchmarks. Its fields set and record what the services do. */
+export class FakeDevice {
+  storage = new MemoryStorage();
+  token: string | null = null;
+  clockErrorMs = 0;
+  /** Who signs in at the identity provider. Null cancels the sign-in. */
+  userId: string | null;
+  /** Null denies the location permission. */
+  location: Coordinate | null = null;
+  locationPromptCount = 0;
+  fileToPick: PickedFile | null = null;
+  sharedText: string | null = null;
+  clipboardText: string | null = null;
+  private isOnline = true;
+  private readonly events = new EventEmitter();
+
+  constructor(userId: string | null) {
+    this.userId = userId;
+  }
+
+  setOnline(isOnline: boolean): void {
+    this.isOnline = isOnline;
+    this.events.emit('connectivity', isOnline);
+  }
+
+  setForeground(isForeground: boolean): void {
+    this.events.emit('lifecycle', isForeground);
+  }
+
+  /** Each call is a new start of the app. Like a killed process, the last one can write no more. */
+  createServices(apiUrl: string): Services {
+    this.storage = new MemoryStorage(this.storage.entries);
+    return {
+      apiUrl,
+      MapView: () => null,
+      storage: this.storage,
+      getDeviceTime: () => Date.now() + this.clockErrorMs,
+      tokenStore: {
+        getToken: async () => this.token,
+        setToken: async token => {
+          this.token = token;
+        },
+        clearToken: async () => {
+          this.token = null;
+        },
+      },
+      connectivity: {
+        subscribe: listener => {
+          listener(this.isOnline);
+          return this.addListener('connectivity', listener);
+        },
+        checkReachability: () => this.setOnline(this.isOnline),
+      },
+      lifecycle: { subscribe: listener => this.addListener('lifecycle', listener) },
+      location: {
+        requestPermission: async () => {
+          this.locationPromptCount += 1;
+          return this.location !== null;
+        },
+        watchLocation: listener => {
+          if (this.location) listener(this.location);
+          return () => undefined;
+        },
+      },
+      signInBrowser: {
+        requestAuthorization: async ({ nonce }) => {
+          if (this.userId === null) return null;
+          const code = JSON.stringify({ sub: this.userId, name: this.userId, nonce });
+          return {
+            code,
+            codeVerifier: 'verifier',
+            redirectUri: 'com.towboard.app:/oauth/callback',
+          };
+        },
+      },
+      filePicker: { pickFile: async () => this.fileToPick },
+      sharing: {
+        shareText: async text => {
+          this.sharedText = text;
+        },
+        shareCsvFile: async (_fileName, content) => {
+          this.sharedText = content;
+        },
+        copyText: text => {
+          this.clipboardText = text;
+        },
+      },
+    };
+  }
+
+  private addListener(eventName: string, listener: (value: boolean) => void): Unsubscribe {
+    this.events.on(eventName, listener);
+    return () => {
+      this.events.off(eventName, listener);
+    };
+  }
+}

@@ -1,0 +1,111 @@
+import { v7 as generateUuid } from 'uuid';
+
+import {
+  type AssetChange,
+  type AssetEdit,
+  type Change,
+  MINUTE_MS,
+  type Position,
+  type Timestamp,
+  toTimestamp,
+} from '@towboard/domain';
+
+export type AssetPayload = AssetChange<'create'>['payload'];
+export type JsonReport = Omit<Position, 'asset_id'>;
+
+type Identified = { id: string };
+
+let sequenceNumber = 0;
+
+export function getTimeAgo(minutes: number): Timestamp {
+  return toTimestamp(Date.now() - minutes * MINUTE_MS);
+}
+
+export function buildBarge(fields: Partial<AssetPayload> = {}): AssetPayload {
+  sequenceNumber += 1;
+  return { id: generateUuid(), type: 'barge', number: `BARGE-${sequenceNumber}`, ...fields };
+}
+
+export function buildVessel(fields: Partial<AssetPayload> = {}): AssetPayload {
+  sequenceNumber += 1;
+  return {
+    id: generateUuid(),
+    type: 'vessel',
+    number: `VESSEL-${sequenceNumber}`,
+    mmsi: String(368_000_000 + sequenceNumber),
+    ...fields,
+  };
+}
+
+/** Barges numbered B-1, B-2 and so on. */
+export function buildBarges(count: number): AssetPayload[] {
+  return Array.from({ length: count }, (_, index) => buildBarge({ number: `B-${index + 1}` }));
+}
+
+function buildEnvelope(createdAt = getTimeAgo(0)): Pick<Change, 'id' | 'created_at'> {
+  return { id: generateUuid(), created_at: createdAt };
+}
+
+export function buildAssetCreate(payload: AssetPayload, createdAt?: Timestamp): Change {
+  return { ...buildEnvelope(createdAt), entity: 'asset', op: 'create', payload };
+}
+
+export function buildAssetUpdate(
+  { id }: Identified,
+  edit: AssetEdit,
+  createdAt?: Timestamp,
+): Change {
+  return { ...buildEnvelope(createdAt), entity: 'asset', op: 'update', payload: { id, ...edit } };
+}
+
+export function buildAssetDelete({ id }: Identified, createdAt?: Timestamp): Change {
+  return { ...buildEnvelope(createdAt), entity: 'asset', op: 'delete', payload: { id } };
+}
+
+export function buildAssignment(
+  barge: Identified,
+  vessel: Identified,
+  createdAt?: Timestamp,
+  id = generateUuid(),
+): Change {
+  return {
+    ...buildEnvelope(createdAt),
+    entity: 'tow_assignment',
+    op: 'create',
+    payload: { id, barge_id: barge.id, vessel_id: vessel.id },
+  };
+}
+
+export function buildRelease(barge: Identified, vessel: Identified, createdAt?: Timestamp): Change {
+  return {
+    ...buildEnvelope(createdAt),
+    entity: 'tow_release',
+    op: 'create',
+    payload: { barge_id: barge.id, vessel_id: vessel.id },
+  };
+}
+
+export function buildThresholdUpdate(staleMinutes: number, createdAt?: Timestamp): Change {
+  return {
+    ...buildEnvelope(createdAt),
+    entity: 'workspace',
+    op: 'update',
+    payload: { stale_minutes: staleMinutes },
+  };
+}
+
+export function buildReport(
+  vessel: Pick<AssetPayload, 'mmsi'>,
+  fields: Partial<JsonReport> = {},
+): JsonReport {
+  return {
+    mmsi: vessel.mmsi ?? '',
+    lat: 35,
+    lon: -90,
+    sog_knots: 6,
+    cog_deg: 88,
+    heading_deg: 90,
+    reported_at: getTimeAgo(1),
+    ...fields,
+  };
+}
