@@ -92,6 +92,7 @@ const sharing: Sharing = {
 export function createBrowserServices(): Services {
   return {
     apiUrl: API_URL,
+    initialWindowMetrics: null,
     MapView: PreviewMap,
     storage,
     tokenStore: {

@@ -13,8 +13,8 @@ export interface LinkProfile {
 export const UNLIMITED_LINK: LinkProfile = { kilobitsPerSecond: Infinity, roundTripMs: 0 };
 
 export interface Link extends Listener {
-  /** Null takes the link down. */
-  setProfile(profile: LinkProfile | null): void;
+  setProfile(profile: LinkProfile): void;
+  setConnected(isConnected: boolean): void;
   /** Counts both directions. */
   getByteCount(): number;
 }
@@ -29,13 +29,14 @@ export async function startLink(targetUrl: string, initialProfile = UNLIMITED_LI
   const { hostname, port } = new URL(targetUrl);
   const upload = { busyUntilMs: 0 };
   const download = { busyUntilMs: 0 };
-  let profile: LinkProfile | null = initialProfile;
+  let profile = initialProfile;
+  let isConnected = true;
   let byteCount = 0;
 
   function forwardData(source: Socket, destination: Socket, direction: Direction): void {
     let delivery = Promise.resolve();
     source.on('data', data => {
-      const { kilobitsPerSecond, roundTripMs } = profile ?? UNLIMITED_LINK;
+      const { kilobitsPerSecond, roundTripMs } = profile;
       for (let offset = 0; offset < data.length; offset += SEGMENT_BYTE_COUNT) {
         const segment = data.subarray(offset, offset + SEGMENT_BYTE_COUNT);
         direction.busyUntilMs =
@@ -56,7 +57,7 @@ export async function startLink(targetUrl: string, initialProfile = UNLIMITED_LI
 
   const listener = await listenOnLoopback(
     createServer({ noDelay: true }, client => {
-      if (!profile) {
+      if (!isConnected) {
         client.destroy();
         return;
       }
@@ -78,7 +79,10 @@ export async function startLink(targetUrl: string, initialProfile = UNLIMITED_LI
     getByteCount: () => byteCount,
     setProfile(nextProfile) {
       profile = nextProfile;
-      if (!profile) cutConnections();
+    },
+    setConnected(shouldConnect) {
+      isConnected = shouldConnect;
+      if (!isConnected) cutConnections();
     },
   };
 }

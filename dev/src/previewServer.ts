@@ -12,11 +12,7 @@ import {
 import { type LinkProfile, startLink, UNLIMITED_LINK } from './link';
 import { listenOnLoopback } from './listen';
 
-const SIGNAL_PROFILES: Record<string, LinkProfile | null> = {
-  online: UNLIMITED_LINK,
-  slow: { kilobitsPerSecond: 64, roundTripMs: 1000 },
-  offline: null,
-};
+const SLOW_LINK: LinkProfile = { kilobitsPerSecond: 64, roundTripMs: 1000 };
 
 /** Libraries ship their browser builds as `.web.*` files. */
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -67,7 +63,8 @@ export async function startPreviewServer(
   });
   app.put('/signal/:name', (request, response) => {
     signalName = request.params.name;
-    link.setProfile(SIGNAL_PROFILES[signalName] ?? null);
+    link.setProfile(signalName === 'slow' ? SLOW_LINK : UNLIMITED_LINK);
+    link.setConnected(signalName !== 'offline');
     response.status(204).end();
   });
   app.use(vite.middlewares);

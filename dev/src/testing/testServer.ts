@@ -6,6 +6,7 @@ import { createLogger } from '@towboard/server/logger';
 import { startServer } from '@towboard/server/server';
 
 import { createTemporaryDatabase } from '../databases';
+import { type Link, startLink } from '../link';
 import { MOCK_CLIENT_ID, startMockIssuer } from '../standIns/mockIssuer';
 import { TEST_INGEST_TOKEN } from './TestClient';
 
@@ -64,4 +65,13 @@ export async function startTestServer(
       await dependencies.stop();
     },
   };
+}
+
+/** A link to PostgreSQL that a test can take down. Its `url` is a database URL. */
+export async function startDatabaseLink(databaseUrl: string): Promise<Link> {
+  const url = new URL(databaseUrl);
+  url.port ||= '5432';
+  const link = await startLink(url.href);
+  url.host = `127.0.0.1:${link.port}`;
+  return { ...link, url: url.href };
 }

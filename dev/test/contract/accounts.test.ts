@@ -1,0 +1,124 @@
+import { buildBarges } from '../../src/testing/builders';
+import { createAdmin, TestClient } from '../../src/testing/TestClient';
+import { describeContract } from './backends';
+
+function buildErrorReply(status, code) {
+  return { status, data: { error: { code } } };
+}
+
+describeContract(backend => {
+  let admin, newcomer;
+
+  beforeEach(async () => {
+    admin = await createAdmin(backend.url);
+    newcomer = await new TestClient(backend.url).signIn();
+  });
+
+  it('reports its health', async () => {
+    expect(await admin.fetchReply('GET /health')).toEqual({ status: 'ok' });
+  });
+
+  it('signs a new user in without a member', () => {
+    expect(newcomer.member).toBeNull();
+  });
+
+  it('makes the creator of a workspace its admin at the next sign-in', async () => {
+    const secondSession = await new TestClient(backend.url, admin.userId).signIn();
+
+    expect(secondSession.member).toMatchObject({ role: 'admin', user_id: admin.userId });
+  });
+
+  it('starts a workspace empty, with a 15-minute threshold', async () => {
+    expect(await admin.getPage()).toMatchObject({
+      total: 0,
+      assets: [],
+      workspace: { stale_minutes: 15 },
+    });
+  });
+
+  it.each(['a', 'a'.repeat(81)])('refuses the company name %s', async name => {
+    expect(await newcomer.sendRequest('POST /workspaces', { name })).toMatchObject(
+      buildErrorReply(422, 'invalid'),
+    );
+  });
+
+  it('refuses a second workspace', async () => {
+    expect(await admin.sendRequest('POST /workspaces', { name: 'Second' })).toMatchObject(
+      buildErrorReply(409, 'already_a_member'),
+    );
+  });
+
+  it('ends a session at sign-out', async () => {
+    await admin.fetchReply('DELETE /auth/session');
+
+    expect(await admin.sendRequest('GET /sync')).toMatchObject(
+      buildErrorReply(401, 'unauthenticated'),
+    );
+  });
+
+  it('issues invite codes of 8 characters without look-alikes', async () => {
+    expect(await admin.createInviteCode('crew')).toMatch(/^[2-9A-HJKMNP-Z]{8}$/);
+  });
+
+  it('ignores case, spaces and hyphens in an invite code', async () => {
+    const code = (await admin.createInviteCode('dispatcher')).toLowerCase();
+
+    const reply = await newcomer.fetchReply('POST /invites/redeem', {
+      code: ` ${code.slice(0, 4)} - ${code.slice(4)}`,
+    });
+
+    expect(reply.member).toMatchObject({
+      role: 'dispatcher',
+      workspace_id: admin.member.workspace_id,
+    });
+  });
+
+  it('tells a new member the size of the fleet', async () => {
+    await admin.createAssets(buildBarges(3));
+
+    const reply = await newcomer.fetchReply('POST /invites/redeem', {
+      code: await admin.createInviteCode('crew'),
+    });
+
+    expect(reply.asset_count).toBe(3);
+  });
+
+  it('refuses an unknown invite code', async () => {
+    expect(await newcomer.sendRequest('POST /invites/redeem', { code: 'AAAAAAAA' })).toMatchObject(
+      buildErrorReply(404, 'invite_not_found'),
+    );
+  });
+
+  it('refuses a used invite code', async () => {
+    const code = await admin.createInviteCode('crew');
+    await newcomer.fetchReply('POST /invites/redeem', { code });
+    const secondUser = await new TestClient(backend.url).signIn();
+
+    expect(await secondUser.sendRequest('POST /invites/redeem', { code })).toMatchObject(
+      buildErrorReply(409, 'invite_used'),
+    );
+  });
+
+  it('locks a removed member out', async () => {
+    const crew = await admin.addMember('crew');
+
+    await admin.fetchReply(`DELETE /members/${crew.member.id}`);
+
+    expect(await crew.sendRequest('GET /sync')).toMatchObject(buildErrorReply(403, 'not_a_member'));
+  });
+
+  it('keeps the last admin', async () => {
+    expect(await admin.sendRequest(`DELETE /members/${admin.member.id}`)).toMatchObject(
+      buildErrorReply(409, 'last_admin'),
+    );
+  });
+
+  it('refuses a request that is meant for another workspace', async () => {
+    const otherAdmin = await createAdmin(backend.url);
+    const headers = { 'X-Workspace-Id': otherAdmin.member.workspace_id };
+
+    expect(await admin.sendRequest('POST /changes', { changes: [] }, { headers })).toMatchObject(
+      buildErrorReply(403, 'not_a_member'),
+    );
+  });
+});

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  buildAssetCreate,
+  buildAssetDelete,
+  buildAssetUpdate,
+  buildAssignment,
+  buildBarge,
+  buildRelease,
+  buildThresholdUpdate,
+  buildVessel,
+} from '../../src/testing/builders';
+import { createAdmin } from '../../src/testing/TestClient';
+import { describeContract } from './backends';
+
+const EVERYONE = ['admin', 'dispatcher', 'crew'];
+const EDITORS = ['admin', 'dispatcher'];
+const ADMINS = ['admin'];
+
+describeContract(backend => {
+  let admin, colleague, barge, vessel;
+
+  beforeEach(async () => {
+    admin = await createAdmin(backend.url);
+    colleague = await admin.addMember('crew');
+    [barge, vessel] = await admin.createAssets([buildBarge(), buildVessel()]);
+  });
+
+  describe.each([
+    ['reading the fleet', EVERYONE, user => user.sendRequest('GET /sync')],
+    ['assigning a barge', EVERYONE, user => user.postChange(buildAssignment(barge, vessel))],
+    ['dropping a barge', EVERYONE, user => user.postChange(buildRelease(barge, vessel))],
+    [
+      'sending feedback',
+      EVERYONE,
+      user => user.sendRequest('POST /feedback', { id: randomUUID(), body: 'Text' }),
+    ],
+    [
+      'requesting a module',
+      EVERYONE,
+      user => user.sendRequest('POST /module-interest', { id: randomUUID(), module: 'billing' }),
+    ],
+    [
+      'withdrawing a request',
+      EVERYONE,
+      user => user.sendRequest('DELETE /module-interest/billing'),
+    ],
+    ['adding an asset', EDITORS, user => user.postChange(buildAssetCreate(buildBarge()))],
+    [
+      'editing an asset',
+      EDITORS,
+      user => user.postChange(buildAssetUpdate(barge, { name: 'New' })),
+    ],
+    ['deleting an asset', ADMINS, user => user.postChange(buildAssetDelete(barge))],
+    ['setting the threshold', ADMINS, user => user.postChange(buildThresholdUpdate(30))],
+    ['inviting a member', ADMINS, user => user.sendRequest('POST /invites', { role: 'crew' })],
+    [
+      'removing a member',
+      ADMINS,
+      user => user.sendRequest(`DELETE /members/${colleague.member.id}`),
+    ],
+  ])('%s', (_action, allowedRoles, performAction) => {
+    it.each(EVERYONE.map(role => [role, allowedRoles.includes(role)]))(
+      'is allowed for %s: %s',
+      async (role, isAllowed) => {
+        const { status } = await performAction(await admin.addMember(role));
+
+        expect(status).toBeOneOf(isAllowed ? [200, 204] : [403]);
+      },
+    );
+  });
+});

@@ -1,0 +1,118 @@
+import {
+  buildAssetDelete,
+  buildAssignment,
+  buildBarge,
+  buildRelease,
+  buildReport,
+  buildVessel,
+  getTimeAgo,
+} from '../../src/testing/builders';
+import { createAdmin } from '../../src/testing/TestClient';
+import { describeContract } from './backends';
+
+describeContract(backend => {
+  let admin, barge, vessel, otherVessel;
+
+  beforeEach(async () => {
+    admin = await createAdmin(backend.url);
+    [barge, vessel, otherVessel] = await admin.createAssets([
+      buildBarge(),
+      buildVessel(),
+      buildVessel(),
+    ]);
+    await admin.applyChanges([buildAssignment(barge, vessel, getTimeAgo(5000))]);
+  });
+
+  async function listAssignments() {
+    return (await admin.getPage()).tow_assignments;
+  }
+
+  function reportLatitude(lat, minutesAgo, fields) {
+    return admin.postReports([
+      buildReport(vessel, { lat, reported_at: getTimeAgo(minutesAgo), ...fields }),
+    ]);
+  }
+
+  it('releases the old assignment on a reassignment', async () => {
+    const transferredAt = getTimeAgo(10);
+
+    await admin.applyChanges([buildAssignment(barge, otherVessel, transferredAt)]);
+
+    expect(await listAssignments()).toMatchObject([
+      { vessel_id: vessel.id, released_at: transferredAt },
+      { vessel_id: otherVessel.id, released_at: null },
+    ]);
+  });
+
+  it('does not let a late, older move replace the present tow', async () => {
+    await admin.applyChanges([buildAssignment(barge, otherVessel, getTimeAgo(6000))]);
+
+    expect(await listAssignments()).toMatchObject([{ vessel_id: vessel.id, released_at: null }]);
+  });
+
+  it('sends the newest assignment, with who dropped it, however old it is', async () => {
+    await admin.applyChanges([buildRelease(barge, vessel, getTimeAgo(4000))]);
+
+    expect(await listAssignments()).toMatchObject([{ released_by: admin.userId }]);
+  });
+
+  it('leaves a dropped barge at the last report before the drop', async () => {
+    await Promise.all([reportLatitude(31, 70), reportLatitude(32, 61), reportLatitude(33, 59)]);
+
+    await admin.applyChanges([buildRelease(barge, vessel, getTimeAgo(60))]);
+
+    expect(await admin.findPosition(barge)).toMatchObject({ lat: 32 });
+  });
+
+  it('never takes a suspect report as a last known position', async () => {
+    await Promise.all([reportLatitude(31, 70), reportLatitude(32, 61, { sog_knots: 31 })]);
+
+    await admin.applyChanges([buildRelease(barge, vessel, getTimeAgo(60))]);
+
+    expect(await admin.findPosition(barge)).toMatchObject({ lat: 31 });
+  });
+
+  it('sends the barge again when a late report corrects its last known position', async () => {
+    await reportLatitude(31, 70);
+    await admin.applyChanges([buildRelease(barge, vessel, getTimeAgo(60))]);
+    const since = (await admin.getPage()).next_since;
+
+    await reportLatitude(32, 61);
+
+    expect((await admin.getPage({ since })).positions).toContainEqual(
+      expect.objectContaining({ asset_id: barge.id, lat: 32 }),
+    );
+  });
+
+  it('drops the tow where a deleted vessel was', async () => {
+    await reportLatitude(31, 70);
+    const deletedAt = getTimeAgo(60);
+
+    await admin.applyChanges([buildAssetDelete(vessel, deletedAt)]);
+
+    expect(await admin.getPage()).toMatchObject({
+      tow_assignments: [{ released_at: deletedAt }],
+      positions: [{ asset_id: barge.id, lat: 31 }],
+    });
+  });
+
+  it('accepts a move from before its vessel was deleted', async () => {
+    await admin.applyChanges([buildAssetDelete(otherVessel, getTimeAgo(60))]);
+
+    expect(
+      await admin.postChange(buildAssignment(barge, otherVessel, getTimeAgo(61))),
+    ).toMatchObject({ status: 200 });
+  });
+
+  it('refuses a move from after its vessel was deleted', async () => {
+    await admin.applyChanges([buildAssetDelete(otherVessel, getTimeAgo(60))]);
+
+    expect(
+      await admin.postChange(buildAssignment(barge, otherVessel, getTimeAgo(59))),
+    ).toMatchObject({ code: 'asset_deleted' });
+  });
+
+  it('refuses to assign a vessel to a barge', async () => {
+    expect(await admin.postChange(buildAssignment(vessel, barge))).toMatchObject({ status: 422 });
+  });
+});

@@ -1,0 +1,38 @@
+import { createSearchKey, searchItems } from '../src';
+
+function searchTexts(texts, query) {
+  const items = texts.map(text => ({ text, searchKey: createSearchKey([text]) }));
+  return searchItems(items, query).map(item => item.text);
+}
+
+it.each([
+  ['cbc 212', 'CBC-212'],
+  ['CBC212', 'CBC-212'],
+  ['m/g t11b', 'M-G-T-11B'],
+  ['ing 6562', 'ING-0006562'],
+  ['ing 00', 'ING-0006562'],
+  ['b 007', 'B-7'],
+  ['étoile', 'Belle Étoile'],
+])('finds "%s" in %s', (query, text) => {
+  expect(searchTexts([text, 'OTHER-9'], query)).toEqual([text]);
+});
+
+it('orders exact, prefix and substring matches', () => {
+  expect(searchTexts(['ACBC-101', 'CBC-1013', 'CBC-101'], 'cbc 101')).toEqual([
+    'CBC-101',
+    'CBC-1013',
+    'ACBC-101',
+  ]);
+});
+
+it('prefers the number whose zeros are as typed', () => {
+  expect(searchTexts(['B-1', 'B-01'], 'b01')).toEqual(['B-01', 'B-1']);
+});
+
+it('does not ignore zeros inside a number', () => {
+  expect(searchTexts(['B-101'], 'b 11')).toEqual([]);
+});
+
+it('matches nothing for punctuation alone', () => {
+  expect(searchTexts(['B-1'], '-|')).toEqual([]);
+});

@@ -1,0 +1,89 @@
+import { getBargeTrack, HOUR_MS, resolveAssignments, toTimestamp } from '../src';
+
+function getTime(hour) {
+  return toTimestamp(hour * HOUR_MS);
+}
+
+function buildAssignment(vesselId, hour, id = `${vesselId}-${hour}`) {
+  return {
+    id,
+    barge_id: 'barge',
+    vessel_id: vesselId,
+    assigned_by: 'pilot',
+    assigned_at: getTime(hour),
+  };
+}
+
+function buildRelease(vesselId, hour) {
+  return { vessel_id: vesselId, released_at: getTime(hour), released_by: 'deckhand' };
+}
+
+function resolveHistory(assignments, releases = [], deletionTimes = {}) {
+  return resolveAssignments({ assignments, releases }, vesselId => deletionTimes[vesselId]);
+}
+
+it('ends an assignment when the next one starts', () => {
+  expect(resolveHistory([buildAssignment('V2', 5), buildAssignment('V1', 1)])).toMatchObject([
+    { vessel_id: 'V1', released_at: getTime(5), released_by: null },
+    { vessel_id: 'V2', released_at: null },
+  ]);
+});
+
+it('orders simultaneous assignments by id', () => {
+  const assignments = resolveHistory([
+    buildAssignment('V1', 1, 'b'),
+    buildAssignment('V2', 1, 'a'),
+  ]);
+
+  expect(assignments.at(-1)).toMatchObject({ id: 'b', released_at: null });
+});
+
+it('ends an assignment at its first release', () => {
+  const [assignment] = resolveHistory(
+    [buildAssignment('V1', 1)],
+    [buildRelease('V1', 4), buildRelease('V1', 3)],
+  );
+
+  expect(assignment).toMatchObject({ released_at: getTime(3), released_by: 'deckhand' });
+});
+
+it('counts a release at the time of the assignment', () => {
+  expect(resolveHistory([buildAssignment('V1', 1)], [buildRelease('V1', 1)])[0].released_at).toBe(
+    getTime(1),
+  );
+});
+
+it('ignores a release from before the assignment', () => {
+  expect(
+    resolveHistory([buildAssignment('V1', 2)], [buildRelease('V1', 1)])[0].released_at,
+  ).toBeNull();
+});
+
+it('ignores a release from another vessel', () => {
+  expect(
+    resolveHistory([buildAssignment('V1', 1)], [buildRelease('V2', 2)])[0].released_at,
+  ).toBeNull();
+});
+
+it('ends an assignment when its vessel is deleted', () => {
+  expect(resolveHistory([buildAssignment('V1', 1)], [], { V1: getTime(2) })[0].released_at).toBe(
+    getTime(2),
+  );
+});
+
+it('never ends an assignment before it started', () => {
+  expect(resolveHistory([buildAssignment('V1', 3)], [], { V1: getTime(2) })[0].released_at).toBe(
+    getTime(3),
+  );
+});
+
+it('builds a barge track from each vessel while it towed the barge', () => {
+  const assignments = resolveHistory([buildAssignment('V1', 2), buildAssignment('V2', 4)]);
+  const times = [1, 3, 5].map(hour => hour * 3600);
+  const tracks = { V1: times.map(time => [time, 31, -91]), V2: times.map(time => [time, 32, -92]) };
+
+  expect(getBargeTrack(assignments, vesselId => tracks[vesselId])).toEqual([
+    tracks.V1[1],
+    tracks.V2[2],
+  ]);
+});

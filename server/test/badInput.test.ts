@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+
+import {
+  buildAssetCreate,
+  buildAssetDelete,
+  buildAssetUpdate,
+  buildAssignment,
+  buildBarge,
+  buildRelease,
+  buildReport,
+  buildThresholdUpdate,
+  buildVessel,
+} from '@towboard/dev/testing/builders';
+import { buildSignInRequest, createAdmin, TestClient } from '@towboard/dev/testing/TestClient';
+import { MAX_ASSET_COUNT, MAX_BODY_BYTES } from '@towboard/domain';
+
+import { setUpServer } from './support';
+
+const BAD_VALUES = [
+  undefined,
+  null,
+  true,
+  -1,
+  1.5,
+  1e308,
+  '',
+  'a\0b',
+  '\ud800',
+  "'; --",
+  'a'.repeat(5000),
+  [],
+  {},
+  '0000-01-01T00:00:00Z',
+  '2027-02-30T00:00:00Z',
+  '9999-12-31T23:59:59-23:59',
+  '+275760-09-13T00:00:00.000Z',
+];
+const JSON_HEADERS = { 'Content-Type': 'application/json' };
+
+const server = setUpServer();
+let admin, barge, vessel;
+
+beforeEach(async () => {
+  admin = await createAdmin(server.url);
+  [barge, vessel] = await admin.createAssets([buildBarge(), buildVessel()]);
+});
+
+/** Copies of `value` with one field, at any depth, replaced by a bad value. */
+function corruptFields(value) {
+  if (typeof value !== 'object') return [];
+  return Object.entries(value).flatMap(([key, field]) =>
+    [...BAD_VALUES, ...corruptFields(field)].map(badValue => ({ ...value, [key]: badValue })),
+  );
+}
+
+it.each([
+  ['POST /auth/session', buildSignInRequest({ sub: 'user' }), false],
+  ['POST /workspaces', { name: 'Company' }, false],
+  ['POST /invites/redeem', { code: 'AAAAAAAA' }, false],
+  ['POST /invites', { role: 'crew' }, true],
+  ['POST /changes', { changes: [] }, true],
+  ['POST /feedback', { id: randomUUID(), body: 'Text' }, true],
+  [
+    'POST /module-interest',
+    { id: randomUUID(), module: 'billing', contact_info: 'a@example.com' },
+    true,
+  ],
+])(
+  'answers no malformed body at %s with a server error',
+  async (route, validBody, needsMembership) => {
+    const user = needsMembership ? admin : await new TestClient(server.url).signIn();
+
+    const responses = await Promise.all(
+      [undefined, [], ...corruptFields(validBody)].map(body => user.sendRequest(route, body)),
+    );
+
+    expect(
+      responses.filter(response => response.status >= 500).map(response => response.config.data),
+    ).toEqual([]);
+  },
+);
+
+it('gives every malformed change its own result', async () => {
+  const validChanges = [
+    buildAssetCreate(buildVessel({ name: 'Name', notes: 'Notes' })),
+    buildAssetUpdate(vessel, { number: 'N-1', name: 'Name', mmsi: '368999999', notes: 'Notes' }),
+    buildAssignment(barge, vessel),
+    buildRelease(barge, vessel),
+    buildThresholdUpdate(30),
+    buildAssetDelete(barge),
+  ];
+  const changes = validChanges.flatMap(valid =>
+    corruptFields(valid).map(change =>
+      change.id === valid.id ? { ...change, id: randomUUID() } : change,
+    ),
+  );
+
+  expect(await admin.postChanges(changes)).toHaveLength(changes.length);
+});
+
+it('counts every malformed AIS report', async () => {
+  const reports = corruptFields(buildReport(vessel));
+
+  const counts = await admin.postReports(reports);
+
+  expect(counts.stored_count + counts.ignored_count + counts.rejected_count).toBe(reports.length);
+});
+
+it.each([
+  'since=abc',
+  'since=-1',
+  'since=99999999999999999999',
+  'since=1&since=2',
+  'limit=0',
+  'limit=2001',
+  'cursor=abc',
+  'cursor=%00',
+  'cursor=barge.x.1.2.3',
+])('refuses GET /sync?%s', async query => {
+  expect((await admin.sendRequest(`GET /sync?${query}`)).status).toBe(422);
+});
+
+it.each([
+  ['DELETE /members/not-a-uuid', 404],
+  ['DELETE /members/%00', 404],
+  ['DELETE /members/%E0%A4%A', 400],
+  ['DELETE /module-interest/%00', 422],
+  ['GET /no-such-endpoint', 404],
+])('answers %s with %d', async (route, status) => {
+  expect(await admin.sendRequest(route)).toMatchObject({
+    status,
+    data: { error: { code: expect.any(String) } },
+  });
+});
+
+it.each([
+  ['truncated JSON', Buffer.from('{"changes": ['), {}, 400],
+  ['a body that is not gzip', Buffer.from('{}'), { 'Content-Encoding': 'gzip' }, 400],
+  ['a body over 5 MB', Buffer.alloc(MAX_BODY_BYTES + 1, ' '), {}, 413],
+  [
+    'a body that expands to over 5 MB',
+    gzipSync(Buffer.alloc(MAX_BODY_BYTES + 1, ' ')),
+    { 'Content-Encoding': 'gzip' },
+    413,
+  ],
+])('refuses %s', async (_description, body, headers, expectedStatus) => {
+  const response = await admin.sendRequest('POST /changes', body, {
+    headers: { ...JSON_HEADERS, ...headers },
+  });
+
+  expect(response.status).toBe(expectedStatus);
+});
+
+it('stores text with quotes and backslashes unchanged', async () => {
+  const notes = `O'Neil said "\\u0000 {a,b}"; -- $1 🌽`;
+
+  await admin.applyChanges([buildAssetUpdate(vessel, { notes })]);
+
+  expect((await admin.getPage()).assets[0].notes).toBe(notes);
+});
+
+it('refuses an asset beyond the limit of the workspace', async () => {
+  await server.pool.query('UPDATE workspaces SET asset_count = $2 WHERE id = $1', [
+    admin.member.workspace_id,
+    MAX_ASSET_COUNT - 1,
+  ]);
+
+  const results = await admin.postChanges([
+    buildAssetCreate(buildBarge()),
+    buildAssetCreate(buildBarge()),
+  ]);
+
+  expect(results).toMatchObject([{ status: 200 }, { status: 409, code: 'asset_limit' }]);
+});

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+
+import { TestClient } from '@towboard/dev/testing/TestClient';
+
+import { runAdminCommand, setUpServer } from './support';
+
+const server = setUpServer();
+
+beforeEach(() => server.pool.query('TRUNCATE module_interests, feedback'));
+
+async function createCompany(name) {
+  const user = await new TestClient(server.url).signIn();
+  return user.createWorkspace(name);
+}
+
+function requestModule(user, module, contactInfo) {
+  return user.fetchReply('POST /module-interest', {
+    id: randomUUID(),
+    module,
+    contact_info: contactInfo,
+  });
+}
+
+async function readReportLines(commandName) {
+  const output = await runAdminCommand(server, commandName);
+  return output
+    .replace(/\d{4}-\S+Z/g, 'TIME')
+    .trimEnd()
+    .split('\r\n');
+}
+
+it('prints open requests by company and module', async () => {
+  const [upper, lower] = [await createCompany('Upper River'), await createCompany('Lower River')];
+  await requestModule(upper, 'surveys');
+  await requestModule(upper, 'billing', 'office@example.com');
+  await requestModule(lower, 'data_judge');
+
+  expect(await readReportLines('module-requests')).toEqual([
+    'company,module,contact,requested_at',
+    'Lower River,Data judge,,TIME',
+    'Upper River,Billing,office@example.com,TIME',
+    'Upper River,Surveys,,TIME',
+  ]);
+});
+
+it('keeps the contact detail of a second request when the first has none', async () => {
+  const company = await createCompany('Upper River');
+  await requestModule(company, 'billing');
+
+  await requestModule(company, 'billing', '+1 555 0100');
+
+  expect((await readReportLines('module-requests')).slice(1)).toEqual([
+    `Upper River,Billing,"'+1 555 0100",TIME`,
+  ]);
+});
+
+it('deletes the contact detail of a withdrawn request', async () => {
+  const company = await createCompany('Upper River');
+  await requestModule(company, 'billing', 'office@example.com');
+
+  await company.fetchReply('DELETE /module-interest/billing');
+
+  expect((await server.pool.query('SELECT contact_info FROM module_interests')).rows).toEqual([
+    { contact_info: null },
+  ]);
+});
+
+it('prints replayed feedback once', async () => {
+  const company = await createCompany('Upper River');
+  const feedback = { id: randomUUID(), body: 'Good, thanks' };
+  await company.fetchReply('POST /feedback', feedback);
+  await company.fetchReply('POST /feedback', feedback);
+
+  expect(await readReportLines('feedback')).toEqual([
+    'company,received_at,feedback',
+    'Upper River,TIME,"Good, thanks"',
+  ]);
+});
+
+it('keeps formulas as text', async () => {
+  const company = await createCompany('=1+1');
+  await company.fetchReply('POST /feedback', { id: randomUUID(), body: '@SUM(A1)' });
+
+  expect((await readReportLines('feedback'))[1]).toBe(`"'=1+1",TIME,"'@SUM(A1)"`);
+});
+
+it('lists the commands when it is given an unknown one', async () => {
+  await expect(runAdminCommand(server, 'unknown')).rejects.toThrow('module-requests | feedback');
+});
