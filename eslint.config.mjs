@@ -20,6 +20,7 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     plugins: { 'simple-import-sort': simpleImportSort, 'react-hooks': reactHooks },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',

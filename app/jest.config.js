@@ -21,6 +21,7 @@ module.exports = {
   testTimeout: 60_000,
   resolver: '<rootDir>/test/support/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   transform: {
     '\\.(m?js|tsx?)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal, ThemeProvider } from 'react-native-paper';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as ReduxProvider } from 'react-redux';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -12,12 +12,12 @@ import { startClock } from './features/clock/slice';
 import { Toast } from './features/overlays/Toast';
 import { SyncOverlay } from './features/sync/components/SyncOverlay';
 import { startSyncScheduler } from './features/sync/scheduler';
-import { usePalette } from './hooks/usePalette';
+import { PaletteContext } from './hooks/usePalette';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createStore } from './redux/store';
 import type { Services } from './services/types';
-import { createPaperTheme } from './theme';
+import { createPaperTheme, DARK_PALETTE, LIGHT_PALETTE } from './theme';
 
 const API_URL_PATTERN = /^https?:\/\/[^\s/]\S*$/;
 
@@ -58,18 +58,20 @@ function MissingApiUrlScreen(): ReactElement {
 }
 
 export function App({ services }: Props): ReactElement {
-  const palette = usePalette();
+  const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
   const paperTheme = useMemo(() => createPaperTheme(palette), [palette]);
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: palette.page }]}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SafeAreaProvider initialMetrics={services.initialWindowMetrics}>
         <ThemeProvider theme={paperTheme}>
           <StatusBar barStyle={paperTheme.dark ? 'light-content' : 'dark-content'} />
-          {API_URL_PATTERN.test(services.apiUrl) ? (
-            <ConnectedApp services={services} />
-          ) : (
-            <MissingApiUrlScreen />
-          )}
+          <PaletteContext value={palette}>
+            {API_URL_PATTERN.test(services.apiUrl) ? (
+              <ConnectedApp services={services} />
+            ) : (
+              <MissingApiUrlScreen />
+            )}
+          </PaletteContext>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

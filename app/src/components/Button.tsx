@@ -65,6 +65,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TARGET_SIZE,
+    minWidth: 76,
     paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: CORNER_RADIUS,

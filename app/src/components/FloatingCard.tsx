@@ -9,9 +9,24 @@ export function FloatingCard({
   children,
 }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>): ReactElement {
   const palette = usePalette();
-  return <View style={[styles.card, { backgroundColor: palette.surface }, style]}>{children}</View>;
+  return (
+    <View
+      style={[
+        styles.card,
+        { backgroundColor: palette.surface, borderColor: palette.separator },
+        style,
+      ]}
+    >
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: CORNER_RADIUS, boxShadow: FLOATING_SHADOW, overflow: 'hidden' },
+  card: {
+    borderRadius: CORNER_RADIUS,
+    borderWidth: StyleSheet.hairlineWidth,
+    boxShadow: FLOATING_SHADOW,
+    overflow: 'hidden',
+  },
 });

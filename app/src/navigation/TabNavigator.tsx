@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   type BottomTabNavigationOptions,
@@ -56,6 +56,15 @@ function SettingsStack(): ReactElement {
   );
 }
 
+function TabIcon({ name, isFocused }: { name: IconName; isFocused: boolean }): ReactElement {
+  const palette = usePalette();
+  return (
+    <View style={[styles.icon, isFocused && { backgroundColor: palette.primaryContainer }]}>
+      <Icon name={name} size={22} color={isFocused ? 'primary' : 'secondaryText'} />
+    </View>
+  );
+}
+
 function getTabOptions(
   title: string,
   icon: IconName,
@@ -63,7 +72,7 @@ function getTabOptions(
 ): BottomTabNavigationOptions {
   return {
     title,
-    tabBarIcon: ({ focused }) => <Icon name={icon} color={focused ? 'primary' : 'secondaryText'} />,
+    tabBarIcon: ({ focused }) => <TabIcon name={icon} isFocused={focused} />,
     tabBarBadge: attentionCount || undefined,
     tabBarAccessibilityLabel:
       attentionCount > 0
@@ -83,9 +92,8 @@ export function TabNavigator(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarLabelStyle: styles.label,
         tabBarAllowFontScaling: false,
-        tabBarActiveBackgroundColor: palette.primaryContainer,
         tabBarInactiveTintColor: palette.secondaryText,
-        tabBarBadgeStyle: { color: palette.onFill, fontFamily: FONTS.semiBold },
+        tabBarBadgeStyle: { end: -12, color: palette.onFill, fontFamily: FONTS.semiBold },
       }}
     >
       <Tabs.Screen name="MapTab" component={MapStack} options={getTabOptions('Map', 'map')} />
@@ -104,5 +112,6 @@ export function TabNavigator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { fontFamily: FONTS.semiBold, fontWeight: 'normal', fontSize: 12 },
+  icon: { width: 56, height: 28, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
+  label: { marginTop: 2, fontFamily: FONTS.semiBold, fontWeight: 'normal', fontSize: 12 },
 });

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Metrics } from 'react-native-safe-area-context';
 
 import type { Coordinate } from '@towboard/domain';
 
@@ -81,6 +82,8 @@ export interface Sharing {
 export interface Services {
   /** The server's address. `App` validates it. */
   apiUrl: string;
+  /** The safe area at start, so that the first frame need not wait for it. */
+  initialWindowMetrics: Metrics | null;
   MapView: ComponentType<MapViewProps>;
   storage: KeyValueStorage;
   tokenStore: TokenStore;

@@ -15,3 +15,9 @@ export const STATUS_STYLES: Record<PositionStatus, StatusStyle> = {
   lost: { label: 'Lost', icon: 'exclamation-thick', color: 'lost' },
   unknown: { label: 'No position', icon: 'map-marker-off-outline', color: 'unknown' },
 };
+
+export const UNSENT_STYLE: StatusStyle = {
+  label: 'Not sent yet',
+  icon: 'cloud-upload-outline',
+  color: 'primary',
+};

@@ -24,7 +24,7 @@ export interface Cluster {
 /** 150 native markers, less the "you are here" dot. */
 export const MAX_CLUSTER_COUNT = 149;
 
-const CLUSTER_RADIUS_DP = 56;
+const CLUSTER_RADIUS_DP = 52;
 
 /** Markers just outside the viewport are mounted too, so that a short pan shows no gap. */
 const VIEWPORT_MARGIN_RATIO = 0.25;
@@ -60,10 +60,11 @@ function combineClusters(
 /** Merges clusters that would overlap at `zoom`. Indexing that one level is what keeps this fast. */
 export function mergeClusters(clusters: readonly Cluster[], zoom: number): Cluster[] {
   const index = new Supercluster<{ member: Cluster }, { members: [Cluster, ...Cluster[]] }>({
-    minZoom: zoom,
-    maxZoom: zoom,
+    // Supercluster's levels are whole numbers, so one level gets the world's width at `zoom`.
+    minZoom: 0,
+    maxZoom: 0,
     radius: CLUSTER_RADIUS_DP,
-    extent: TILE_SIZE_DP,
+    extent: TILE_SIZE_DP * 2 ** zoom,
     map: ({ member }) => ({ members: [member] }),
     reduce: (accumulated, { members }) => accumulated.members.push(members[0]),
   });
@@ -74,7 +75,7 @@ export function mergeClusters(clusters: readonly Cluster[], zoom: number): Clust
       geometry: { type: 'Point', coordinates: [member.coordinate.lon, member.coordinate.lat] },
     })),
   );
-  return index.getClusters([-180, -90, 180, 90], zoom).map(({ properties, geometry }) => {
+  return index.getClusters([-180, -90, 180, 90], 0).map(({ properties, geometry }) => {
     if ('member' in properties) return properties.member;
     const [lon = 0, lat = 0] = geometry.coordinates;
     return combineClusters(properties.members, { lat, lon });

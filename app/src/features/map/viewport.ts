@@ -2,12 +2,13 @@ import { type Bounds, type Coordinate, getBounds } from '@towboard/domain';
 
 export interface Viewport {
   bounds: Bounds;
-  /** The Web Mercator zoom level, rounded down. */
+  /** The Web Mercator zoom level, rounded down to a step so that a pan does not change it. */
   zoom: number;
 }
 
 export const TILE_SIZE_DP = 256;
 const MAX_ZOOM = 20;
+const ZOOM_STEP = 0.5;
 
 /** The Mississippi River system, shown until the fleet has a position. */
 export const DEFAULT_BOUNDS: Bounds = { west: -96, south: 28.5, east: -82, north: 45 };
@@ -16,12 +17,11 @@ export const DEFAULT_BOUNDS: Bounds = { west: -96, south: 28.5, east: -82, north
 const DEFAULT_MIN_SPAN_DEGREES = 0.05;
 
 /** Keeps the markers at the edge, and their labels, clear of the map's controls. */
-const FRAME_MARGIN_RATIO = 0.25;
+const FRAME_MARGIN_RATIO = 0.33;
 
 export function createViewport(bounds: Bounds, widthDp: number): Viewport {
-  const zoom = Math.floor(
-    Math.log2((360 * widthDp) / (TILE_SIZE_DP * (bounds.east - bounds.west))),
-  );
+  const exactZoom = Math.log2((360 * widthDp) / (TILE_SIZE_DP * (bounds.east - bounds.west)));
+  const zoom = Math.floor(exactZoom / ZOOM_STEP) * ZOOM_STEP;
   return { bounds, zoom: Math.min(Math.max(zoom, 0), MAX_ZOOM) };
 }
 

@@ -1,4 +1,4 @@
-import { formatFraction, formatQuantity, formatTime, joinDetails } from '../../formatting';
+import { formatFraction, formatQuantity, formatTime } from '../../formatting';
 import type { RootState } from '../../redux/types';
 import { selectNow } from '../clock/slice';
 import { selectWaitingChanges } from '../queue/selectors';
@@ -14,6 +14,10 @@ export interface BannerContent {
   actionLabel?: 'Resume' | 'Retry';
 }
 
+function joinLines(lines: (string | false | null)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
 /** The one thing that the user should know about sync, or null when all is well. */
 export function selectBannerContent(state: RootState): BannerContent | null {
   const { partialPull, lastSyncedAt } = state.cache;
@@ -26,11 +30,7 @@ export function selectBannerContent(state: RootState): BannerContent | null {
     return {
       kind: 'paused',
       title: fraction ? `Paused at ${fraction}` : 'Download paused',
-      detail: joinDetails([
-        'The fleet isn’t complete',
-        selectIsOffline(state) && 'Offline',
-        waiting,
-      ]),
+      detail: joinLines(['The fleet isn’t complete', selectIsOffline(state) && 'Offline', waiting]),
       actionLabel: 'Resume',
     };
   }
@@ -38,7 +38,7 @@ export function selectBannerContent(state: RootState): BannerContent | null {
     const lastSync = lastSyncedAt
       ? `Last sync ${formatTime(lastSyncedAt, selectNow(state))}`
       : 'Not synced yet';
-    const detail = joinDetails([lastSync, fraction && `${fraction} downloaded`, waiting]);
+    const detail = joinLines([lastSync, fraction && `${fraction} downloaded`, waiting]);
     return { kind: 'offline', title: 'Offline', detail, actionLabel: 'Retry' };
   }
   if (problem) {

@@ -63,6 +63,7 @@ function recordFailure(batch: Batch, error: RequestError): AppThunk<Promise<void
     if (error.kind === 'timeout')
       dispatch(linkMeasured({ pushBatchSize: halveSize(batch.length) }));
     await dispatch(updateQueue(queue => applyFailure(queue, batch, error)));
+    if (error.kind !== 'api') services.connectivity.checkReachability();
     const fromMs = services.getDeviceTime();
     dispatch(
       pushBackoffStarted({ fromMs, untilMs: fromMs + getBackoffMs(getState().queue, batch) }),

@@ -87,6 +87,8 @@ export const syncSlice = createSlice({
     downloadCancelled(state, { payload }: PayloadAction<{ isFleetPartial: boolean }>) {
       state.isDownloadPaused = payload.isFleetPartial;
       state.progress = null;
+      // No page arrives during a pause to clear an earlier failure.
+      if (state.isDownloadPaused) state.failure = null;
     },
     overlayHidden(state) {
       state.isOverlayHidden = true;

@@ -1,4 +1,5 @@
 import Config from 'react-native-config';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import type { Services } from '../types';
 import { createConnectivity } from './connectivity';
@@ -15,6 +16,7 @@ export function createNativeServices(): Services {
   const apiUrl = (Config.API_URL ?? '').trim().replace(/\/+$/, '');
   return {
     apiUrl,
+    initialWindowMetrics,
     MapView: NativeMapView,
     storage: createStorage(),
     tokenStore,

@@ -48,7 +48,7 @@ export function AssetList({
     keyboardDismissMode: 'on-drag' as const,
     windowSize: 7,
     style: styles.group,
-    contentContainerStyle: [styles.group, styles.rows, { backgroundColor: palette.surface }],
+    contentContainerStyle: [styles.rows, { backgroundColor: palette.surface }],
   };
   return isInSheet ? (
     <BottomSheetFlatList {...listProps} />
@@ -59,5 +59,5 @@ export function AssetList({
 
 const styles = StyleSheet.create({
   group: { borderRadius: CORNER_RADIUS },
-  rows: { overflow: 'hidden' },
+  rows: { borderRadius: CORNER_RADIUS, overflow: 'hidden' },
 });

@@ -8,7 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { StatusLabel } from '../../../components/StatusLabel';
 import { formatMiles, formatQuantity, joinDetails } from '../../../formatting';
 import { useAppSelector } from '../../../redux/hooks';
-import { ASSET_TILES, STATUS_STYLES } from '../appearance';
+import { ASSET_TILES, STATUS_STYLES, UNSENT_STYLE } from '../appearance';
 import type { FleetEntry } from '../entries';
 import { useAssetStatus } from '../hooks/useAssetStatus';
 import { selectTow } from '../selectors';
@@ -49,8 +49,8 @@ export const AssetRow = memo(function AssetRow({
         asset.name,
         !isDropped && describeTow(entry, towSize),
         isLastKnown && 'Last known',
-        hasUnsentChanges && 'Not sent yet',
       ])}
+      status={hasUnsentChanges && <StatusLabel {...UNSENT_STYLE} />}
       tile={isCheckbox ? undefined : ASSET_TILES[asset.type]}
       selection={isCheckbox ? { role: 'checkbox', isChecked: isSelected } : undefined}
       accessory={

@@ -7,7 +7,7 @@ import { IconTile } from '../../../components/IconTile';
 import { StatusLabel } from '../../../components/StatusLabel';
 import { capitalizeText, joinDetails } from '../../../formatting';
 import { useServices } from '../../../hooks/useServices';
-import { ASSET_TILES, STATUS_STYLES } from '../appearance';
+import { ASSET_TILES, STATUS_STYLES, UNSENT_STYLE } from '../appearance';
 import type { FleetEntry } from '../entries';
 import { useAssetStatus } from '../hooks/useAssetStatus';
 
@@ -56,9 +56,7 @@ export function AssetSummary({ entry }: { entry: FleetEntry }): ReactElement {
           {...statusStyle}
           label={joinDetails([statusStyle.label, age, isLastKnown && 'last known'])}
         />
-        {hasUnsentChanges && (
-          <StatusLabel icon="cloud-upload-outline" label="Not sent yet" color="secondaryText" />
-        )}
+        {hasUnsentChanges && <StatusLabel {...UNSENT_STYLE} />}
       </View>
       <CopyNumberButton number={asset.number} />
     </View>

@@ -11,7 +11,8 @@ import type { MarkerAppearance } from '../markers';
 
 const BODY_SIZE = 28;
 /** The body with the ring in which the course arrow turns. */
-const SYMBOL_SIZE = 48;
+const SYMBOL_SIZE = 52;
+const BADGE_OFFSET = 7;
 const CAPTION_LINE_HEIGHT = 13;
 const CHARACTER_WIDTH = 7;
 const LAST_KNOWN_CAPTION = 'last known';
@@ -36,6 +37,8 @@ export function MarkerView({ appearance }: { appearance: MarkerAppearance }): Re
   const palette = usePalette();
   const size = getMarkerSize(appearance);
   const captions = getCaptions(appearance);
+  // The count goes on the side that the course arrow does not point to.
+  const badgeAnchor = courseDegrees !== null && courseDegrees < 180 ? 'right' : 'left';
   const contentColor = isLastKnown ? freshness : 'onFill';
   const bodyColors = isLastKnown
     ? { backgroundColor: palette.surface, borderColor: palette[freshness] }
@@ -45,7 +48,7 @@ export function MarkerView({ appearance }: { appearance: MarkerAppearance }): Re
     <View style={[styles.marker, size]}>
       {courseDegrees !== null && (
         <View style={[styles.courseRing, { transform: [{ rotate: `${courseDegrees}deg` }] }]}>
-          <Icon name="triangle" size={13} color={freshness} />
+          <Icon name="navigation" size={14} color={freshness} />
         </View>
       )}
       <View style={[styles.body, styles[shape], bodyColors]}>
@@ -65,8 +68,8 @@ export function MarkerView({ appearance }: { appearance: MarkerAppearance }): Re
             styles.badge,
             {
               backgroundColor: palette.text,
-              left: size.width / 2 + 7,
-              bottom: size.height / 2 + 7,
+              [badgeAnchor]: size.width / 2 + BADGE_OFFSET,
+              bottom: size.height / 2 + BADGE_OFFSET,
             },
           ]}
         >

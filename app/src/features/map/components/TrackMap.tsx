@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { Pressable, StyleSheet, useColorScheme, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { usePalette } from '../../../hooks/usePalette';
+import { useIsDark, usePalette } from '../../../hooks/usePalette';
 import { useServices } from '../../../hooks/useServices';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useAppSelector } from '../../../redux/hooks';
@@ -26,7 +26,7 @@ export function TrackMap({
   const { MapView } = useServices();
   const navigation = useAppNavigation();
   const palette = usePalette();
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDark();
   const mapRef = useRef<MapViewHandle>(null);
   const nowMs = useAppSelector(selectNow);
   const staleMinutes = useAppSelector(selectStaleMinutes);

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Asset, searchItems } from '@towboard/domain';
@@ -9,6 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { SearchField } from '../../../components/SearchField';
 import { ListSheet } from '../../../components/Sheet';
 import { formatQuantity } from '../../../formatting';
+import { useIsDark } from '../../../hooks/usePalette';
 import { useSearchText } from '../../../hooks/useSearchText';
 import { useServices } from '../../../hooks/useServices';
 import { useOpenAsset } from '../../../navigation/hooks';
@@ -37,7 +38,7 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
   const { MapView } = useServices();
   const openAsset = useOpenAsset();
   const insets = useSafeAreaInsets();
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDark();
   const search = useSearchText();
   const userLocation = useUserLocation();
   const camera = useMapCamera(route.params?.focus);

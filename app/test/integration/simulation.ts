@@ -1,0 +1,154 @@
+import { createServer, request as forwardRequest } from 'node:http';
+
+import { listenOnLoopback } from '@towboard/dev/listen';
+import {
+  buildBarge,
+  buildBarges,
+  buildReport,
+  buildVessel,
+  getTimeAgo,
+} from '@towboard/dev/testing/builders';
+import { startPhone } from '@towboard/dev/testing/HeadlessPhone';
+import { SeededRandom } from '@towboard/dev/testing/SeededRandom';
+import { createAdmin } from '@towboard/dev/testing/TestClient';
+import { HOUR_MS } from '@towboard/domain';
+
+import { linkMeasured } from '../../src/features/cache/slice';
+import { selectEntries } from '../../src/features/fleet/selectors';
+import { createAsset, deleteAsset } from '../../src/features/fleet/thunks';
+import { selectChangesNeedingAttention } from '../../src/features/queue/selectors';
+import { retryChanges } from '../../src/features/queue/thunks';
+import { setStaleMinutes } from '../../src/features/settings/thunks';
+import { cancelDownload, runManualSync } from '../../src/features/sync/thunks';
+import { assignBarges, dropBarges } from '../../src/features/tows/thunks';
+import { editAsset } from '../support/phoneActions';
+
+const STEP_COUNT = 70;
+
+/** Forwards requests, and lets `interceptReply` act before each reply, or lose it by returning true. */
+async function startProxy(targetUrl) {
+  const proxy = { interceptReply: null };
+  const server = createServer((request, response) => {
+    const { method, headers } = request;
+    const upstream = forwardRequest(targetUrl + request.url, { method, headers }, async reply => {
+      const body = Buffer.concat(await reply.toArray());
+      if (await proxy.interceptReply?.(method)) response.destroy();
+      else response.writeHead(reply.statusCode, reply.headers).end(body);
+    });
+    request.pipe(upstream.on('error', () => response.destroy()));
+  });
+  return Object.assign(proxy, await listenOnLoopback(server));
+}
+
+function makeRandomEdit(phone, random) {
+  const entries = selectEntries(phone.state);
+  const asset = random.pickItem(entries)?.asset;
+  const barge = random.pickItem(entries.filter(entry => entry.asset.type === 'barge'));
+  const vessel = random.pickItem(entries.filter(entry => entry.asset.type === 'vessel'))?.asset;
+  // Few numbers, so that phones claim the same one.
+  const number = `N-${random.pickInteger(1, 6)}`;
+  const edits = [
+    () => phone.dispatch(createAsset(buildBarge().id, { type: 'barge', number })),
+    () => asset && editAsset(phone, asset, { name: `Name ${random.pickInteger(1, 1000)}` }),
+    () => asset && editAsset(phone, asset, { number }),
+    () => asset && random.pickInteger(1, 2) === 1 && phone.dispatch(deleteAsset(asset)),
+    () => phone.dispatch(setStaleMinutes(random.pickInteger(5, 120))),
+    ...Array(3).fill(() => barge && vessel && phone.dispatch(assignBarges([barge], vessel))),
+    ...Array(3).fill(
+      () => barge?.towingVessel && phone.dispatch(dropBarges([barge], barge.towingVessel)),
+    ),
+  ];
+  return random.pickItem(edits)();
+}
+
+/** Runs one sync in small pages, with `interceptReply` called once, before the first reply to `method`. */
+async function syncWithEvent({ phone, proxy }, method, interceptReply) {
+  let interception;
+  proxy.interceptReply = requestMethod => {
+    if (requestMethod !== method || interception) return false;
+    interception = interceptReply();
+    return interception;
+  };
+  phone.store.dispatch(linkMeasured({ pageSize: 1, pushBatchSize: 2 }));
+  await phone.dispatch(runManualSync());
+  await interception;
+  proxy.interceptReply = null;
+}
+
+/** Calls `interrupt` once a page has arrived and the next is on its way. */
+async function interruptPull(phone, interrupt) {
+  phone.store.dispatch(linkMeasured({ pageSize: 1 }));
+  const previousPull = phone.state.cache.partialPull;
+  const sync = phone.dispatch(runManualSync());
+  await Promise.race([sync, phone.waitForState(state => state.cache.partialPull !== previousPull)]);
+  await interrupt();
+  await sync;
+}
+
+/** Drives three phones through random edits and faults, then lets all of them sync undisturbed. */
+export async function runSimulation(serverUrl, seed) {
+  const random = new SeededRandom(seed);
+  const admin = await createAdmin(serverUrl);
+  const vessels = await admin.createAssets([
+    buildVessel({ number: 'V-1' }),
+    buildVessel({ number: 'V-2' }),
+    buildVessel({ number: 'V-3' }),
+  ]);
+  await admin.createAssets(buildBarges(6));
+  const clients = [];
+  for (const user of [admin, await admin.addMember('admin'), await admin.addMember('dispatcher')]) {
+    const proxy = await startProxy(serverUrl);
+    clients.push({ proxy, phone: await startPhone({ apiUrl: proxy.url, userId: user.userId }) });
+  }
+  const phones = clients.map(client => client.phone);
+  const changes = new Map();
+
+  async function recordEdit(phone) {
+    await makeRandomEdit(phone, random);
+    for (const [id, { change }] of phone.state.queue) changes.set(id, change);
+  }
+
+  async function postRandomReport() {
+    const fields = {
+      lat: random.pickInteger(29, 45),
+      reported_at: getTimeAgo(random.pickItem([0, 0, 20, 200])),
+    };
+    await admin.postReports([buildReport(random.pickItem(vessels), fields)]);
+  }
+
+  async function writeFromPhone(phone) {
+    await recordEdit(phone);
+    await phone.syncNow();
+    await postRandomReport();
+  }
+
+  for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
+    const client = random.pickItem(clients);
+    const { phone } = client;
+    const otherPhone = random.pickItem(phones.filter(other => other !== phone));
+    const steps = [
+      ...Array(12).fill(() => recordEdit(phone)),
+      postRandomReport,
+      () => phone.setOnline(!phone.state.sync.isDeviceOnline),
+      () => Object.assign(phone.device, { clockErrorMs: random.pickInteger(-48, 48) * HOUR_MS }),
+      () => phone.syncNow(),
+      () => syncWithEvent(client, 'POST', async () => true),
+      () => syncWithEvent(client, 'GET', async () => true),
+      () => syncWithEvent(client, 'GET', () => writeFromPhone(otherPhone)),
+      () => syncWithEvent(client, 'POST', () => phone.restartApp()),
+      () => interruptPull(phone, () => phone.dispatch(cancelDownload())),
+      () => interruptPull(phone, () => phone.restartApp()),
+    ];
+    await random.pickItem(steps)();
+  }
+
+  for (const phone of [...phones, ...phones]) {
+    phone.setOnline(true);
+    await phone.dispatch(
+      retryChanges(selectChangesNeedingAttention(phone.state).map(item => item.change)),
+    );
+    await phone.dispatch(runManualSync());
+  }
+  await Promise.all(clients.map(client => client.proxy.stop()));
+  return { admin, phones, changes: [...changes.values()] };
+}

@@ -1,0 +1,16 @@
+import { updateAsset } from '../../src/features/fleet/thunks';
+
+export function editAsset(phone, asset, edit) {
+  const original = phone.getEntry(asset).asset;
+  return phone.dispatch(updateAsset(original, { ...original, ...edit }));
+}
+
+export function listQueue(phone) {
+  return [...phone.state.queue.values()];
+}
+
+export function setRequestTimeout(phone, timeoutMs) {
+  phone.dispatch((_dispatch, _getState, { api }) => {
+    api.timeoutMs = timeoutMs;
+  });
+}

@@ -1,0 +1,94 @@
+import { buildBarge } from '@towboard/dev/testing/builders';
+import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
+
+import { createWorkspace, signIn, signOut } from '../../src/features/auth/thunks';
+import { setUpFakeApi } from '../support/fakeApi';
+import { editAsset, listQueue } from '../support/phoneActions';
+
+const api = setUpFakeApi();
+let phone, barge, dispatcher;
+
+beforeEach(async () => {
+  [barge] = await api.admin.createAssets([buildBarge({ name: 'Old', notes: 'Cargo details' })]);
+  dispatcher = await api.admin.addMember('dispatcher');
+  phone = await startSyncedPhone(dispatcher);
+  await editAsset(phone, barge, { name: 'New' });
+});
+
+async function signInAs(user) {
+  phone.device.userId = user.userId;
+  await phone.dispatch(signIn());
+}
+
+function readAllStorage() {
+  return [...phone.device.storage.entries.values()].join();
+}
+
+it('shows the next user neither the cache nor the queue of an expired session', async () => {
+  api.database.usersByToken.delete(phone.device.token);
+  await phone.syncNow();
+
+  await signInAs(api.admin);
+
+  expect(phone.getEntry(barge)).toBeUndefined();
+  expect(listQueue(phone)).toEqual([]);
+});
+
+it('sends unsent changes when their author returns to a shared phone', async () => {
+  await phone.dispatch(signOut());
+  await signInAs(api.admin);
+  await phone.dispatch(signOut());
+
+  await signInAs(dispatcher);
+  await phone.syncNow();
+
+  expect(api.workspace.fleet.assets.get(barge.id).name).toBe('New');
+});
+
+it('deletes the cache at sign-out', async () => {
+  await phone.dispatch(signOut());
+
+  expect(readAllStorage()).not.toContain('Cargo details');
+});
+
+it('ends the session on the server at sign-out', async () => {
+  const { token } = phone.device;
+
+  await phone.dispatch(signOut());
+
+  await expect.poll(() => api.database.usersByToken.has(token)).toBe(false);
+});
+
+it('deletes the company data of a removed member at the next sync', async () => {
+  await api.admin.fetchReply(`DELETE /members/${dispatcher.member.id}`);
+
+  await phone.syncNow();
+
+  expect(readAllStorage()).not.toContain(barge.id);
+});
+
+describe('when the user moved to another workspace on another phone', () => {
+  beforeEach(async () => {
+    await api.admin.fetchReply(`DELETE /members/${dispatcher.member.id}`);
+    await dispatcher.createWorkspace('Other Company');
+    await phone.syncNow();
+  });
+
+  it('does not send the old queue there', () => {
+    expect(api.database.getWorkspace(dispatcher.member.workspace_id).fleet.results.size).toBe(0);
+  });
+
+  it('enters that workspace instead of creating a second one', async () => {
+    await phone.dispatch(createWorkspace('Third Company'));
+
+    expect(phone.state.auth.account.member).toEqual(dispatcher.member);
+  });
+});
+
+it('clears a token that outlived a reinstall', async () => {
+  phone.device.storage.entries.clear();
+
+  await phone.restartApp();
+
+  expect(phone.device.token).toBeNull();
+});

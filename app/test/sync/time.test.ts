@@ -1,0 +1,80 @@
+import {
+  buildAssignment,
+  buildBarge,
+  buildReport,
+  buildVessel,
+} from '@towboard/dev/testing/builders';
+import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@towboard/domain';
+
+import { selectStatusCounts } from '../../src/features/fleet/selectors';
+import { correctClockOffset } from '../../src/features/sync/linkEstimate';
+import { dropBarges } from '../../src/features/tows/thunks';
+import { setUpFakeApi } from '../support/fakeApi';
+import { editAsset, listQueue } from '../support/phoneActions';
+
+const api = setUpFakeApi();
+let phone, barge, vessel;
+
+beforeEach(async () => {
+  [barge, vessel] = await api.admin.createAssets([buildBarge(), buildVessel()]);
+  await api.admin.applyChanges([buildAssignment(barge, vessel)]);
+  await api.admin.postReports([buildReport(vessel)]);
+  phone = await startSyncedPhone(api.admin);
+});
+
+function getLastChangeErrorMs() {
+  return Math.abs(Date.parse(listQueue(phone).at(-1).change.created_at) - Date.now());
+}
+
+describe('on a phone whose clock is a day ahead', () => {
+  beforeEach(async () => {
+    phone.device.clockErrorMs = DAY_MS;
+    await phone.syncNow();
+  });
+
+  it('shows a new report as fresh', () => {
+    expect(selectStatusCounts(phone.state).fresh).toBe(2);
+  });
+
+  it('dates a change by the server clock, also after a restart', async () => {
+    await phone.restartApp();
+
+    await editAsset(phone, barge, { name: 'New' });
+
+    expect(getLastChangeErrorMs()).toBeLessThan(MINUTE_MS);
+  });
+});
+
+it('keeps two edits in order when the clock is set back between them', async () => {
+  await editAsset(phone, vessel, { name: 'First' });
+  phone.device.clockErrorMs = -HOUR_MS;
+  await editAsset(phone, vessel, { name: 'Second' });
+
+  await phone.syncNow();
+
+  expect(api.workspace.fleet.assets.get(vessel.id).name).toBe('Second');
+});
+
+it('dates a drop after the assignment that the user saw', async () => {
+  phone.device.clockErrorMs = -HOUR_MS;
+
+  await phone.dispatch(dropBarges([phone.getEntry(barge)], vessel));
+  await phone.syncNow();
+
+  expect(phone.getEntry(barge).towingVessel).toBeNull();
+});
+
+it('does not let a misdated change of one asset affect another', async () => {
+  phone.device.clockErrorMs = DAY_MS;
+  await editAsset(phone, vessel, { name: 'Misdated' });
+  phone.device.clockErrorMs = 0;
+
+  await editAsset(phone, barge, { name: 'New' });
+
+  expect(getLastChangeErrorMs()).toBeLessThan(MINUTE_MS);
+});
+
+it('does not shift a correct clock after a slow download', () => {
+  expect(correctClockOffset(0, 1000, 0, 19_000)).toBe(0);
+});
