@@ -63,8 +63,9 @@ export function PreviewMap(props: MapViewProps): ReactElement {
   function applyRequestedBounds(target: L.Map | null): void {
     if (!target?.getContainer().clientWidth) return;
     target.invalidateSize();
-    if (requestedBounds.current)
+    if (requestedBounds.current) {
       target.fitBounds(toLeafletBounds(requestedBounds.current), { animate: false });
+    }
     requestedBounds.current = null;
   }
 

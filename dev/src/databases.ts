@@ -36,10 +36,11 @@ export async function checkPostgresConnection(): Promise<void> {
 /** Creates the database unless it exists, and returns its URL. */
 export async function ensureDatabase(name: string): Promise<string> {
   const { rowCount } = await runAdminQuery('SELECT FROM pg_database WHERE datname = $1', [name]);
-  if (rowCount === 0)
+  if (rowCount === 0) {
     await runAdminQuery(
       `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
     );
+  }
   const url = new URL(POSTGRES_URL);
   url.pathname = name;
   return url.href;
@@ -50,7 +51,7 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   return {
     url: await ensureDatabase(name),
     async drop() {
-      await runAdminQuery(`DROP DATABASE ${name} WITH (FORCE)`);
+      await runAdminQuery(`DROP DATABASE ${name}`);
     },
   };
 }

@@ -48,13 +48,15 @@ async function replayEvents(events) {
     ];
     // Ids break ties, so they must sort alike in both workspaces.
     const assignmentId = String(index).padStart(8, '0') + randomUUID().slice(8);
-    if (kind === 'assign')
+    if (kind === 'assign') {
       await admin.applyChanges([buildAssignment(barge, vessel, time, assignmentId)]);
+    }
     if (kind === 'release') await admin.applyChanges([buildRelease(barge, vessel, time)]);
-    if (kind === 'report')
+    if (kind === 'report') {
       await admin.postReports([
         buildReport(vessel, { lat: minute, lon: vesselIndex, reported_at: time }),
       ]);
+    }
   }
 
   const page = await admin.getPage();

@@ -13,8 +13,9 @@ function signInWithClaims(claims, forwardedFor = '192.0.2.1') {
 }
 
 async function failSignIns(forwardedFor) {
-  for (let count = 0; count < MAX_FAILURE_COUNT; count += 1)
+  for (let count = 0; count < MAX_FAILURE_COUNT; count += 1) {
     await signInWithClaims({ nonce: 'wrong' }, forwardedFor);
+  }
 }
 
 function ageSessions(user, dayCount) {

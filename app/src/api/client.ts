@@ -122,8 +122,9 @@ export class ApiClient {
         throw toRequestError(error);
       });
     const isApiReply = expectedField ? data?.[expectedField] !== undefined : status === 204;
-    if (!isApiReply)
+    if (!isApiReply) {
       throw new RequestError('unreachable', `The reply to ${request.url} is not the API's`);
+    }
     return data;
   }
 }

@@ -82,12 +82,13 @@ export function ListRow(props: Props): ReactElement {
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible style={styles.row}>
         {content}
       </View>
     );
+  }
   return (
     <Pressable
       role={selection?.role ?? 'button'}

@@ -21,8 +21,9 @@ beforeEach(async () => {
   await server.pool.query('UPDATE workspaces SET version = $1', [backupVersion]);
   await requireFullSync(server.pool);
   // The restored server is in use, and passes the phone's version, before the phone reconnects.
-  for (const notes of ['One', 'Two', 'Three'])
+  for (const notes of ['One', 'Two', 'Three']) {
     await admin.applyChanges([buildAssetUpdate(keptBarge, { notes })]);
+  }
   await phone.syncNow();
 });
 

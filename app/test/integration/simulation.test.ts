@@ -52,7 +52,7 @@ describe.each(SEEDS)('the simulation with seed %d', seed => {
     );
 
     expect(changes).not.toEqual([]);
-expect(listIds(decidedResults)).toEqual(expect.arrayContaining(listIds(changes)));
+    expect(listIds(decidedResults)).toEqual(expect.arrayContaining(listIds(changes)));
   });
 
   it('stores each accepted assignment once', async () => {

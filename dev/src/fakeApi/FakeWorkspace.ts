@@ -89,8 +89,9 @@ export class FakeWorkspace {
   storeReport(report: AisReport): boolean {
     const vessel = this.fleet.assetsByMmsi.get(report.mmsi);
     const reports = this.reports.get(vessel?.id ?? '') ?? [];
-    if (!vessel || reports.some(({ reportedAtMs }) => reportedAtMs === report.reportedAtMs))
+    if (!vessel || reports.some(({ reportedAtMs }) => reportedAtMs === report.reportedAtMs)) {
       return false;
+    }
 
     this.version += 1;
     this.reports.set(vessel.id, [...reports, { ...report, version: this.version }]);

@@ -79,8 +79,9 @@ export function createAccountRouter(database: FakeDatabase): Router {
     const invite = database.invites.get(inviteRedemptionSchema.parse(request.body).code);
     if (!invite) throw new ApiError('invite_not_found', 'No invite has that code');
     if (invite.used_by) throw new ApiError('invite_used', 'The invite was already used');
-    if (isInviteExpired(invite, Date.now()))
+    if (isInviteExpired(invite, Date.now())) {
       throw new ApiError('invite_expired', 'The invite has expired');
+    }
     invite.used_by = user.id;
     response.json(
       database.addMember(database.getWorkspace(invite.workspace_id), user, invite.role),
@@ -91,8 +92,9 @@ export function createAccountRouter(database: FakeDatabase): Router {
     const { workspace } = database.requireMember(request, 'manageMembers');
     const member = workspace.members.find(({ id }) => id === request.params.id);
     if (!member) throw new ApiError('not_found', 'The workspace has no member with that id');
-    if (isLastAdmin(member, workspace.members))
+    if (isLastAdmin(member, workspace.members)) {
       throw new ApiError('last_admin', 'The last admin cannot be removed');
+    }
     workspace.members = workspace.members.filter(other => other !== member);
     workspace.incrementRecordsVersion();
     response.status(204).end();

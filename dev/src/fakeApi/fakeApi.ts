@@ -38,8 +38,9 @@ export async function startFakeApi(): Promise<FakeApi> {
   function addSampleReports(): void {
     for (const workspace of database.workspaces.values()) {
       for (const mmsi of workspace.fleet.assetsByMmsi.keys()) {
-        for (const ageMinutes of SAMPLE_AGES_MINUTES)
+        for (const ageMinutes of SAMPLE_AGES_MINUTES) {
           workspace.storeReport(simulateReport(mmsi, Date.now() - ageMinutes * MINUTE_MS));
+        }
       }
     }
   }

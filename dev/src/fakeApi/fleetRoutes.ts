@@ -41,8 +41,9 @@ export function createFleetRouter(database: FakeDatabase): Router {
 
   router.post('/ais/positions', (request, response) => {
     const counts = { stored_count: 0, ignored_count: 0, rejected_count: 0 };
-    for (const result of parseAisBody(request.body, Date.now()))
+    for (const result of parseAisBody(request.body, Date.now())) {
       counts[storeParseResult(database, result)] += 1;
+    }
     response.json(counts);
   });
 

@@ -82,8 +82,9 @@ export function readSyncPage(
   workspace: FakeWorkspace,
   { since, cursor, limit }: SyncQuery,
 ): SyncPage {
-  if (since > workspace.version)
+  if (since > workspace.version) {
     throw new ApiError('resync_required', 'since is ahead of the workspace');
+  }
 
   function isChanged(asset: Asset): boolean {
     return (workspace.assetVersions.get(asset.id) ?? 0) > since;

@@ -43,7 +43,10 @@ export class FakeDevice {
     this.storage = new MemoryStorage(this.storage.entries);
     return {
       apiUrl,
-      initialWindowMetrics: { frame: { x: 0, y: 0, width: 360, height: 740 }, insets: { top: 24, bottom: 16, left: 0, right: 0 } },
+      initialWindowMetrics: {
+        frame: { x: 0, y: 0, width: 360, height: 740 },
+        insets: { top: 24, bottom: 16, left: 0, right: 0 },
+      },
       MapView: () => null,
       storage: this.storage,
       getDeviceTime: () => Date.now() + this.clockErrorMs,

@@ -27,8 +27,9 @@ export class MemoryStorage implements KeyValueStorage {
 
   async setMany(entries: Record<string, string>): Promise<void> {
     if (this.isFull) throw new Error('The storage is full');
-    if (Object.keys(entries).length > MAX_BATCH_SIZE)
+    if (Object.keys(entries).length > MAX_BATCH_SIZE) {
       throw new Error(`More than ${MAX_BATCH_SIZE} entries in one batch`);
+    }
     for (const [key, value] of Object.entries(entries)) this.entries.set(key, value);
   }
 

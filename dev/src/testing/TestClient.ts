@@ -75,8 +75,9 @@ export class TestClient {
     config?: AxiosRequestConfig,
   ): Promise<Reply> {
     const response = await this.sendRequest(route, data, config);
-    if (response.status >= 300)
+    if (response.status >= 300) {
       throw new Error(`${route} returned ${response.status}: ${JSON.stringify(response.data)}`);
+    }
     return response.data;
   }
 

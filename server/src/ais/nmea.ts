@@ -64,8 +64,9 @@ export function parseNmeaLine(line: string, receivedAtMs: number): ParseResult {
   const payloadLength = POSITION_PAYLOAD_LENGTHS[payload.charAt(0)];
   if (fragmentNumber !== '1' || !payloadLength) return 'ignored';
   // ggencoder would decode a truncated payload to a wrong position.
-  if (payload.length < (fragmentCount === '1' ? payloadLength : POSITION_FIELDS_LENGTH))
+  if (payload.length < (fragmentCount === '1' ? payloadLength : POSITION_FIELDS_LENGTH)) {
     return 'rejected';
+  }
 
   const tagTime = TAG_BLOCK_TIME.exec(tagBlock)?.[1];
   return decodePositionPayload(payload, tagTime ? toEpochMs(Number(tagTime)) : receivedAtMs);

@@ -110,8 +110,9 @@ export async function saveFleetState(
   await saveAssets(transaction, assets);
   for (const asset of assets) {
     const previousMmsi = snapshot.assets.get(asset.id)?.mmsi;
-    if (previousMmsi && previousMmsi !== asset.mmsi)
+    if (previousMmsi && previousMmsi !== asset.mmsi) {
       await recordMmsiChange(transaction, asset, previousMmsi);
+    }
   }
   await saveTowHistories(transaction, getChangedEntries(state.towHistories, snapshot.towHistories));
   const deletedIds = assets.filter(asset => asset.deleted_at).map(asset => asset.id);

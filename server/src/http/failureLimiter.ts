@@ -40,8 +40,9 @@ export function createFailureLimiter(
     try {
       return await attempt();
     } catch (error) {
-      if (error instanceof ApiError && countedCodes.includes(error.code))
+      if (error instanceof ApiError && countedCodes.includes(error.code)) {
         await limiter.penalty(key);
+      }
       throw error;
     }
   };

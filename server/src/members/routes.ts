@@ -17,8 +17,9 @@ export function createMembersRouter(pool: Pool): Router {
       const members = await listMembers(database, admin.workspace_id);
       const member = members.find(({ id }) => id === request.params.id.toLowerCase());
       if (!member) throw new ApiError('not_found', 'The workspace has no member with that id');
-      if (isLastAdmin(member, members))
+      if (isLastAdmin(member, members)) {
         throw new ApiError('last_admin', 'The last admin cannot be removed');
+      }
       await deleteMember(database, member);
     });
     response.status(204).end();

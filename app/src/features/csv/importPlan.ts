@@ -52,8 +52,9 @@ export async function createImportPlan(
 
     if (row.hasSurplusCells) return buildProblem('More values than the header has columns');
     const number = convertAssetNumber(sourceNumber);
-    if (rowsByNumber.has(number))
+    if (rowsByNumber.has(number)) {
       return buildProblem(`Duplicate of row ${rowsByNumber.get(number)}`);
+    }
     if (fleet.number.has(number)) {
       rowsByNumber.set(number, rowNumber);
       return { kind: 'existing', rowNumber, sourceNumber, number };

@@ -28,8 +28,9 @@ export function applyQueueToAssets(
     const { id } = change.payload;
     const asset = assets.get(id);
     if (change.op === 'delete') assets.delete(id);
-    if (change.op === 'create' && !asset)
+    if (change.op === 'create' && !asset) {
       assets.set(id, buildAsset(change.payload, change.created_at));
+    }
     if (change.op === 'update' && asset) assets.set(id, { ...asset, ...change.payload });
   }
   return assets;
@@ -67,8 +68,9 @@ export function applyQueueToAssignments(
   const deletionTimes = new Map<string, Timestamp>();
   for (const change of changes) {
     if (isTowChange(change)) moves.push(change);
-    else if (change.entity === 'asset' && change.op === 'delete')
+    else if (change.entity === 'asset' && change.op === 'delete') {
       deletionTimes.set(change.payload.id, change.created_at);
+    }
   }
 
   const movesByBarge = groupByKey(moves, move => move.payload.barge_id);

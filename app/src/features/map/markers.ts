@@ -31,8 +31,9 @@ const COURSE_STEP_DEGREES = 5;
 
 function getCourseDegrees({ position, isLastKnown }: AssetGroup): number | null {
   const course = position.cog_deg ?? position.heading_deg ?? null;
-  if (isLastKnown || course === null || (position.sog_knots ?? 0) < MIN_UNDER_WAY_KNOTS)
+  if (isLastKnown || course === null || (position.sog_knots ?? 0) < MIN_UNDER_WAY_KNOTS) {
     return null;
+  }
   return Math.round(course / COURSE_STEP_DEGREES) * COURSE_STEP_DEGREES;
 }
 

@@ -21,8 +21,9 @@ export function createTimeAllocator(
 ): (draft: ChangeDraft) => Timestamp {
   const now = toTimestamp(nowMs);
   const queuedTimes = new Map<string, Timestamp>();
-  for (const { change } of queue.values())
+  for (const { change } of queue.values()) {
     queuedTimes.set(getSubjectKey(change), change.created_at);
+  }
 
   return draft => {
     const subjectKey = getSubjectKey(draft);

@@ -60,8 +60,9 @@ function recordFailure(batch: Batch, error: RequestError): AppThunk<Promise<void
       const results = batch.map(({ id }) => ({ id, status, message }));
       return dispatch(recordReply(batch, { version: 0, results }));
     }
-    if (error.kind === 'timeout')
+    if (error.kind === 'timeout') {
       dispatch(linkMeasured({ pushBatchSize: halveSize(batch.length) }));
+    }
     await dispatch(updateQueue(queue => applyFailure(queue, batch, error)));
     if (error.kind !== 'api') services.connectivity.checkReachability();
     const fromMs = services.getDeviceTime();

@@ -15,8 +15,9 @@ export function selectIsFleetPartial({ cache }: RootState): boolean {
 
 /** Why syncing does not work at the moment, in the user's words. */
 export function selectSyncProblem({ sync }: RootState): string | null {
-  if (sync.isDeviceOnline === false)
+  if (sync.isDeviceOnline === false) {
     return 'No connection. Towboard syncs when the signal is back.';
+  }
   return sync.failure?.message ?? null;
 }
 

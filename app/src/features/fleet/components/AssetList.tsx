@@ -32,6 +32,7 @@ export function AssetList({
 }: Props): ReactElement {
   const palette = usePalette();
   const listProps = {
+    accessibilityLabel: 'Assets',
     data: entries,
     keyExtractor: (entry: FleetEntry): string => entry.asset.id,
     renderItem: ({ item }: { item: FleetEntry }): ReactElement => (

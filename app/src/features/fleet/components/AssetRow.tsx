@@ -23,8 +23,9 @@ interface Props {
 }
 
 function describeTow({ asset, towingVessel }: FleetEntry, towSize: number): string {
-  if (asset.type === 'vessel')
+  if (asset.type === 'vessel') {
     return towSize > 0 ? `${formatQuantity(towSize, 'barge')} in tow` : 'No tow';
+  }
   return towingVessel ? `With ${towingVessel.number}` : 'Not in a tow';
 }
 

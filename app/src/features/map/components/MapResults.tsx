@@ -23,12 +23,13 @@ export function MapResults({ options, onAssetPress }: Props): ReactElement | nul
   const assetCount = useAppSelector(state => selectEntries(state).length);
   const unpositionedEntries = useAppSelector(state => selectPartition(state).unpositionedEntries);
 
-  if (assetCount === 0)
+  if (assetCount === 0) {
     return (
       <FloatingCard>
         <EmptyFleetMessage />
       </FloatingCard>
     );
+  }
   if (matches || options.statusFilter === 'unknown') {
     return (
       <FloatingCard style={styles.list}>

@@ -21,7 +21,8 @@ export function ModuleStatusLabel({
   const status = useAppSelector(
     state => selectModuleRequests(state).get(platformModule.id)?.status,
   );
-  if (platformModule.availability === 'app')
+  if (platformModule.availability === 'app') {
     return <StatusLabel label="Included" icon="check-circle" color="primary" />;
+  }
   return status ? <StatusLabel {...REQUEST_STYLES[status]} /> : null;
 }

@@ -63,7 +63,7 @@ export function NeedsAttentionGroup(): ReactElement | null {
         <ConfirmDialog
           title="Discard this change?"
           message={`“${changeToDiscard.description}” won’t be sent.`}
-          confirmLabel="Discard"
+          confirmLabel="Discard change"
           isDestructive
           onConfirm={() => dispatch(discardChange(changeToDiscard.id))}
           onClose={() => setChangeToDiscard(null)}

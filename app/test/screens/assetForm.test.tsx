@@ -1,0 +1,143 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildAssetDelete, buildBarge } from '@towboard/dev/testing/builders';
+
+import { setUpFakeApi } from '../support/fakeApi';
+import {
+  openAsset,
+  openTab,
+  pressControl,
+  pressEnter,
+  signInAndSync,
+  typeText,
+  waitUntilAbsent,
+} from '../support/screenActions';
+
+const api = setUpFakeApi();
+let device, barge;
+
+beforeEach(async () => {
+  [barge] = await api.admin.createAssets([buildBarge({ number: 'BX-1234', name: 'Corn Queen' })]);
+  device = await signInAndSync(api.admin);
+});
+
+function listQueueKeys() {
+  return [...device.storage.entries.keys()].filter(key => key.startsWith('queue/'));
+}
+
+describe('adding an asset', () => {
+  beforeEach(async () => {
+    await openTab('Fleet');
+    await pressControl('Add asset');
+  });
+
+  it('refuses a duplicate number and saves nothing', async () => {
+    await typeText('Number', 'bx-1234 ');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Number already used by Corn Queen')).toBeOnTheScreen();
+    expect(listQueueKeys()).toEqual([]);
+  });
+
+  it('blocks saving a vessel with an invalid MMSI', async () => {
+    await pressControl('Vessel', 'radio');
+    await typeText('Number', 'MV-ALTON');
+    await typeText('MMSI', '12345');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('An MMSI has exactly 9 digits')).toBeOnTheScreen();
+    expect(listQueueKeys()).toEqual([]);
+  });
+
+  it('saves on Enter and leads to Asset Detail', async () => {
+    await typeText('Number', 'cbc-1');
+
+    await pressEnter('Number');
+
+    expect(await screen.findByRole('heading', { name: 'CBC-1' })).toBeOnTheScreen();
+    await waitFor(() => expect(api.workspace.fleet.assetsByNumber.has('CBC-1')).toBe(true));
+  });
+
+  it('saves once when Enter fires twice', async () => {
+    await typeText('Number', 'CBC-1');
+    const input = screen.getByLabelText('Number');
+
+    fireEvent(input, 'submitEditing');
+    fireEvent(input, 'submitEditing');
+    await screen.findByRole('heading', { name: 'CBC-1' });
+    await waitUntilAbsent('Not sent yet');
+
+    expect(api.workspace.fleet.results.size).toBe(2);
+  });
+
+  it('lets Enter add a line in the notes', () => {
+    expect(screen.getByLabelText('Notes')).toHaveProp('submitBehavior', 'newline');
+  });
+
+  it('offers CBC-212 for "CBC 212"', async () => {
+    await typeText('Number', 'CBC 212');
+
+    await pressControl('Use CBC-212');
+
+    expect(screen.getByLabelText('Number')).toHaveDisplayValue('CBC-212');
+  });
+
+  it('keeps unsaved text when the user decides not to leave', async () => {
+    await typeText('Number', 'CBC-1');
+
+    await pressControl('Close');
+    await pressControl('Keep editing');
+
+    expect(await screen.findByLabelText('Number')).toHaveDisplayValue('CBC-1');
+  });
+
+  it('leaves after the user agrees to discard', async () => {
+    await typeText('Number', 'CBC-1');
+
+    await pressControl('Close');
+    await pressControl('Discard');
+
+    expect(await screen.findByRole('heading', { name: 'Fleet' })).toBeOnTheScreen();
+  });
+
+  it('stays open with its text when the phone cannot save', async () => {
+    await typeText('Number', 'CBC-1');
+    device.storage.isFull = true;
+
+    await pressControl('Save');
+
+    expect(await screen.findByText(/couldn’t save/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Number')).toHaveDisplayValue('CBC-1');
+  });
+});
+
+describe('editing an asset', () => {
+  beforeEach(async () => {
+    await openAsset('BX-1234');
+    await pressControl('Edit');
+  });
+
+  it('shows an offline rename at once, and delivers it in one sync after reconnecting', async () => {
+    device.setOnline(false);
+    await typeText('Name', 'Soy King');
+    await pressControl('Save');
+    expect(await screen.findByText('Barge · Soy King')).toBeOnTheScreen();
+    expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
+
+    device.setOnline(true);
+    await openTab('Settings');
+
+    expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+    expect(api.workspace.fleet.assets.get(barge.id).name).toBe('Soy King');
+  });
+
+  it('says so when a sync deletes the asset', async () => {
+    await api.admin.applyChanges([buildAssetDelete(barge)]);
+
+    device.setForeground(true);
+
+    expect(await screen.findByText(/BX-1234 was deleted/)).toBeOnTheScreen();
+  });
+});

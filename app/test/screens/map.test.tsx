@@ -1,0 +1,227 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FakeDevice } from '@towboard/dev/standIns/FakeDevice';
+import {
+  buildAssignment,
+  buildBarge,
+  buildRelease,
+  buildReport,
+  buildVessel,
+  getTimeAgo,
+} from '@towboard/dev/testing/builders';
+import { HOUR_MS } from '@towboard/domain';
+
+import { containsCoordinate } from '../../src/features/map/viewport';
+import { setUpFakeApi } from '../support/fakeApi';
+import {
+  listMarkers,
+  openTab,
+  pressControl,
+  pressEnter,
+  restartApp,
+  signInAndSync,
+  typeText,
+  waitForMarkers,
+} from '../support/screenActions';
+
+const SEARCH_LABEL = 'Find a barge or vessel';
+
+const api = setUpFakeApi();
+let vessel, otherVessel, barge, otherBarge;
+
+beforeEach(async () => {
+  [vessel, otherVessel, barge, otherBarge] = await api.admin.createAssets([
+    buildVessel({ number: 'MV-ALTON' }),
+    buildVessel({ number: 'MV-CAIRO' }),
+    buildBarge({ number: 'CBC-101' }),
+    buildBarge({ number: 'CBC-1013' }),
+  ]);
+  await api.admin.applyChanges([buildAssignment(barge, vessel, getTimeAgo(60))]);
+  await api.admin.postReports([buildReport(vessel, { lat: 35, reported_at: getTimeAgo(20) })]);
+});
+
+function getMapBounds() {
+  return screen.getByTestId('fleet-map').props.bounds;
+}
+
+it('moves the marker of a barge to the new position of its vessel', async () => {
+  const device = await signInAndSync(api.admin);
+  await typeText(SEARCH_LABEL, 'CBC-101');
+  await waitForMarkers([{ label: 'CBC-101, stale', lat: 35 }]);
+
+  await api.admin.postReports([buildReport(vessel, { lat: 35.01, lon: -90.01 })]);
+  device.setForeground(true);
+
+  await waitForMarkers([{ label: 'CBC-101, fresh', lat: 35.01, lon: -90.01 }]);
+});
+
+it('shows a 20-minute-old position as stale at a threshold of 15, and as fresh at 30', async () => {
+  await signInAndSync(api.admin);
+  await waitForMarkers([{ label: 'MV-ALTON and 1 more, stale' }]);
+
+  await openTab('Settings');
+  fireEvent(screen.getByLabelText('Stale threshold in minutes'), 'slidingComplete', 30);
+  await openTab('Map');
+
+  await waitForMarkers([{ label: 'MV-ALTON and 1 more, fresh' }]);
+});
+
+it('advances freshness offline when the app returns to the foreground', async () => {
+  const device = await signInAndSync(api.admin);
+  device.setOnline(false);
+
+  device.clockErrorMs = 6 * HOUR_MS;
+  device.setForeground(true);
+
+  await waitForMarkers([{ label: 'MV-ALTON and 1 more, lost' }]);
+});
+
+it('shows the fleet under the offline banner after a restart without signal', async () => {
+  const device = await signInAndSync(api.admin);
+  device.setOnline(false);
+
+  await restartApp(device, api.url);
+
+  expect(listMarkers()).toHaveLength(1);
+  expect(screen.getByText(/^Last sync .* at \d+:\d\d/)).toBeOnTheScreen();
+});
+
+describe('after a sync brings a distant vessel', () => {
+  let initialBounds;
+
+  beforeEach(async () => {
+    const device = await signInAndSync(api.admin);
+    initialBounds = getMapBounds();
+    await api.admin.postReports([buildReport(otherVessel, { lat: 38 })]);
+    device.setForeground(true);
+    await screen.findByRole('button', { name: 'Fresh: 1' });
+  });
+
+  it('keeps the viewport', () => {
+    expect(getMapBounds()).toEqual(initialBounds);
+  });
+
+  it('fits the fleet on request', async () => {
+    await pressControl('Fit the fleet');
+
+    expect(listMarkers()).toHaveLength(2);
+  });
+
+  it('filters by a count in the legend', async () => {
+    await pressControl('Fit the fleet');
+
+    await pressControl('Stale: 2');
+
+    expect(listMarkers()).toMatchObject([{ lat: 35 }]);
+  });
+});
+
+it('zooms in on a cluster when it is tapped', async () => {
+  const [distantVessel] = await api.admin.createAssets([buildVessel()]);
+  await api.admin.postReports([
+    buildReport(otherVessel, { lat: 35.01, lon: -90.01 }),
+    buildReport(distantVessel, { lon: -80 }),
+  ]);
+  await signInAndSync(api.admin);
+
+  await pressControl('3 assets, oldest stale');
+
+  expect(
+    listMarkers()
+      .map(marker => marker.label)
+      .sort(),
+  ).toEqual(['MV-ALTON and 1 more, stale', 'MV-CAIRO, fresh']);
+});
+
+it('lists the barges that share a last known marker', async () => {
+  await api.admin.applyChanges([
+    buildAssignment(otherBarge, vessel, getTimeAgo(60)),
+    ...[barge, otherBarge].map(each => buildRelease(each, vessel, getTimeAgo(10))),
+  ]);
+  await api.admin.postReports([buildReport(vessel, { lon: -89 })]);
+  await signInAndSync(api.admin);
+
+  await pressControl('CBC-101 and 1 more, stale, last known');
+
+  expect(await screen.findByText('CBC-1013')).toBeOnTheScreen();
+});
+
+describe('with the fleet synced', () => {
+  beforeEach(() => signInAndSync(api.admin));
+
+  it('opens the quick view from a marker, and the full screen from there', async () => {
+    await pressControl(/^MV-ALTON/);
+    await pressControl('Open details');
+
+    expect(await screen.findByText(vessel.mmsi)).toBeOnTheScreen();
+  });
+
+  it('opens the exact match on Enter', async () => {
+    await typeText(SEARCH_LABEL, 'cbc 101');
+
+    await pressEnter(SEARCH_LABEL);
+
+    expect(await screen.findByRole('heading', { name: 'CBC-101' })).toBeOnTheScreen();
+  });
+
+  it('says that nothing matches', async () => {
+    await typeText(SEARCH_LABEL, 'zzz');
+
+    expect(await screen.findByText('No match for “zzz”')).toBeOnTheScreen();
+  });
+
+  it('says that a match has no position', async () => {
+    await typeText(SEARCH_LABEL, 'cbc 1013');
+
+    expect(await screen.findByRole('button', { name: 'CBC-1013' })).toHaveTextContent(
+      /No position/,
+    );
+  });
+
+  it('lists the assets without a position from the legend', async () => {
+    await pressControl('No position: 2');
+
+    expect(screen.getByText('MV-CAIRO')).toBeOnTheScreen();
+  });
+});
+
+describe('with location denied', () => {
+  it('loads the map without the user dot and without an error', async () => {
+    await signInAndSync(api.admin);
+
+    expect(listMarkers()).toMatchObject([{ label: 'MV-ALTON and 1 more, stale' }]);
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('does not ask again after a restart', async () => {
+    const device = await signInAndSync(api.admin);
+
+    await restartApp(device, api.url);
+    await openTab('Fleet');
+
+    expect(device.locationPromptCount).toBe(1);
+  });
+});
+
+describe('with location allowed', () => {
+  const location = { lat: 41.987654, lon: -91.123456 };
+  let device;
+
+  beforeEach(async () => {
+    device = await signInAndSync(
+      api.admin,
+      Object.assign(new FakeDevice(api.admin.userId), { location }),
+    );
+  });
+
+  it('goes to the user dot', async () => {
+    await pressControl('Go to my location');
+
+    expect(listMarkers()).toEqual([{ label: 'You are here', ...location }]);
+    expect(containsCoordinate(getMapBounds(), location)).toBe(true);
+  });
+
+  it('neither sends nor stores the location', () => {
+    expect(JSON.stringify([api.faults.requests, ...device.storage.entries])).not.toContain('41.98');
+  });
+});

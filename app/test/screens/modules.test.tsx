@@ -1,0 +1,180 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildAssignment, buildBarges, buildVessel } from '@towboard/dev/testing/builders';
+import { MODULE_CATALOG } from '@towboard/domain';
+
+import { setUpFakeApi } from '../support/fakeApi';
+import {
+  openTab,
+  pressControl,
+  pressEnter,
+  restartApp,
+  signInAndSync,
+  typeText,
+} from '../support/screenActions';
+
+const CONTACT_LABEL = 'Email or phone';
+const CONTACT = 'office@example.com';
+
+const api = setUpFakeApi();
+let device;
+
+async function openModules() {
+  await openTab('Settings');
+  await pressControl('Other modules');
+}
+
+beforeEach(async () => {
+  const [vessel, barge] = await api.admin.createAssets([buildVessel(), ...buildBarges(3)]);
+  await api.admin.applyChanges([buildAssignment(barge, vessel)]);
+  api.addSampleReports();
+  device = await signInAndSync(await api.admin.addMember('crew'));
+  await openModules();
+});
+
+it('lists every module of the catalog', () => {
+  for (const { name, summary } of MODULE_CATALOG) {
+    expect(screen.getByRole('button', { name })).toHaveTextContent(summary, { exact: false });
+  }
+});
+
+it('marks AIS tracking alone as included', () => {
+  expect(screen.getByRole('button', { name: 'Included' })).toHaveTextContent(/AIS tracking/);
+});
+
+it('shows the figures of the workspace under AIS tracking', async () => {
+  await pressControl('AIS tracking');
+
+  expect(screen.root).toHaveTextContent(
+    /Vessels1.*Barges3.*Barges in tow1.*FreshUp to 15 min old2Stale\D+6 hours old0Lost\D+6 hours old0/,
+  );
+});
+
+it('leads from AIS tracking to the map', async () => {
+  await pressControl('AIS tracking');
+
+  await pressControl('Open the map');
+
+  expect(await screen.findByTestId('fleet-map')).toBeOnTheScreen();
+});
+
+it('asks for at least one module', async () => {
+  await pressControl('Ask about several modules');
+
+  await pressControl('Send');
+
+  expect(screen.getByText('Choose at least one module')).toBeOnTheScreen();
+});
+
+describe('a request about Billing', () => {
+  beforeEach(async () => {
+    await pressControl('Billing');
+    await pressControl('Request contact');
+    await typeText(CONTACT_LABEL, CONTACT);
+  });
+
+  async function withdrawRequest() {
+    await pressControl('Withdraw request');
+    await pressControl('Withdraw');
+    await screen.findByRole('button', { name: 'Request contact' });
+  }
+
+  it('says what the vendor will receive', () => {
+    expect(screen.root).toHaveTextContent(
+      /CompanyRiver TowingModulesBillingContactoffice@example\.com/,
+    );
+  });
+
+  it('sends only the module and the contact detail on Enter', async () => {
+    await pressEnter(CONTACT_LABEL);
+    await screen.findByText('Requested');
+
+    expect(api.listRequests('POST /module-interest')[0].body).toEqual({
+      id: expect.any(String),
+      module: 'billing',
+      contact_info: CONTACT,
+    });
+  });
+
+  it('can name several modules', async () => {
+    await pressControl('Add more modules');
+    await pressControl('Surveys', 'checkbox');
+
+    await pressControl('Send');
+
+    await waitFor(() =>
+      expect(api.workspace.moduleInterests).toMatchObject([
+        { module: 'billing' },
+        { module: 'surveys' },
+      ]),
+    );
+  });
+
+  it('shows a mistyped contact inline', async () => {
+    await typeText(CONTACT_LABEL, 'office@');
+
+    await pressControl('Send');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/email address or a phone number/);
+  });
+
+  it('is sent once after a double tap', async () => {
+    const button = screen.getByRole('button', { name: 'Send' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await pressControl('Back');
+    await pressControl('Back');
+    await screen.findByText('Up to date');
+
+    expect(api.listRequests('POST /module-interest')).toHaveLength(1);
+  });
+
+  it('waits offline, survives a restart, and goes out on reconnect', async () => {
+    device.setOnline(false);
+    await pressControl('Send');
+    await screen.findByText('Waiting to send');
+    await restartApp(device, api.url);
+    await openModules();
+    expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+
+    device.setOnline(true);
+
+    expect(await screen.findByText('Requested')).toBeOnTheScreen();
+    expect(api.workspace.moduleInterests).toMatchObject([{ contact_info: CONTACT }]);
+  });
+
+  it('never sends its contact detail when it is withdrawn before sending', async () => {
+    device.setOnline(false);
+    await pressControl('Send');
+
+    await withdrawRequest();
+    device.setOnline(true);
+    await waitFor(() =>
+      expect(api.listRequests('DELETE /module-interest/billing')).toHaveLength(1),
+    );
+
+    expect(JSON.stringify([api.faults.requests, ...device.storage.entries])).not.toContain(CONTACT);
+  });
+
+  it('is removed from the server when it is withdrawn after sending', async () => {
+    await pressControl('Send');
+    await screen.findByText('Requested');
+
+    await withdrawRequest();
+
+    await waitFor(() => expect(api.workspace.moduleInterests).toEqual([]));
+  });
+
+  it('is shown, with its time, to a second member after a sync', async () => {
+    await pressControl('Send');
+    await screen.findByText('Requested');
+    screen.unmount();
+
+    await signInAndSync(api.admin);
+    await openModules();
+    await pressControl('Billing');
+
+    expect(screen.getByText(/^Requested .* at \d+:\d\d/)).toBeOnTheScreen();
+  });
+});

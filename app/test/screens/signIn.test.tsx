@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+
+import { FakeDevice } from '@towboard/dev/standIns/FakeDevice';
+
+import { setUpFakeApi } from '../support/fakeApi';
+import {
+  openTab,
+  pressControl,
+  pressEnter,
+  renderApp,
+  signIn,
+  signInAndSync,
+  typeText,
+} from '../support/screenActions';
+
+const api = setUpFakeApi();
+
+function signInNewUser() {
+  return signIn({ apiUrl: api.url, userId: 'newcomer' });
+}
+
+async function joinWithCode(code) {
+  await signInNewUser();
+  await pressControl('Join with an invite code', 'radio');
+  await typeText('Invite code', code);
+  await pressEnter('Invite code');
+}
+
+it('shows the admin of a new workspace an empty Fleet List with an Add button', async () => {
+  await signInNewUser();
+  await typeText('Company name', 'Upper River Towing');
+  await pressEnter('Company name');
+
+  await openTab('Fleet');
+
+  expect(
+    await screen.findByText('No assets yet – add your first barge or vessel'),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add' })).toBeOnTheScreen();
+});
+
+it('refuses a company name of one character', async () => {
+  await signInNewUser();
+  await typeText('Company name', 'A');
+
+  await pressControl('Create workspace');
+
+  expect(screen.getByText('Use at least 2 characters')).toBeOnTheScreen();
+});
+
+it('leads to the map after joining with an invite code', async () => {
+  await joinWithCode(await api.admin.createInviteCode('crew'));
+
+  expect(await screen.findByTestId('fleet-map')).toBeOnTheScreen();
+});
+
+it.each([
+  ['mistyped', { code: 'AAAAAAAA' }, /isn’t right/],
+  ['used', { used_by: 'someone' }, /already used/],
+  ['expired', { expires_at: '2020-01-01T00:00:00.000Z' }, /has expired/],
+])('explains that an invite code is %s', async (_description, fields, expectedMessage) => {
+  const invite = Object.assign(
+    api.database.invites.get(await api.admin.createInviteCode('crew')),
+    fields,
+  );
+
+  await joinWithCode(invite.code);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('says so when sign-in cannot reach the server', async () => {
+  api.faults.setFault('*', { kind: 'disconnect' });
+
+  await signInNewUser();
+
+  expect(await screen.findByText(/server can’t be reached/)).toBeOnTheScreen();
+});
+
+it('returns to sign-in when the session has ended', async () => {
+  const device = await signInAndSync(api.admin);
+  api.database.usersByToken.clear();
+
+  device.setForeground(true);
+
+  expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+});
+
+it('tells a removed member what happened', async () => {
+  const crew = await api.admin.addMember('crew');
+  const device = await signInAndSync(crew);
+  await api.admin.fetchReply(`DELETE /members/${crew.member.id}`);
+
+  device.setForeground(true);
+
+  expect(await screen.findByText(/no longer a member/)).toBeOnTheScreen();
+});
+
+it('explains a build without a server address', () => {
+  renderApp(new FakeDevice(null), '');
+
+  expect(screen.getByText('No server address')).toBeOnTheScreen();
+});

@@ -1,0 +1,128 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildAssetDelete, buildBarge, buildVessel } from '@towboard/dev/testing/builders';
+
+import { setUpFakeApi } from '../support/fakeApi';
+import {
+  openAsset,
+  openTab,
+  pressControl,
+  renderApp,
+  signInAndSync,
+  waitUntilAbsent,
+} from '../support/screenActions';
+import { TestMap } from '../support/TestMap';
+
+const DESCRIPTION = 'Assign CBC-212 to MV-ALTON';
+
+const api = setUpFakeApi();
+let device, barge;
+
+// Two assignments wait on a phone without signal.
+beforeEach(async () => {
+  [barge] = await api.admin.createAssets([
+    buildBarge({ number: 'CBC-212' }),
+    buildBarge({ number: 'CBC-213' }),
+    buildVessel({ number: 'MV-ALTON' }),
+  ]);
+  device = await signInAndSync(api.admin);
+  device.setOnline(false);
+  await openAsset('MV-ALTON');
+  await pressControl('Add barges');
+  await pressControl('CBC-212', 'checkbox');
+  await pressControl('CBC-213', 'checkbox');
+  await pressControl('Add 2 barges');
+  await openTab('Settings');
+});
+
+function waitForAssignedBargeCount(expectedCount) {
+  return waitFor(() => expect(api.workspace.fleet.towHistories.size).toBe(expectedCount));
+}
+
+it('counts the waiting changes in the offline banner', async () => {
+  await openTab('Map');
+
+  expect(screen.getByText(/2 changes waiting/)).toBeOnTheScreen();
+});
+
+it('lists a waiting change as the user would say it', async () => {
+  await pressControl('Sync');
+
+  expect(screen.getByText(DESCRIPTION)).toBeOnTheScreen();
+});
+
+it('warns with the count of unsent changes before signing out', async () => {
+  await pressControl('Sign out');
+
+  expect(await screen.findByText(/2 unsent changes/)).toBeOnTheScreen();
+});
+
+it('keeps unsent changes when the cache is cleared', async () => {
+  await pressControl('Clear and download again');
+  await pressControl('Clear');
+  await screen.findByText('0 assets', { includeHiddenElements: true });
+
+  device.setOnline(true);
+
+  await waitForAssignedBargeCount(2);
+});
+
+it('explains a refused change in a toast', async () => {
+  await api.admin.applyChanges([buildAssetDelete(barge)]);
+
+  device.setOnline(true);
+
+  expect(
+    await screen.findByText(`“${DESCRIPTION}” was discarded. CBC-212 was deleted.`),
+  ).toBeOnTheScreen();
+});
+
+it('offers a restart after a crash, and loses no queued change', async () => {
+  const crashingMap = jest.fn(() => {
+    throw new Error('The map crashed');
+  });
+  console.error.mockImplementation(() => undefined);
+  screen.unmount();
+  renderApp(device, api.url, { MapView: crashingMap });
+  await screen.findByText('Something went wrong');
+  console.error.mockRestore();
+
+  crashingMap.mockImplementation(TestMap);
+  await pressControl('Restart Towboard');
+
+  expect(await screen.findByText(/2 changes waiting/)).toBeOnTheScreen();
+});
+
+describe('when both changes need attention', () => {
+  beforeEach(async () => {
+    await pressControl('Sync');
+    api.faults.setFault('POST /changes', { kind: 'refuse', code: 'invalid' });
+    device.setOnline(true);
+    await screen.findByText('Needs attention (2)');
+    api.faults.clearFaults();
+  });
+
+  it('puts a badge on the Settings tab', () => {
+    expect(screen.getByLabelText('Settings, 2 changes needing attention')).toHaveTextContent(/2/);
+  });
+
+  it('retries one', async () => {
+    await pressControl(`Retry: ${DESCRIPTION}`);
+
+    await waitForAssignedBargeCount(1);
+  });
+
+  it('retries all', async () => {
+    await pressControl('Retry all');
+
+    await waitForAssignedBargeCount(2);
+  });
+
+  it('discards one after a confirmation', async () => {
+    await pressControl(`Discard: ${DESCRIPTION}`);
+    await pressControl('Discard change');
+
+    await waitUntilAbsent(/CBC-212/);
+    expect(screen.getByText('Needs attention (1)')).toBeOnTheScreen();
+  });
+});
