@@ -33,7 +33,10 @@ export async function startEnvironment(databaseUrl: string, ports: Ports): Promi
     OIDC_CLIENT_ID: DEV_CLIENT_ID,
     AIS_INGEST_TOKEN: randomUUID(),
   };
-  let server = await startServerProcess({ ...settings, PORT: String(ports.server) }, printWarning);
+  let server = await startServerProcess(
+    { ...settings, PORT: String(ports.server) },
+    { onLog: printWarning },
+  );
   // Also covers a failure later in the start-up.
   process.once('exit', () => void server.stop());
   const simulator = startAisSimulator(databaseUrl, server.url, settings.AIS_INGEST_TOKEN);
@@ -43,7 +46,10 @@ export async function startEnvironment(databaseUrl: string, ports: Ports): Promi
     previewUrl: preview.url,
     getServer: () => server,
     async restartServer() {
-      server = await startServerProcess({ ...settings, PORT: String(server.port) }, printWarning);
+      server = await startServerProcess(
+        { ...settings, PORT: String(server.port) },
+        { onLog: printWarning },
+      );
     },
     async stop() {
       await Promise.all([simulator.stop(), preview.stop(), identityProvider.stop()]);

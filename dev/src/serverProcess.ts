@@ -12,6 +12,12 @@ export interface LogEntry {
   err?: { message: string };
 }
 
+interface ProcessOptions {
+  onLog?: (entry: LogEntry) => void;
+  /** The default runs the source. */
+  nodeArguments?: string[];
+}
+
 export interface ServerProcess {
   pid: number | undefined;
   port: number;
@@ -24,9 +30,9 @@ export interface ServerProcess {
 /** Runs the real server in its own process. `settings` are its whole environment. */
 export async function startServerProcess(
   settings: Record<string, string>,
-  onLog?: (entry: LogEntry) => void,
+  { onLog, nodeArguments = ['--import', 'tsx', SERVER_ENTRY] }: ProcessOptions = {},
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', SERVER_ENTRY], {
+  const child = spawn(process.execPath, nodeArguments, {
     env: settings,
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -1,3 +1,5 @@
+import { execSync } from 'node:child_process';
+
 import { startServerProcess } from '@towboard/dev/serverProcess';
 import { buildAssetCreate, buildBarge } from '@towboard/dev/testing/builders';
 import { createAdmin, TestClient } from '@towboard/dev/testing/TestClient';
@@ -7,9 +9,8 @@ let dependencies;
 
 beforeEach(async () => {
   dependencies = await startServerDependencies();
+  onTestFinished(() => dependencies.stop());
 });
-
-afterEach(() => dependencies.stop());
 
 async function startProcess(extraSettings) {
   const server = await startServerProcess({ ...dependencies.settings, ...extraSettings });
@@ -23,6 +24,18 @@ async function countBlockedQueries() {
   );
   return rowCount;
 }
+
+it('serves from the build, and logs only JSON', async () => {
+  execSync('npm run build');
+  const server = await startServerProcess(dependencies.settings, {
+    nodeArguments: ['server/dist/main.cjs'],
+  });
+  onTestFinished(() => server.stop());
+
+  const admin = await createAdmin(server.url);
+
+  expect((await admin.getPage()).total).toBe(0);
+});
 
 it('stops at start-up and names a missing setting', async () => {
   await expect(startProcess({ OIDC_CLIENT_ID: '' })).rejects.toThrow('OIDC_CLIENT_ID');

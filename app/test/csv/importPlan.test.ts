@@ -32,6 +32,7 @@ it.each([
     'a title with a comma above a header with semicolons',
     `Fleet list, January\n\n${CLEAN_FILE.replaceAll(',', ';')}`,
   ],
+  ['an MMSI formatted as a number', CLEAN_FILE.replace('368000001', '"368,000,001.00"')],
   ['a repeated header', CLEAN_FILE.replace('MV-', 'number,name,mmsi\nMV-')],
   [
     'other headers, in another order',
@@ -80,6 +81,7 @@ it.each([
 
 it.each([
   ['a workbook', Buffer.from('PK\x03\x04\xff', 'latin1'), 'workbook'],
+  ['an empty file', '', 'is empty'],
   ['Windows-1252', Buffer.from(CLEAN_FILE, 'latin1'), 'encoding isn’t UTF-8'],
   ['UTF-16', Buffer.from('number\nB-1\n', 'utf16le'), 'encoding isn’t UTF-8'],
   ['a file without a number column', 'name,notes\nCorn,\n', 'no “number” column'],

@@ -6,7 +6,7 @@ import type { Logger } from 'pino';
 import { readFeedLines, sleepUnlessAborted } from './feedConnection';
 import { ingestReports } from './ingest';
 import { parseNmeaLine, type ParseResult } from './nmea';
-import { acquireFeedLease, releaseFeedLease } from './queries';
+import { acquireFeedLease, releaseFeedLease } from './feedLease';
 
 interface FeedOptions {
   url: string;

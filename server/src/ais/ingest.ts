@@ -3,11 +3,10 @@ import type { Pool } from 'pg';
 
 import { type AisReport, filterReport, isSuspectReport } from '@towboard/domain';
 
-import { type Database, runTransaction } from '../database';
-import { refreshLastKnownPositions } from '../positions/queries';
-import { incrementVersion } from '../workspaces/queries';
+import { runTransaction } from '../database';
 import type { ParseResult } from './nmea';
-import { insertReports, listTrackingWorkspaces } from './queries';
+import { listTrackingWorkspaces } from './queries';
+import { storeReports } from './storeReports';
 
 /** Leaves most of the pool's connections to the phones. */
 const MAX_CONCURRENT_TRANSACTIONS = 2;
@@ -30,22 +29,6 @@ function addReport(index: ReportIndex, report: AisReport): void {
   reportsByTime.set(report.reportedAtMs, report);
 }
 
-/** Returns the reports that the workspace did not have yet. */
-async function storeReports(
-  database: Database,
-  workspaceId: string,
-  reports: AisReport[],
-): Promise<AisReport[]> {
-  const transaction = {
-    database,
-    workspaceId,
-    version: await incrementVersion(database, workspaceId),
-  };
-  const outcome = await insertReports(transaction, reports);
-  await refreshLastKnownPositions(transaction, outcome.affected_barge_ids);
-  return outcome.stored_indexes.flatMap(index => reports[index] ?? []);
-}
-
 /** Stores each report in every workspace that has its vessel, in one transaction for each. */
 export async function ingestReports(
   pool: Pool,
@@ -63,7 +46,9 @@ export async function ingestReports(
 
   const workspaces = await listTrackingWorkspaces(pool, [...index.keys()]);
   const storedReports = await pLimit(MAX_CONCURRENT_TRANSACTIONS).map(workspaces, workspace => {
-    const reports = workspace.mmsis.flatMap(mmsi => [...(index.get(mmsi)?.values() ?? [])]);
+    const reports = new Map(
+      workspace.mmsis.map(mmsi => [mmsi, [...(index.get(mmsi)?.values() ?? [])]]),
+    );
     return runTransaction(pool, database =>
       storeReports(database, workspace.workspace_id, reports),
     );

@@ -1,16 +1,44 @@
-import { type AisReport, isSuspectReport, SECOND_MS, TRACK_INTERVAL_MS } from '@towboard/domain';
+import { pipeline } from 'node:stream/promises';
 
-import { type Database, queryRow, queryRows } from '../database';
+import { from as createCopyStream } from 'pg-copy-streams';
+
+import {
+  type AisReport,
+  getTrackBucket,
+  isSuspectReport,
+  SECOND_MS,
+  type Timestamp,
+  toTimestamp,
+} from '@towboard/domain';
+
+import { type Database, queryRows } from '../database';
 import { POSITION_COLUMNS, REPLACE_CURRENT_POSITION } from '../positions/queries';
 import type { WorkspaceTransaction } from '../workspaces/queries';
 
-const FEED_LEASE_SECONDS = 10;
+export interface TrackedVessel {
+  id: string;
+  mmsi: string;
+  /** The time of the newest stored report, suspect or not. */
+  last_reported_at: Timestamp | null;
+}
 
-interface InsertOutcome {
-  /** The indexes in `reports` of those that were new. */
-  stored_indexes: number[];
-  /** Barges that were released after one of the new reports, which may be their last known. */
-  affected_barge_ids: string[];
+export interface VesselReport {
+  vesselId: string;
+  report: AisReport;
+}
+
+const COPY_NULL = '\\N';
+
+function toJsonRows(vesselReports: VesselReport[]): string {
+  return JSON.stringify(
+    vesselReports.map(({ vesselId, report }) => ({
+      ...report,
+      asset_id: vesselId,
+      reported_at: toTimestamp(report.reportedAtMs),
+      epoch_seconds: Math.floor(report.reportedAtMs / SECOND_MS),
+      bucket: getTrackBucket(report.reportedAtMs),
+    })),
+  );
 }
 
 /** The workspaces that have a vessel with one of `mmsis`. */
@@ -27,99 +55,103 @@ export function listTrackingWorkspaces(
   );
 }
 
-/** Stores `reports`, with the latest positions and the track points that follow from them. */
-export function insertReports(
-  { database, workspaceId, version }: WorkspaceTransaction,
-  reports: AisReport[],
-): Promise<InsertOutcome> {
-  return queryRow(
+export function listTrackedVessels(
+  { database, workspaceId }: WorkspaceTransaction,
+  mmsis: string[],
+): Promise<TrackedVessel[]> {
+  return queryRows(
     database,
-    `WITH reports AS (
-       SELECT assets.id AS asset_id, input.*, to_timestamp(input.epoch_ms / 1000) AS reported_at
-       FROM unnest(
-         $3::text[], $4::float8[], $5::float8[], $6::float8[], $7::float8[], $8::int[],
-         $9::float8[], $10::boolean[]
-       ) WITH ORDINALITY
-         AS input (mmsi, lat, lon, sog_knots, cog_deg, heading_deg, epoch_ms, is_suspect, ordinal)
-       JOIN assets ON assets.mmsi = input.mmsi
-       WHERE assets.workspace_id = $1 AND assets.type = 'vessel' AND assets.deleted_at IS NULL
-     ),
-     inserted AS (
-       INSERT INTO positions (workspace_id, asset_id, is_suspect, ${POSITION_COLUMNS})
-       SELECT $1, asset_id, is_suspect, ${POSITION_COLUMNS} FROM reports
-       ON CONFLICT DO NOTHING
-       RETURNING asset_id, reported_at
-     ),
-     new_reports AS (
-       SELECT reports.* FROM reports JOIN inserted USING (asset_id, reported_at)
-     ),
-     new_track_points AS (
-       INSERT INTO track_points (workspace_id, version, asset_id, bucket, epoch_seconds, mmsi, lat, lon)
-       SELECT DISTINCT ON (asset_id, bucket)
-         $1, $2::bigint, asset_id, floor(epoch_ms / ${TRACK_INTERVAL_MS}) AS bucket,
-         floor(epoch_ms / ${SECOND_MS}), mmsi, lat, lon
-       FROM new_reports
-       WHERE NOT is_suspect
-       ORDER BY asset_id, bucket, epoch_ms
-       ON CONFLICT DO NOTHING
-     ),
-     moved AS (
-       SELECT asset_id, min(reported_at) AS first_at, max(reported_at) AS reported_at
-       FROM new_reports
-       WHERE NOT is_suspect
-       GROUP BY asset_id
-     ),
-     new_latest_positions AS (
-       INSERT INTO current_positions (workspace_id, version, asset_id, ${POSITION_COLUMNS})
-       SELECT DISTINCT ON (asset_id) $1, $2::bigint, candidates.*
-       FROM (
-         SELECT asset_id, ${POSITION_COLUMNS}
-         FROM new_reports JOIN moved USING (asset_id, reported_at)
-         UNION ALL
-         SELECT asset_id, ${POSITION_COLUMNS}
-         FROM current_positions WHERE asset_id = ANY (ARRAY(SELECT asset_id FROM moved))
-       ) AS candidates
-       ORDER BY asset_id, reported_at DESC
-       ${REPLACE_CURRENT_POSITION}
-     )
-     SELECT
-       to_json(ARRAY(SELECT ordinal - 1 FROM new_reports)) AS stored_indexes,
-       ARRAY(
-         SELECT DISTINCT barge_id FROM moved
-         JOIN tow_assignments ON vessel_id = moved.asset_id AND released_at >= moved.first_at
-       ) AS affected_barge_ids`,
+    `SELECT id, mmsi,
+       (SELECT max(reported_at) FROM positions WHERE asset_id = assets.id) AS last_reported_at
+     FROM assets
+     WHERE workspace_id = $1 AND type = 'vessel' AND mmsi = ANY ($2) AND deleted_at IS NULL`,
+    [workspaceId, mmsis],
+  );
+}
+
+/** Those of `timesMs` for which the vessel already has a report. */
+export async function findStoredTimes(
+  database: Database,
+  vesselId: string,
+  timesMs: number[],
+): Promise<Set<number>> {
+  if (timesMs.length === 0) return new Set();
+  const rows = await queryRows<{ reported_at: Timestamp }>(
+    database,
+    'SELECT reported_at FROM positions WHERE asset_id = $1 AND reported_at = ANY ($2)',
+    [vesselId, timesMs.map(toTimestamp)],
+  );
+  return new Set(rows.map(row => Date.parse(row.reported_at)));
+}
+
+/** Every value is a number, a UUID, a timestamp or a validated MMSI, so none needs escaping. */
+export async function insertPositions(
+  { database, workspaceId }: WorkspaceTransaction,
+  vesselReports: VesselReport[],
+): Promise<void> {
+  const lines = vesselReports.map(({ vesselId, report }) => {
+    const { mmsi, lat, lon, sog_knots, cog_deg, heading_deg, reportedAtMs } = report;
+    const motion = `${sog_knots ?? COPY_NULL}\t${cog_deg ?? COPY_NULL}\t${heading_deg ?? COPY_NULL}`;
+    const position = `${mmsi}\t${lat}\t${lon}\t${motion}\t${toTimestamp(reportedAtMs)}`;
+    return `${workspaceId}\t${vesselId}\t${isSuspectReport(report)}\t${position}\n`;
+  });
+  const sql = `COPY positions (workspace_id, asset_id, is_suspect, ${POSITION_COLUMNS}) FROM STDIN`;
+  await pipeline([lines.join('')], database.query(createCopyStream(sql)));
+}
+
+/** A bucket that already has a point keeps it. */
+export async function insertTrackPoints(
+  { database, workspaceId, version }: WorkspaceTransaction,
+  vesselReports: VesselReport[],
+): Promise<void> {
+  const columns = 'asset_id, mmsi, bucket, epoch_seconds, lat, lon';
+  await database.query(
+    `INSERT INTO track_points (workspace_id, version, ${columns})
+     SELECT $1, $2, ${columns} FROM json_populate_recordset(NULL::track_points, $3)
+     ON CONFLICT DO NOTHING`,
+    [workspaceId, version, toJsonRows(vesselReports)],
+  );
+}
+
+/** A newer stored position stays, but gets the version too, since its track may have changed. */
+export async function updateLatestPositions(
+  { database, workspaceId, version }: WorkspaceTransaction,
+  newestReports: VesselReport[],
+): Promise<void> {
+  await database.query(
+    `INSERT INTO current_positions (workspace_id, version, asset_id, ${POSITION_COLUMNS})
+     SELECT DISTINCT ON (asset_id) $1::uuid, $2::bigint, asset_id, ${POSITION_COLUMNS}
+     FROM (
+       SELECT * FROM json_populate_recordset(NULL::current_positions, $3)
+       UNION ALL
+       SELECT * FROM current_positions WHERE asset_id = ANY ($4)
+     ) AS candidates
+     ORDER BY asset_id, reported_at DESC
+     ${REPLACE_CURRENT_POSITION}`,
     [
       workspaceId,
       version,
-      reports.map(report => report.mmsi),
-      reports.map(report => report.lat),
-      reports.map(report => report.lon),
-      reports.map(report => report.sog_knots),
-      reports.map(report => report.cog_deg),
-      reports.map(report => report.heading_deg),
-      reports.map(report => report.reportedAtMs),
-      reports.map(isSuspectReport),
+      toJsonRows(newestReports),
+      newestReports.map(({ vesselId }) => vesselId),
     ],
   );
 }
 
-/** Takes or renews the right to store the feed's reports. False while another process has it. */
-export async function acquireFeedLease(
+/** The barges that a vessel released after its report, which may now be their last known position. */
+export async function listBargesReleasedAfter(
   database: Database,
-  feedUrl: string,
-  processId: string,
-): Promise<boolean> {
-  const { rowCount } = await database.query(
-    `INSERT INTO feed_leases AS lease (feed_url, process_id, expires_at)
-     VALUES ($1, $2, now() + make_interval(secs => $3))
-     ON CONFLICT (feed_url) DO UPDATE
-     SET process_id = excluded.process_id, expires_at = excluded.expires_at
-     WHERE lease.process_id = excluded.process_id OR lease.expires_at < now()`,
-    [feedUrl, processId, FEED_LEASE_SECONDS],
+  vesselReports: VesselReport[],
+): Promise<string[]> {
+  const rows = await queryRows<{ barge_id: string }>(
+    database,
+    `SELECT DISTINCT barge_id
+     FROM unnest($1::uuid[], $2::timestamptz[]) AS report (vessel_id, reported_at)
+     JOIN tow_assignments USING (vessel_id)
+     WHERE released_at >= reported_at`,
+    [
+      vesselReports.map(({ vesselId }) => vesselId),
+      vesselReports.map(({ report }) => toTimestamp(report.reportedAtMs)),
+    ],
   );
-  return rowCount === 1;
-}
-
-export async function releaseFeedLease(database: Database, processId: string): Promise<void> {
-  await database.query('DELETE FROM feed_leases WHERE process_id = $1', [processId]);
+  return rows.map(row => row.barge_id);
 }

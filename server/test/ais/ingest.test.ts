@@ -42,6 +42,12 @@ it('stores an NMEA line between bad ones, with any line break', async () => {
   expect(counts).toEqual({ stored_count: 1, ignored_count: 0, rejected_count: 2 });
 });
 
+it('rejects an NMEA report whose position is not available', async () => {
+  expect(await admin.postAisBody(encodeReport({ lat: 91, lon: 181 }))).toMatchObject({
+    rejected_count: 1,
+  });
+});
+
 it('stores a repeated report once', async () => {
   const report = buildReport(vessel);
   await admin.postReports([report]);

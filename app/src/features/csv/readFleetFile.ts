@@ -31,6 +31,8 @@ interface Header {
 const DELIMITERS = [',', ';', '\t'];
 const MAX_ROWS_BEFORE_HEADER = 50;
 const WORKBOOK_FILE_NAME = /\.(xls[xmb]?|ods|numbers)$/i;
+/** A spreadsheet that takes an MMSI for a number can save it as "368,000,001" or "368000001.0". */
+const NUMBER_FORMATTED_MMSI = /^(\d{3})[,.\s]?(\d{3})[,.\s]?(\d{3})(?:[.,]0{1,2})?$/;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
 const SAVE_AS_CSV = 'In your spreadsheet, save it as “CSV UTF-8” and choose that file.';
@@ -46,6 +48,7 @@ async function readFileText(file: PickedFile): Promise<string> {
     });
   });
   if (text.length > MAX_BODY_BYTES) throw new UserFacingError(TOO_LARGE_MESSAGE);
+  if (text.trim() === '') throw new UserFacingError('This file is empty. Choose another one.');
   if (text.startsWith(ZIP_SIGNATURE)) throw new UserFacingError(WORKBOOK_MESSAGE);
   if (text.includes('\uFFFD') || text.includes('\0')) {
     throw new UserFacingError(
@@ -58,10 +61,7 @@ async function readFileText(file: PickedFile): Promise<string> {
 
 /** "Barge Number", "Barge No." and "number" are the same column. */
 function normalizeColumnName(cell: string): string {
-  const name = cell
-    .toLowerCase()
-    .replace(/[^a-z0-9#;,\t]/g, '')
-    .trim();
+  const name = cell.toLowerCase().replace(/[^a-z0-9#;,\t]/g, '');
   return /^(barge|asset)(number|no|#)$/.test(name) ? 'number' : name;
 }
 
@@ -126,7 +126,7 @@ export async function readFleetFile(file: PickedFile): Promise<FleetFileRow[]> {
       type: getCell('type'),
       number: getCell('number'),
       name: getCell('name'),
-      mmsi: getCell('mmsi'),
+      mmsi: getCell('mmsi').replace(NUMBER_FORMATTED_MMSI, '$1$2$3'),
       notes: getCell('notes'),
     };
   });
