@@ -4,6 +4,13 @@ export function compareStrings(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
+/** `lists.flat()`, which is several times slower without a JIT. */
+export function flattenLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
+  const items: Item[] = [];
+  lists.forEach(list => list.forEach(item => items.push(item)));
+  return items;
+}
+
 /** `Map.groupBy`, which neither Hermes nor Node 20 has. */
 export function groupByKey<Item, Key>(
   items: Iterable<Item>,

@@ -10,7 +10,7 @@ const SPEED_NOT_AVAILABLE_KNOTS = 102.3;
 
 export interface Position extends Coordinate {
   asset_id: string;
-  mmsi?: string;
+  mmsi: string;
   sog_knots?: number | null;
   cog_deg?: number | null;
   heading_deg?: number | null;

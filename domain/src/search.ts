@@ -1,3 +1,5 @@
+import { flattenLists } from './collections';
+
 /** Search ignores case, punctuation and spaces; `unpadded` also ignores leading zeros. */
 export interface SearchKey {
   literal: string;
@@ -54,5 +56,5 @@ export function searchItems<Item extends { searchKey: SearchKey }>(
       (matchesByRank[getRank(key)] ??= []).push(item);
     }
   }
-  return matchesByRank.flat();
+  return flattenLists(matchesByRank);
 }

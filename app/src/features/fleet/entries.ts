@@ -19,9 +19,13 @@ interface IndexedAsset {
 export interface FleetEntry {
   asset: Asset;
   searchKey: SearchKey;
+  /** The index in the fleet's natural order. */
+  index: number;
   /** The vessel that tows this barge. */
   towingVessel: Asset | null;
   lastKnownPosition: Position | null;
+  /** Equal for barges that were dropped together. Empty without a last known position. */
+  lastKnownKey: string;
 }
 
 const indexedAssets = new WeakMap<Asset, IndexedAsset>();
@@ -49,13 +53,16 @@ export function buildFleetEntries(
   assignments: ReadonlyMap<string, TowAssignment[]>,
   lastKnownPositions: ReadonlyMap<string, Position>,
 ): FleetEntry[] {
-  return sortedAssets.map(({ asset, searchKey }) => {
+  return sortedAssets.map(({ asset, searchKey }, index) => {
+    const position = lastKnownPositions.get(asset.id) ?? null;
     const openAssignment = getOpenAssignment(assignments.get(asset.id) ?? []);
     return {
       asset,
       searchKey,
+      index,
       towingVessel: (openAssignment && assets.get(openAssignment.vessel_id)) ?? null,
-      lastKnownPosition: lastKnownPositions.get(asset.id) ?? null,
+      lastKnownPosition: position,
+      lastKnownKey: position ? `${position.mmsi} ${position.reported_at}` : '',
     };
   });
 }

@@ -1,5 +1,6 @@
 import {
   type Coordinate,
+  flattenLists,
   type Freshness,
   getAgeMinutes,
   getDistanceMiles,
@@ -25,17 +26,6 @@ export interface FleetPartition {
   unpositionedEntries: FleetEntry[];
 }
 
-const reportKeys = new WeakMap<Position, string>();
-
-function getReportKey(position: Position): string {
-  let key = reportKeys.get(position);
-  if (key === undefined) {
-    key = `${position.lat} ${position.lon} ${position.reported_at}`;
-    reportKeys.set(position, key);
-  }
-  return key;
-}
-
 /** Depends only on which vessels have a position, so a routine refresh does not repeat this work. */
 export function partitionEntries(
   entries: readonly FleetEntry[],
@@ -49,8 +39,7 @@ export function partitionEntries(
   };
   const entriesByKey = groupByKey(entries, entry => {
     const followedId = getFollowedId(entry);
-    if (vesselIds.has(followedId)) return followedId;
-    return entry.lastKnownPosition ? getReportKey(entry.lastKnownPosition) : 'unpositioned';
+    return vesselIds.has(followedId) ? followedId : entry.lastKnownKey;
   });
 
   entriesByKey.forEach((groupEntries, id) => {
@@ -101,7 +90,7 @@ export function getGroupFreshness(
 }
 
 export function listGroupEntries(groups: readonly AssetGroup[]): FleetEntry[] {
-  return groups.flatMap(group => group.entries);
+  return flattenLists(groups.map(group => group.entries));
 }
 
 export function listEntriesByDistance(

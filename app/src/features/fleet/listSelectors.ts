@@ -1,4 +1,4 @@
-import { FRESHNESS_LEVELS, groupByKey, searchItems } from '@towboard/domain';
+import { flattenLists, FRESHNESS_LEVELS, groupByKey, searchItems } from '@towboard/domain';
 
 import { createAppSelector } from '../../redux/selectors';
 import type { RootState } from '../../redux/types';
@@ -23,16 +23,16 @@ const selectEntriesByType = createAppSelector([selectEntries], entries => {
 const selectEntriesByFreshness = createAppSelector(
   [selectEntries, selectGroups, selectNow, selectStaleMinutes],
   (entries, groups, nowMs, staleMinutes) => {
-    const ranks = new Map<FleetEntry, number>();
+    const ranks = new Array<number>(entries.length);
     for (const group of groups) {
       const rank = FRESHNESS_LEVELS.indexOf(getGroupFreshness(group, nowMs, staleMinutes));
-      for (const entry of group.entries) ranks.set(entry, rank);
+      for (const entry of group.entries) ranks[entry.index] = rank;
     }
     const entriesByRank: FleetEntry[][] = [];
     for (const entry of entries) {
-      (entriesByRank[ranks.get(entry) ?? FRESHNESS_LEVELS.length] ??= []).push(entry);
+      (entriesByRank[ranks[entry.index] ?? FRESHNESS_LEVELS.length] ??= []).push(entry);
     }
-    return entriesByRank.flat();
+    return flattenLists(entriesByRank);
   },
 );
 
