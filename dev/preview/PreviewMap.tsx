@@ -8,15 +8,11 @@ import {
 } from 'react';
 import { createPortal } from 'react-dom';
 import L from 'leaflet';
-import { feature } from 'topojson-client';
-import statesJson from 'us-atlas/states-10m.json?raw';
 
 import type { MapViewMarker, MapViewProps } from '@towboard/app/services/mapTypes';
 import type { Bounds } from '@towboard/domain';
 
-const STATE_OUTLINES = feature(JSON.parse(statesJson), 'states');
-const LIGHT_COLORS = { water: '#B9D6EE', land: '#E9EDE4', border: '#8FB0CF' };
-const DARK_COLORS = { water: '#0E1B2C', land: '#252D38', border: '#4A6480' };
+import { createBaseLayer, DARK_COLORS, LIGHT_COLORS } from './baseLayer';
 
 function toLeafletBounds({ west, south, east, north }: Bounds): L.LatLngBounds {
   return L.latLngBounds([south, west], [north, east]);
@@ -51,7 +47,6 @@ function PreviewMarker({
   );
 }
 
-/** Draws state outlines from a package, so that the preview loads no hosted tiles. */
 export function PreviewMap(props: MapViewProps): ReactElement {
   const { ref, markers, track, isDark, onMarkerPress } = props;
   const containerRef = useRef<HTMLDivElement>(null);
@@ -106,9 +101,7 @@ export function PreviewMap(props: MapViewProps): ReactElement {
   }));
 
   useEffect(() => {
-    const style = { color: colors.border, weight: 1.5, fillColor: colors.land, fillOpacity: 1 };
-    const layer =
-      map && L.geoJSON(STATE_OUTLINES, { style, interactive: false, pane: 'tilePane' }).addTo(map);
+    const layer = map && createBaseLayer(colors).addTo(map);
     return () => void layer?.remove();
   }, [map, colors]);
 

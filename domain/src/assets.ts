@@ -14,6 +14,12 @@ const MAX_NUMBER_LENGTH = 20;
 const MAX_NAME_LENGTH = 80;
 const MAX_NOTES_LENGTH = 1000;
 
+/**
+ * Spaces and punctuation in upper-case text. The ranges stand for the letters of other scripts,
+ * because Babel would expand `\p{L}` into hundreds of ranges for the phone.
+ */
+export const SEPARATOR_RUN = /[^A-Z0-9\u00C0-\u1FFF\u3040-\uD7FF\uFF10-\uFFDC]+/g;
+
 export interface Asset {
   id: string;
   type: AssetType;
@@ -76,7 +82,7 @@ export function buildAsset(fields: AssetFields & { id: string }, createdAt: Time
 export function convertAssetNumber(text: string): string {
   const number = text.trim().toUpperCase();
   if (/^[A-Z0-9-]*$/.test(number)) return number;
-  return number.replace(/[^\p{L}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
+  return number.replace(SEPARATOR_RUN, '-').replace(/^-|-$/g, '');
 }
 
 /** Pads each run of digits, so that keys in string order put B-9 before B-10. */

@@ -1,3 +1,4 @@
+import { SEPARATOR_RUN } from './assets';
 import { flattenLists } from './collections';
 
 /** Search ignores case, punctuation and spaces; `unpadded` also ignores leading zeros. */
@@ -10,7 +11,7 @@ export interface SearchKey {
 const DELIMITER = '|';
 
 function normalizeText(text: string): SearchKey {
-  const words = text.toUpperCase().replace(/[^\p{L}\p{N}]+/gu, ' ');
+  const words = text.toUpperCase().replace(SEPARATOR_RUN, ' ');
   return {
     literal: words.replace(/ /g, ''),
     unpadded: words.replace(/(^|\D)0+(?=\d)/g, '$1').replace(/ /g, ''),

@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TARGET_SIZE,
     minWidth: 76,
+    maxWidth: '100%',
     paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: CORNER_RADIUS,

@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { usePalette } from '../hooks/usePalette';
 import { type ColorName, PAGE_MARGIN } from '../theme';
 import { AppText, type TextVariant } from './AppText';
 import { Icon } from './Icon';
 import { IconTile, type Tile } from './IconTile';
-
-/** From this font scale on, a row's value goes under its label. */
-const STACKED_FONT_SCALE = 1.3;
 
 const SELECTION_ICONS = {
   checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
@@ -45,7 +43,7 @@ function SelectionIcon({ role, isChecked }: RowSelection): ReactElement {
 export function ListRow(props: Props): ReactElement {
   const { label, detail, value, tile, selection, onPress } = props;
   const palette = usePalette();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useHasLargeText();
 
   const content = (
     <>

@@ -14,11 +14,12 @@ const REPEATED_SUBMIT_MS = 250;
 interface Props {
   label: string;
   search: SearchText;
-  onSubmit?: () => void;
+  onSubmit: () => void;
+  onFocus?: () => void;
   isInSheet?: boolean;
 }
 
-export function SearchField({ label, search, onSubmit, isInSheet }: Props): ReactElement {
+export function SearchField({ label, search, onSubmit, onFocus, isInSheet }: Props): ReactElement {
   const palette = usePalette();
   const lastSubmitMs = useRef(0);
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
@@ -26,7 +27,7 @@ export function SearchField({ label, search, onSubmit, isInSheet }: Props): Reac
   function handleSubmit(): void {
     if (Math.abs(Date.now() - lastSubmitMs.current) < REPEATED_SUBMIT_MS) return;
     lastSubmitMs.current = Date.now();
-    onSubmit?.();
+    onSubmit();
   }
 
   return (
@@ -38,6 +39,7 @@ export function SearchField({ label, search, onSubmit, isInSheet }: Props): Reac
         placeholderTextColor={palette.secondaryText}
         value={search.text}
         onChangeText={search.setText}
+        onFocus={onFocus}
         onSubmitEditing={handleSubmit}
         submitBehavior={isInSheet ? 'submit' : 'blurAndSubmit'}
         returnKeyType="search"

@@ -15,6 +15,7 @@ import { containsCoordinate } from '../../src/features/map/viewport';
 import { setUpFakeApi } from '../support/fakeApi';
 import {
   listMarkers,
+  openAsset,
   openTab,
   pressControl,
   pressEnter,
@@ -84,6 +85,19 @@ it('shows the fleet under the offline banner after a restart without signal', as
 
   expect(listMarkers()).toHaveLength(1);
   expect(screen.getByText(/^Last sync .* at \d+:\d\d/)).toBeOnTheScreen();
+});
+
+it('opens fitted to the whole fleet after a first sync of several pages', async () => {
+  const vessels = await api.admin.createAssets(Array.from({ length: 60 }, () => buildVessel()));
+  await api.admin.postReports([buildReport(vessels.at(-1), { lat: 44 })]);
+
+  await signInAndSync(api.admin);
+
+  expect(
+    listMarkers()
+      .map(marker => marker.lat)
+      .sort(),
+  ).toEqual([35, 44]);
 });
 
 describe('after a sync brings a distant vessel', () => {
@@ -162,6 +176,26 @@ describe('with the fleet synced', () => {
     await pressEnter(SEARCH_LABEL);
 
     expect(await screen.findByRole('heading', { name: 'CBC-101' })).toBeOnTheScreen();
+  });
+
+  it('keeps the list of matches closed after the quick view of the chosen one', async () => {
+    await typeText(SEARCH_LABEL, 'cbc');
+    await pressControl('With MV-ALTON');
+
+    await pressControl('Open details');
+    await pressControl('Back');
+
+    expect(screen.queryByText('CBC-1013')).toBeNull();
+  });
+
+  it('shows an asset from its mini map in spite of an earlier search', async () => {
+    await typeText(SEARCH_LABEL, 'zzz');
+    await waitForMarkers([]);
+    await openAsset('MV-ALTON');
+
+    await pressControl('Show on the fleet map');
+
+    await waitForMarkers([{ label: 'MV-ALTON and 1 more, stale' }]);
   });
 
   it('says that nothing matches', async () => {

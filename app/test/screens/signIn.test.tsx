@@ -86,6 +86,16 @@ it('returns to sign-in when the session has ended', async () => {
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
 });
 
+it('returns to sign-in when the session ends during workspace set-up', async () => {
+  await signInNewUser();
+  await typeText('Company name', 'Upper River Towing');
+  api.database.usersByToken.clear();
+
+  await pressEnter('Company name');
+
+  expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+});
+
 it('tells a removed member what happened', async () => {
   const crew = await api.admin.addMember('crew');
   const device = await signInAndSync(crew);

@@ -3,7 +3,7 @@ import { startPhone, startSyncedPhone } from '@towboard/dev/testing/HeadlessPhon
 
 import { linkMeasured } from '../../src/features/cache/slice';
 import { selectIsOffline } from '../../src/features/sync/selectors';
-import { cancelDownload } from '../../src/features/sync/thunks';
+import { cancelDownload, runManualSync } from '../../src/features/sync/thunks';
 import { setUpFakeApi } from '../support/fakeApi';
 import { editAsset, setRequestTimeout } from '../support/phoneActions';
 
@@ -46,6 +46,19 @@ describe('after a cancel on the second page', () => {
 
     expect(listPageQueries()[2].cursor).toBe(listPageQueries()[1].cursor);
     expect(phone.state.cache.tables.assets.size).toBe(200);
+  });
+
+  it('does not move the progress backwards when a long pull follows the resumed one', async () => {
+    await api.admin.applyChanges(barges.map(barge => buildAssetUpdate(barge, { name: 'Edited' })));
+    await api.admin.createAssets(Array.from({ length: 300 }, () => buildVessel()));
+    const fractions = [];
+    phone.store.subscribe(() =>
+      fractions.push(phone.state.sync.progress.fetched / phone.state.sync.progress.total),
+    );
+
+    await phone.dispatch(runManualSync());
+
+    expect(fractions).toEqual(fractions.toSorted());
   });
 
   it('follows the resumed pull with a new one', async () => {

@@ -193,6 +193,18 @@ it('applies a change once when its reply is lost', async () => {
   expect(listQueue(phone)).toEqual([]);
 });
 
+it('names the first refused changes in the toast, and counts the rest', async () => {
+  for (const name of 'ABCDEF') await editAsset(phone, barge, { name });
+  await api.admin.applyChanges([buildAssetDelete(barge)]);
+
+  await phone.syncNow();
+
+  expect(phone.state.overlays.toasts[0].split('\n')).toEqual([
+    ...Array(4).fill(expect.stringContaining('CBC-212')),
+    'Also discarded: 2 other changes.',
+  ]);
+});
+
 it('halves the push batch after a timeout', async () => {
   for (const name of ['A', 'B', 'C', 'D']) await editAsset(phone, barge, { name });
   setRequestTimeout(phone, 300);

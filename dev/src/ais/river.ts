@@ -1,7 +1,7 @@
 import { type Coordinate, getDistanceMiles } from '@towboard/domain';
 
 /** Approximate points on the Mississippi, upstream from New Orleans to St. Louis. */
-const WAYPOINTS: Coordinate[] = [
+export const RIVER_WAYPOINTS: Coordinate[] = [
   { lat: 29.95, lon: -90.058 }, // New Orleans
   { lat: 29.94, lon: -90.37 }, // Luling
   { lat: 30.05, lon: -90.56 }, // Reserve
@@ -30,8 +30,8 @@ const WAYPOINTS: Coordinate[] = [
   { lat: 38.62, lon: -90.18 }, // St. Louis
 ];
 
-const SEGMENTS = WAYPOINTS.flatMap((from, index) => {
-  const to = WAYPOINTS[index + 1];
+const SEGMENTS = RIVER_WAYPOINTS.flatMap((from, index) => {
+  const to = RIVER_WAYPOINTS[index + 1];
   return to ? { from, to, miles: getDistanceMiles(from, to) } : [];
 });
 

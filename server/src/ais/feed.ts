@@ -4,9 +4,9 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
 import { readFeedLines, sleepUnlessAborted } from './feedConnection';
+import { acquireFeedLease, releaseFeedLease } from './feedLease';
 import { ingestReports } from './ingest';
 import { parseNmeaLine, type ParseResult } from './nmea';
-import { acquireFeedLease, releaseFeedLease } from './feedLease';
 
 interface FeedOptions {
   url: string;

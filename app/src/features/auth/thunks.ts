@@ -105,6 +105,7 @@ function enterWorkspace(
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api, services }) => {
     const reply = await requestMembership(api).catch(async (error: unknown) => {
+      if (hasErrorCode(error, 'unauthenticated')) await dispatch(expireSession());
       // An earlier attempt succeeded and its reply was lost, or the user joined on another phone.
       if (!hasErrorCode(error, 'already_a_member')) throw error;
       return { ...(await api.getAccount()), asset_count: 0 };

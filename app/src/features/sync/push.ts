@@ -13,6 +13,8 @@ import { type Batch, isFleetChange, type VendorMessage } from '../queue/types';
 import { halveSize, scalePushBatchSize } from './linkEstimate';
 import { pushBackoffStarted } from './slice';
 
+const MAX_NAMED_REFUSAL_COUNT = 4;
+
 /** Resolves to the version at which a pull shows the message's effect. */
 async function sendVendorMessage(
   api: ApiClient,
@@ -36,13 +38,19 @@ async function sendBatch(api: ApiClient, batch: Batch, signal: AbortSignal): Pro
   return { version, results: [{ id: first.id, status: 200 }] };
 }
 
-function describeRefusals(batch: Batch, { results }: ChangesReply): string | null {
-  const [refusal, ...otherRefusals] = results.filter(result => isRefusalStatus(result.status));
-  const change = batch.find(({ id }) => id === refusal?.id);
-  if (!refusal || !change) return null;
-  const message = `“${change.description}” was discarded. ${refusal.message}.`;
-  if (otherRefusals.length === 0) return message;
-  return `${message} Also discarded: ${formatQuantity(otherRefusals.length, 'other change')}.`;
+/** One line for each of the first few refused changes, and a count of the rest. */
+function describeRefusals(batch: Batch, { results }: ChangesReply): string {
+  const lines = batch.flatMap(({ description }, index) => {
+    const result = results[index];
+    return result && isRefusalStatus(result.status)
+      ? `“${description}” was discarded. ${result.message}.`
+      : [];
+  });
+  const otherLines = lines.splice(MAX_NAMED_REFUSAL_COUNT);
+  if (otherLines.length > 0) {
+    lines.push(`Also discarded: ${formatQuantity(otherLines.length, 'other change')}.`);
+  }
+  return lines.join('\n');
 }
 
 function recordReply(batch: Batch, reply: ChangesReply): AppThunk<Promise<void>> {

@@ -65,7 +65,8 @@ export const syncSlice = createSlice({
       return { ...state, ...IDLE_STATE, progress };
     },
     longDownloadDetected(state, { payload: progress }: PayloadAction<SyncProgress>) {
-      state.progress = progress;
+      // A finished pull may still be on screen at 100%, and the bar must not move backwards.
+      state.progress ??= progress;
     },
     syncStarted(state) {
       state.isSyncing = true;

@@ -7,6 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import { StatusLabel } from '../../../components/StatusLabel';
 import { formatMiles, formatQuantity, joinDetails } from '../../../formatting';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useAppSelector } from '../../../redux/hooks';
 import { ASSET_TILES, STATUS_STYLES, UNSENT_STYLE } from '../appearance';
 import type { FleetEntry } from '../entries';
@@ -38,6 +39,7 @@ export const AssetRow = memo(function AssetRow({
   const { asset } = entry;
   const { status, position, isLastKnown, age, hasUnsentChanges } = useAssetStatus(entry);
   const towSize = useAppSelector(state => selectTow(state, asset.id).length);
+  const hasLargeText = useHasLargeText();
   const isCheckbox = isSelected !== undefined;
   const isDropped = isLastKnown && !entry.towingVessel;
 
@@ -55,7 +57,7 @@ export const AssetRow = memo(function AssetRow({
       tile={isCheckbox ? undefined : ASSET_TILES[asset.type]}
       selection={isCheckbox ? { role: 'checkbox', isChecked: isSelected } : undefined}
       accessory={
-        <View style={styles.status}>
+        <View style={hasLargeText ? styles.inlineStatus : styles.status}>
           <StatusLabel {...STATUS_STYLES[status]} />
           {age !== undefined && (
             <AppText variant="small" color="secondaryText">
@@ -69,4 +71,7 @@ export const AssetRow = memo(function AssetRow({
   );
 });
 
-const styles = StyleSheet.create({ status: { alignItems: 'flex-end', gap: 3 } });
+const styles = StyleSheet.create({
+  inlineStatus: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  status: { alignItems: 'flex-end', gap: 3 },
+});

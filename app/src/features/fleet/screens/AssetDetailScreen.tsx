@@ -13,6 +13,7 @@ import { useAppNavigation, useOpenAsset } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../redux/hooks';
 import { TrackMap } from '../../map/components/TrackMap';
+import { SyncBanner } from '../../sync/components/SyncBanner';
 import { BargeTowGroup } from '../../tows/components/BargeTowGroup';
 import { VesselTowGroup } from '../../tows/components/VesselTowGroup';
 import { AssetRow } from '../components/AssetRow';
@@ -87,6 +88,7 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>): ReactE
   );
   return (
     <ScreenLayout header={header}>
+      <SyncBanner />
       {entry ? <AssetDetails entry={entry} /> : <DeletedAssetMessage />}
     </ScreenLayout>
   );

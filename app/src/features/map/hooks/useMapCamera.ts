@@ -17,11 +17,14 @@ interface MapCamera {
   showFleet: () => void;
 }
 
-/** Fits the map to the fleet's first positions, or to `focus`. No later sync moves it. */
+/** Fits the fleet when the user first sees positions. After that, no sync moves the map. */
 export function useMapCamera(focus: Coordinate | undefined): MapCamera {
   const { width } = useWindowDimensions();
   const groups = useAppSelector(selectGroups);
   const hasPositions = groups.length > 0;
+  const isCovered = useAppSelector(
+    ({ sync }) => sync.progress?.isComplete === false && !sync.isOverlayHidden,
+  );
   const mapRef = useRef<MapViewHandle>(null);
   const wasFitted = useRef(hasPositions);
   const [initialBounds] = useState(getFleetBounds);
@@ -38,8 +41,8 @@ export function useMapCamera(focus: Coordinate | undefined): MapCamera {
 
   const handleFirstPositions = useEffectEvent(showFleet);
   useEffect(() => {
-    if (hasPositions && !wasFitted.current) handleFirstPositions();
-  }, [hasPositions]);
+    if (hasPositions && !isCovered && !wasFitted.current) handleFirstPositions();
+  }, [hasPositions, isCovered]);
   useEffect(() => {
     if (focus) mapRef.current?.showBounds(frameCoordinates([focus]));
   }, [focus]);

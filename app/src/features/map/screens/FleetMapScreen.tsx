@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -41,9 +41,12 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
   const isDark = useIsDark();
   const search = useSearchText();
   const userLocation = useUserLocation();
-  const camera = useMapCamera(route.params?.focus);
+  const focus = route.params?.focus;
+  const camera = useMapCamera(focus);
   const [statusFilter, setStatusFilter] = useState<PositionStatus | null>(null);
   const [sheet, setSheet] = useState<OpenSheet>(null);
+  // After a match is chosen, the list stays closed so that it does not cover the match's marker.
+  const [completedSearchText, setCompletedSearchText] = useState<string | null>(null);
 
   // A search looks through the whole fleet, so a forgotten filter cannot hide its match.
   const options = useMemo(
@@ -62,11 +65,18 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
     [markers, isDark],
   );
 
+  // An asset that another screen asks to show must not be hidden by an earlier search or filter.
+  const clearFilters = useEffectEvent(() => handleFilterChange(null));
+  useEffect(() => {
+    if (focus) clearFilters();
+  }, [focus]);
+
   function showAsset(asset: Asset): void {
     const entry = entries.find(candidate => candidate.asset.id === asset.id);
     const location = entry && getEntryLocation(entry, vesselPositions);
     if (location) camera.showBounds(frameAboveSheet(location.position));
     setSheet({ assetId: asset.id });
+    setCompletedSearchText(search.text || null);
   }
 
   function showFirstMatch(): void {
@@ -106,10 +116,17 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
       />
       <View style={[styles.controls, { top: insets.top + CONTROL_MARGIN }]}>
         <FloatingCard>
-          <SearchField label="Find a barge or vessel" search={search} onSubmit={showFirstMatch} />
+          <SearchField
+            label="Find a barge or vessel"
+            search={search}
+            onSubmit={showFirstMatch}
+            onFocus={() => setCompletedSearchText(null)}
+          />
         </FloatingCard>
         <SyncBanner isFloating />
-        {!sheet && <MapResults options={options} onAssetPress={showAsset} />}
+        {!sheet && search.text !== completedSearchText && (
+          <MapResults options={options} onAssetPress={showAsset} />
+        )}
       </View>
       <View style={[styles.controls, styles.bottomControls]}>
         <View style={styles.buttons}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { getProgressPercent } from '@towboard/domain';
 
@@ -43,37 +43,39 @@ function ProgressDialog({ progress }: { progress: SyncProgress }): ReactElement 
       style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: palette.scrim }]}
     >
       <FloatingCard style={styles.card}>
-        <AppText variant="title" role="heading">
-          {getTitle(isComplete, problem)}
-        </AppText>
-        <View style={styles.figures}>
-          <AppText variant="largeTitle" color="primary">{`${percent}%`}</AppText>
-          <AppText color="secondaryText" aria-live="polite">
-            {describeProgress(progress)}
+        <ScrollView contentContainerStyle={styles.content}>
+          <AppText variant="title" role="heading">
+            {getTitle(isComplete, problem)}
           </AppText>
-        </View>
-        <ProgressBar percent={percent} valueText={describeProgress(progress)} />
-        {problem ? (
-          <ErrorText message={problem} />
-        ) : (
-          <AppText variant="small" color="secondaryText">
-            Vessels come first. What has arrived stays on this phone.
-          </AppText>
-        )}
-        <ButtonRow>
-          <Button
-            label="Cancel"
-            variant="plain"
-            isDisabled={isComplete}
-            onPress={() => dispatch(cancelDownload())}
-          />
-          <Button
-            label="Hide"
-            variant={problem ? 'plain' : 'secondary'}
-            onPress={() => dispatch(overlayHidden())}
-          />
-          {problem !== null && <Button label="Retry" onPress={() => dispatch(runManualSync())} />}
-        </ButtonRow>
+          <View style={styles.figures}>
+            <AppText variant="largeTitle" color="primary">{`${percent}%`}</AppText>
+            <AppText color="secondaryText" aria-live="polite">
+              {describeProgress(progress)}
+            </AppText>
+          </View>
+          <ProgressBar percent={percent} valueText={describeProgress(progress)} />
+          {problem ? (
+            <ErrorText message={problem} />
+          ) : (
+            <AppText variant="small" color="secondaryText">
+              Vessels come first. What has arrived stays on this phone.
+            </AppText>
+          )}
+          <ButtonRow>
+            <Button
+              label="Cancel"
+              variant="plain"
+              isDisabled={isComplete}
+              onPress={() => dispatch(cancelDownload())}
+            />
+            <Button
+              label="Hide"
+              variant={problem ? 'plain' : 'secondary'}
+              onPress={() => dispatch(overlayHidden())}
+            />
+            {problem !== null && <Button label="Retry" onPress={() => dispatch(runManualSync())} />}
+          </ButtonRow>
+        </ScrollView>
       </FloatingCard>
     </View>
   );
@@ -89,7 +91,8 @@ export function SyncOverlay(): ReactElement | null {
 
 const styles = StyleSheet.create({
   scrim: { justifyContent: 'center', padding: 24 },
-  card: { gap: 12, padding: 20, borderRadius: 20 },
+  card: { maxHeight: '85%', borderRadius: 20 },
+  content: { gap: 12, padding: 20 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
