@@ -121,7 +121,7 @@ function isEmailOrPhoneNumber(text: string): boolean {
   return z.email().safeParse(text).success;
 }
 
-export const moduleIdSchema = z.enum(MODULE_CATALOG.map(({ id }) => id));
+const moduleIdSchema = z.enum(MODULE_CATALOG.map(({ id }) => id));
 
 export const moduleInterestSchema = z.object({
   id: idSchema,

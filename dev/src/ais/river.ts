@@ -35,7 +35,7 @@ const SEGMENTS = RIVER_WAYPOINTS.flatMap((from, index) => {
   return to ? { from, to, miles: getDistanceMiles(from, to) } : [];
 });
 
-export const RIVER_LENGTH_MILES = SEGMENTS.reduce((sum, segment) => sum + segment.miles, 0);
+const RIVER_LENGTH_MILES = SEGMENTS.reduce((sum, segment) => sum + segment.miles, 0);
 
 const ROUND_TRIP_SEGMENTS = [
   ...SEGMENTS,

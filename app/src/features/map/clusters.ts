@@ -22,7 +22,7 @@ export interface Cluster {
 }
 
 /** 150 native markers, less the "you are here" dot. */
-export const MAX_CLUSTER_COUNT = 149;
+const MAX_CLUSTER_COUNT = 149;
 
 const CLUSTER_RADIUS_DP = 52;
 
