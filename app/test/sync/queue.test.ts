@@ -165,6 +165,12 @@ describe('a rename', () => {
     expect(phone.state.cache.tables.assets.size).toBe(2);
   });
 
+  it('is sent again when the server that accepted it was restored from a backup', async () => {
+    await syncWithFault({ kind: 'refuse', code: 'resync_required' }, 'GET /sync');
+
+    expect(api.listRequests('POST /changes')).toHaveLength(2);
+  });
+
   it('survives a restart', async () => {
     await phone.restartApp();
 
