@@ -18,6 +18,7 @@ const ES_MODULE_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/test/**/*.test.tsx'],
+  maxWorkers: '100%',
   testTimeout: 60_000,
   resolver: '<rootDir>/test/support/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],

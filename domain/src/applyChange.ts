@@ -18,10 +18,10 @@ import {
   type TowChange,
   type WorkspaceChange,
 } from './changes';
+import { formatCount } from './formatting';
 import { hasPermission } from './permissions';
 import { type Timestamp, toTimestamp } from './time';
 import { resolveAssignments, type TowHistory } from './tows';
-import { formatCount } from './validation';
 import type { Member } from './workspaces';
 
 export interface StoredAsset extends Asset {

@@ -5,6 +5,7 @@ export * from './changes';
 export * from './collections';
 export * from './csv';
 export * from './feedback';
+export * from './formatting';
 export * from './freshness';
 export * from './geography';
 export * from './invites';

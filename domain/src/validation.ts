@@ -1,15 +1,12 @@
 import { z } from 'zod';
 
+import { formatCount } from './formatting';
 import { toTimestamp } from './time';
 
 const MAX_EPOCH_MS = Date.UTC(9999, 11, 31);
 
 /** PostgreSQL cannot store a NUL character or an unpaired surrogate. */
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
-
-export function formatCount(count: number): string {
-  return count.toLocaleString('en-US');
-}
 
 /** Trimmed free text of at most `maxLength` characters. */
 export function createTextSchema(maxLength: number): z.ZodString {

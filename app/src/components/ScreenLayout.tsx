@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../hooks/usePalette';
@@ -20,6 +20,8 @@ export function ScreenLayout({ header, hasOwnList, children }: Props): ReactElem
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // On iOS the scroll view avoids the keyboard itself, which also reveals the focused field.
+      enabled={Platform.OS !== 'ios' || hasOwnList === true}
       style={[styles.screen, { backgroundColor: palette.page, paddingTop: insets.top }]}
     >
       {header}
@@ -27,6 +29,7 @@ export function ScreenLayout({ header, hasOwnList, children }: Props): ReactElem
         children
       ) : (
         <ScrollView
+          automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !header && styles.centered, { paddingBottom }]}
         >
