@@ -7,7 +7,7 @@ import {
 } from '@towboard/domain';
 
 import { UserFacingError } from '../../errorMessages';
-import { mapInSlices } from '../../scheduling';
+import { mapInSlices } from '../../mapInSlices';
 import type { IdentifierIndex } from '../fleet/selectors';
 import { validateAssetInput } from '../fleet/validation';
 import type { FleetFileRow } from './readFleetFile';

@@ -9,7 +9,7 @@ import {
 } from '@towboard/domain';
 
 import { UserFacingError } from '../../errorMessages';
-import { mapInSlices } from '../../scheduling';
+import { mapInSlices } from '../../mapInSlices';
 import type { PickedFile } from '../../services/types';
 
 export const ASSET_COLUMNS = ['type', 'number', 'name', 'mmsi', 'notes'] as const;

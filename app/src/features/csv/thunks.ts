@@ -4,8 +4,8 @@ import { v7 as generateUuid } from 'uuid';
 
 import { formatCsv } from '@towboard/domain';
 
+import { mapInSlices } from '../../mapInSlices';
 import type { AppThunk } from '../../redux/types';
-import { mapInSlices } from '../../scheduling';
 import type { PickedFile } from '../../services/types';
 import { selectNow } from '../clock/slice';
 import { getEntryLocation } from '../fleet/entries';

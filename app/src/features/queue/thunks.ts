@@ -1,7 +1,7 @@
 import { v7 as generateUuid } from 'uuid';
 
+import { mapInSlices } from '../../mapInSlices';
 import type { AppThunk } from '../../redux/types';
-import { mapInSlices } from '../../scheduling';
 import { syncRequested } from '../sync/slice';
 import { createTimeAllocator } from './changeTimes';
 import { markWaiting, removeChanges } from './delivery';

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +10,6 @@ import { SearchField } from '../../../components/SearchField';
 import { ListSheet } from '../../../components/Sheet';
 import { formatQuantity } from '../../../formatting';
 import { useIsDark } from '../../../hooks/usePalette';
-import { useSearchText } from '../../../hooks/useSearchText';
 import { useServices } from '../../../hooks/useServices';
 import { useOpenAsset } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
@@ -18,7 +17,7 @@ import { useAppSelector } from '../../../redux/hooks';
 import { AssetList } from '../../fleet/components/AssetList';
 import { type FleetEntry, getEntryLocation } from '../../fleet/entries';
 import { listGroupEntries } from '../../fleet/groups';
-import { type PositionStatus, selectEntries, selectVesselPositions } from '../../fleet/selectors';
+import { selectEntries, selectVesselPositions } from '../../fleet/selectors';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { getExpansionBounds } from '../clusters';
 import { Legend } from '../components/Legend';
@@ -26,6 +25,7 @@ import { MapResults } from '../components/MapResults';
 import { createUserMarker, toMapViewMarker } from '../components/mapViewMarkers';
 import { QuickView } from '../components/QuickView';
 import { useMapCamera } from '../hooks/useMapCamera';
+import { useMapFilters } from '../hooks/useMapFilters';
 import { useUserLocation } from '../hooks/useUserLocation';
 import { selectMarkers } from '../selectors';
 import { frameAboveSheet, frameCoordinates } from '../viewport';
@@ -39,24 +39,14 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
   const openAsset = useOpenAsset();
   const insets = useSafeAreaInsets();
   const isDark = useIsDark();
-  const search = useSearchText();
   const userLocation = useUserLocation();
   const focus = route.params?.focus;
   const camera = useMapCamera(focus);
-  const [statusFilter, setStatusFilter] = useState<PositionStatus | null>(null);
+  const { search, options, applyStatusFilter } = useMapFilters(camera.viewport, focus);
   const [sheet, setSheet] = useState<OpenSheet>(null);
   // After a match is chosen, the list stays closed so that it does not cover the match's marker.
   const [completedSearchText, setCompletedSearchText] = useState<string | null>(null);
 
-  // A search looks through the whole fleet, so a forgotten filter cannot hide its match.
-  const options = useMemo(
-    () => ({
-      query: search.query,
-      statusFilter: search.query ? null : statusFilter,
-      viewport: camera.viewport,
-    }),
-    [search.query, statusFilter, camera.viewport],
-  );
   const entries = useAppSelector(selectEntries);
   const vesselPositions = useAppSelector(selectVesselPositions);
   const markers = useAppSelector(state => selectMarkers(state, options));
@@ -64,12 +54,6 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
     () => markers.map(marker => toMapViewMarker(marker, isDark)),
     [markers, isDark],
   );
-
-  // An asset that another screen asks to show must not be hidden by an earlier search or filter.
-  const clearFilters = useEffectEvent(() => handleFilterChange(null));
-  useEffect(() => {
-    if (focus) clearFilters();
-  }, [focus]);
 
   function showAsset(asset: Asset): void {
     const entry = entries.find(candidate => candidate.asset.id === asset.id);
@@ -91,11 +75,6 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
     if (expansionBounds) camera.showBounds(expansionBounds);
     else if (marker.assetId) setSheet({ assetId: marker.assetId });
     else setSheet({ entries: listGroupEntries(marker.cluster.groups) });
-  }
-
-  function handleFilterChange(filter: PositionStatus | null): void {
-    search.setText('');
-    setStatusFilter(filter);
   }
 
   function openAssetDetail(asset: Asset): void {
@@ -146,7 +125,7 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
           />
         </View>
         {entries.length > 0 && (
-          <Legend filter={options.statusFilter} onFilterChange={handleFilterChange} />
+          <Legend filter={options.statusFilter} onFilterChange={applyStatusFilter} />
         )}
       </View>
       {sheet && 'assetId' in sheet && (
