@@ -7,6 +7,7 @@ import { restoreSession } from '../features/auth/thunks';
 import { createCachePersistConfig } from '../features/cache/persistence';
 import { cacheReducer } from '../features/cache/slice';
 import { clockSlice } from '../features/clock/slice';
+import { createToastPersistConfig } from '../features/overlays/persistence';
 import { overlaysSlice } from '../features/overlays/slice';
 import { QueueStorage } from '../features/queue/QueueStorage';
 import { queueReducer } from '../features/queue/slice';
@@ -28,22 +29,27 @@ export function createStore(services: Services): AppStore {
     startListening: listenerMiddleware.startListening,
     flushCache: () => persistor.flush(),
   };
+
+  function reportSaveFailure(): void {
+    store.dispatch(cacheSaveFailed());
+  }
+
   const cachePersistConfig = createCachePersistConfig(services.storage, {
     onSaved(savedCache) {
       store.dispatch(cacheSaved(savedCache));
     },
-    onSaveFailed() {
-      store.dispatch(cacheSaveFailed());
-    },
+    onSaveFailed: reportSaveFailure,
   });
   const persistedCacheReducer = persistReducer(cachePersistConfig, cacheReducer);
+  const toastPersistConfig = createToastPersistConfig(services.storage, reportSaveFailure);
+  const persistedOverlaysReducer = persistReducer(toastPersistConfig, overlaysSlice.reducer);
 
   const store = configureStore({
     reducer: {
       auth: authSlice.reducer,
       cache: persistedCacheReducer,
       clock: clockSlice.reducer,
-      overlays: overlaysSlice.reducer,
+      overlays: persistedOverlaysReducer,
       queue: queueReducer,
       sync: syncSlice.reducer,
     },

@@ -93,6 +93,15 @@ describe('a rename', () => {
     ]);
   });
 
+  it('keeps the toast about its refusal through a restart', async () => {
+    await api.admin.applyChanges([buildAssetDelete(barge)]);
+    await phone.syncNow();
+
+    await phone.restartApp();
+
+    expect(phone.state.overlays.toasts).toEqual([expect.stringContaining('CBC-212')]);
+  });
+
   it('reverts on a 403', async () => {
     api.workspace.members[0].role = 'crew';
 
