@@ -65,6 +65,10 @@ test('a new company watches a barge follow its vessel, and keeps its fleet offli
   });
 
   await test.step('watch the barge move with its vessel', async () => {
+    // A return to the foreground syncs at once, which saves waiting for two 30-second refreshes.
+    await phone.locator('html').evaluate(() => {
+      setInterval(() => document.dispatchEvent(new Event('visibilitychange')), 1000);
+    });
     const firstCoordinates = await coordinates.textContent();
     await expect(coordinates).not.toHaveText(firstCoordinates);
     await pressControl('Map', 'tab');
