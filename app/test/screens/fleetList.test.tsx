@@ -10,7 +10,13 @@ import {
 } from '@towboard/dev/testing/builders';
 
 import { setUpFakeApi } from '../support/fakeApi';
-import { openTab, pressControl, signInAndSync } from '../support/screenActions';
+import {
+  openTab,
+  pressControl,
+  pressEnter,
+  signInAndSync,
+  typeText,
+} from '../support/screenActions';
 
 const api = setUpFakeApi();
 let device;
@@ -47,6 +53,15 @@ it('reverses the order on a second tap', async () => {
   await pressControl('Sort by number');
 
   expect(listNumbers().slice(0, 2)).toEqual(['MV-ALTON', 'B-99']);
+});
+
+it('opens the first match in the chosen order on Enter', async () => {
+  await pressControl('Sort by number');
+  await typeText('Search the fleet', 'B');
+
+  await pressEnter('Search the fleet');
+
+  expect(await screen.findByRole('heading', { name: 'B-99' })).toBeOnTheScreen();
 });
 
 it('exports the fleet to the share sheet', async () => {

@@ -77,6 +77,18 @@ it('explains a refused change in a toast', async () => {
   ).toBeOnTheScreen();
 });
 
+it('hides a toast on the sign-in screen', async () => {
+  await api.admin.applyChanges([buildAssetDelete(barge)]);
+  device.setOnline(true);
+  await screen.findByText(/was discarded/);
+
+  api.database.usersByToken.clear();
+  device.setForeground(true);
+  await screen.findByText(/Your session has ended/);
+
+  expect(screen.queryByText(/was discarded/)).toBeNull();
+});
+
 it('offers a restart after a crash, and loses no queued change', async () => {
   const crashingMap = jest.fn(() => {
     throw new Error('The map crashed');

@@ -1,4 +1,4 @@
-import { buildBarge } from '@towboard/dev/testing/builders';
+import { buildAssetDelete, buildBarge } from '@towboard/dev/testing/builders';
 import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 
 import { createWorkspace, signIn, signOut } from '../../src/features/auth/thunks';
@@ -65,6 +65,42 @@ it('deletes the company data of a removed member at the next sync', async () => 
   await phone.syncNow();
 
   expect(readAllStorage()).not.toContain(barge.id);
+});
+
+describe('an unread toast about a refused change', () => {
+  beforeEach(async () => {
+    await api.admin.applyChanges([buildAssetDelete(barge)]);
+    await phone.syncNow();
+  });
+
+  async function expireToken() {
+    api.database.usersByToken.delete(phone.device.token);
+    await phone.syncNow();
+  }
+
+  it('is kept for its user through an expired session', async () => {
+    await expireToken();
+
+    await signInAs(dispatcher);
+
+    expect(phone.state.overlays.toasts).toEqual([expect.stringContaining(barge.number)]);
+  });
+
+  it('is not kept for the next user', async () => {
+    await expireToken();
+
+    await signInAs(api.admin);
+
+    expect(phone.state.overlays.toasts).toEqual([]);
+  });
+
+  it('is deleted when its user is removed', async () => {
+    await api.admin.fetchReply(`DELETE /members/${dispatcher.member.id}`);
+
+    await phone.syncNow();
+
+    expect(readAllStorage()).not.toContain(barge.number);
+  });
 });
 
 describe('when the user moved to another workspace on another phone', () => {

@@ -2,6 +2,7 @@ import { buildBarge } from '@towboard/dev/testing/builders';
 import { startPhone } from '@towboard/dev/testing/HeadlessPhone';
 
 import { startSyncScheduler } from '../../src/features/sync/scheduler';
+import { downloadCancelled } from '../../src/features/sync/slice';
 import { setUpFakeApi } from '../support/fakeApi';
 import { editAsset } from '../support/phoneActions';
 
@@ -63,4 +64,15 @@ it('retries a failed sync after one second', async () => {
   vi.advanceTimersByTime(1000);
 
   expect(phone.state.sync.isSyncing).toBe(true);
+});
+
+it('does not retry a failed download that the user paused', async () => {
+  api.faults.setFault('GET /sync', { kind: 'disconnect' });
+  await phone.syncNow();
+  phone.store.dispatch(downloadCancelled({ isFleetPartial: true }));
+  await phone.syncNow();
+
+  vi.advanceTimersByTime(1000);
+
+  expect(phone.state.sync.isSyncing).toBe(false);
 });

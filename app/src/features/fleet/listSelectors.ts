@@ -51,15 +51,16 @@ const SELECTORS_BY_FIELD: Record<SortField, (state: RootState) => FleetEntry[]> 
   lastUpdate: selectEntriesByLastUpdate,
 };
 
-/** The rows of the Fleet List. A search puts its best matches first, each kind in `order`. */
-export const selectListEntries = createAppSelector(
+export const selectOrderedEntries = createAppSelector(
   [
     (state, order: SortOrder) => SELECTORS_BY_FIELD[order.field](state),
     (_state, order: SortOrder) => order.isReversed,
-    (_state, _order: SortOrder, query: string) => query.trim(),
   ],
-  (entries, isReversed, query) => {
-    const orderedEntries = isReversed ? [...entries].reverse() : entries;
-    return query === '' ? orderedEntries : searchItems(orderedEntries, query);
-  },
+  (entries, isReversed) => (isReversed ? [...entries].reverse() : entries),
+);
+
+/** The rows of the Fleet List. A search puts its best matches first, each kind in `order`. */
+export const selectListEntries = createAppSelector(
+  [selectOrderedEntries, (_state, _order: SortOrder, query: string) => query.trim()],
+  (entries, query) => (query === '' ? entries : searchItems(entries, query)),
 );

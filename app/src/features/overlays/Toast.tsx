@@ -4,6 +4,7 @@ import { Snackbar } from 'react-native-paper';
 
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { TAB_BAR_HEIGHT } from '../../theme';
+import { selectMember } from '../auth/selectors';
 import { selectIsFormOpen, toastDismissed } from './slice';
 
 /** A toast can report a discarded change while nobody is looking, so it waits for a tap. */
@@ -11,7 +12,8 @@ export function Toast(): ReactElement | null {
   const dispatch = useAppDispatch();
   const message = useAppSelector(state => state.overlays.toasts[0]);
   const isFormOpen = useAppSelector(selectIsFormOpen);
-  if (!message || isFormOpen) return null;
+  const isMember = useAppSelector(state => selectMember(state) !== null);
+  if (!message || isFormOpen || !isMember) return null;
   return (
     <Snackbar
       key={message}

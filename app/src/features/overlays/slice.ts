@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { RootState } from '../../redux/types';
-import { signedOut } from '../auth/slice';
+import { cacheCleared } from '../cache/slice';
 
 export interface OverlaysState {
   /** The first one is on screen. */
@@ -29,7 +29,8 @@ export const overlaysSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(signedOut, state => {
+    // Toasts name assets, so they belong to the cache's owner and are deleted with the cache.
+    builder.addCase(cacheCleared, state => {
       state.toasts = [];
     });
   },

@@ -89,7 +89,10 @@ export const syncSlice = createSlice({
       state.isDownloadPaused = payload.isFleetPartial;
       state.progress = null;
       // No page arrives during a pause to clear an earlier failure.
-      if (state.isDownloadPaused) state.failure = null;
+      if (state.isDownloadPaused) {
+        state.failure = null;
+        state.consecutiveFailureCount = 0;
+      }
     },
     overlayHidden(state) {
       state.isOverlayHidden = true;

@@ -22,8 +22,7 @@ import { AssetList } from '../components/AssetList';
 import { EmptyFleetMessage } from '../components/EmptyFleetMessage';
 import { NoMatchMessage } from '../components/NoMatchMessage';
 import { SortBar } from '../components/SortBar';
-import { selectListEntries, type SortOrder } from '../listSelectors';
-import { selectEntries } from '../selectors';
+import { selectListEntries, selectOrderedEntries, type SortOrder } from '../listSelectors';
 
 export function FleetListScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -32,7 +31,7 @@ export function FleetListScreen(): ReactElement {
   const canEdit = usePermission('editAssets');
   const search = useSearchText();
   const [order, setOrder] = useState<SortOrder>({ field: 'number', isReversed: false });
-  const allEntries = useAppSelector(selectEntries);
+  const allEntries = useAppSelector(state => selectOrderedEntries(state, order));
   const entries = useAppSelector(state => selectListEntries(state, order, search.query));
   const isFleetPartial = useAppSelector(selectIsFleetPartial);
   const refreshTask = useTask();
