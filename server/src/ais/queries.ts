@@ -41,6 +41,13 @@ function toJsonRows(vesselReports: VesselReport[]): string {
   );
 }
 
+function toIdAndTimeArrays(vesselReports: VesselReport[]): [string[], Timestamp[]] {
+  return [
+    vesselReports.map(({ vesselId }) => vesselId),
+    vesselReports.map(({ report }) => toTimestamp(report.reportedAtMs)),
+  ];
+}
+
 /** The workspaces that have a vessel with one of `mmsis`. */
 export function listTrackingWorkspaces(
   database: Database,
@@ -69,19 +76,21 @@ export function listTrackedVessels(
   );
 }
 
-/** Those of `timesMs` for which the vessel already has a report. */
-export async function findStoredTimes(
+/** Those of `vesselReports` whose vessel already has a report with the same time. */
+export async function findRepeatedReports(
   database: Database,
-  vesselId: string,
-  timesMs: number[],
-): Promise<Set<number>> {
-  if (timesMs.length === 0) return new Set();
-  const rows = await queryRows<{ reported_at: Timestamp }>(
+  vesselReports: VesselReport[],
+): Promise<Set<VesselReport>> {
+  if (vesselReports.length === 0) return new Set();
+  const rows = await queryRows<{ ordinal: number }>(
     database,
-    'SELECT reported_at FROM positions WHERE asset_id = $1 AND reported_at = ANY ($2)',
-    [vesselId, timesMs.map(toTimestamp)],
+    `SELECT ordinal
+     FROM unnest($1::uuid[], $2::timestamptz[]) WITH ORDINALITY
+       AS report (asset_id, reported_at, ordinal)
+     JOIN positions USING (asset_id, reported_at)`,
+    toIdAndTimeArrays(vesselReports),
   );
-  return new Set(rows.map(row => Date.parse(row.reported_at)));
+  return new Set(rows.flatMap(row => vesselReports[row.ordinal - 1] ?? []));
 }
 
 /** Every value is a number, a UUID, a timestamp or a validated MMSI, so none needs escaping. */
@@ -148,10 +157,7 @@ export async function listBargesReleasedAfter(
      FROM unnest($1::uuid[], $2::timestamptz[]) AS report (vessel_id, reported_at)
      JOIN tow_assignments USING (vessel_id)
      WHERE released_at >= reported_at`,
-    [
-      vesselReports.map(({ vesselId }) => vesselId),
-      vesselReports.map(({ report }) => toTimestamp(report.reportedAtMs)),
-    ],
+    toIdAndTimeArrays(vesselReports),
   );
   return rows.map(row => row.barge_id);
 }

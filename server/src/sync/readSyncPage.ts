@@ -71,16 +71,17 @@ export async function readSyncPage(
     throw new ApiError('resync_required', 'since or cursor is not from this database; sync from 0');
   }
 
-  const previousProgress = cursor ?? {
-    fetched: 0,
-    total: await countPageEntries(database, workspaceId, since),
-    nextSince: versions.version,
-  };
   const entries = await listPageEntries(database, workspaceId, since, cursor, limit + 1);
   const pageEntries = entries.slice(0, limit);
+  const hasNextPage = entries.length > limit;
+  const previousProgress = cursor ?? {
+    fetched: 0,
+    total: hasNextPage ? await countPageEntries(database, workspaceId, since) : entries.length,
+    nextSince: versions.version,
+  };
   const hasWorkspaceRecords = !cursor && versions.records_version > since;
   return {
-    ...getPageProgress(previousProgress, pageEntries, entries.length > limit),
+    ...getPageProgress(previousProgress, pageEntries, hasNextPage),
     ...(hasWorkspaceRecords && (await readWorkspaceRecords(database, workspaceId))),
     ...(await readAssetRecords(database, pageEntries, since)),
     server_time: toTimestamp(Date.now()),

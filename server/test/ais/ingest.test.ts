@@ -55,6 +55,19 @@ it('stores a repeated report once', async () => {
   expect(await admin.postReports([report])).toMatchObject({ stored_count: 0, ignored_count: 1 });
 });
 
+it('tells a late report from a repeat when two vessels share a time', async () => {
+  const [otherVessel] = await admin.createAssets([buildVessel()]);
+  const [repeat, lateReport] = [vessel, otherVessel].map(each =>
+    buildReport(each, { reported_at: '2026-01-01T00:00:00.250Z' }),
+  );
+  await admin.postReports([repeat, buildReport(otherVessel)]);
+
+  expect(await admin.postReports([lateReport, repeat])).toMatchObject({
+    stored_count: 1,
+    ignored_count: 1,
+  });
+});
+
 it('takes the last of several lines without a time', async () => {
   await admin.postAisBody([31, 33, 32].map(lat => encodeReport({ lat })).join('\n'));
 
