@@ -3,7 +3,7 @@ const SLICE_DURATION_MS = 16;
 /** `items.map`, which yields about once a frame so that the screen stays responsive. */
 export async function mapInSlices<Item, Result>(
   items: readonly Item[],
-  transform: (item: Item, index: number) => Result,
+  transform: (item: Item) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
   let sliceStartMs = Date.now();
@@ -12,7 +12,7 @@ export async function mapInSlices<Item, Result>(
       await new Promise<void>(resolve => setTimeout(resolve, 0));
       sliceStartMs = Date.now();
     }
-    results.push(transform(item, results.length));
+    results.push(transform(item));
   }
   return results;
 }

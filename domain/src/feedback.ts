@@ -8,3 +8,5 @@ export const feedbackSchema = z.object({
   id: idSchema,
   body: createTextSchema(MAX_FEEDBACK_LENGTH).min(1, 'Write your feedback first'),
 });
+
+export type Feedback = z.infer<typeof feedbackSchema>;

@@ -10,7 +10,7 @@ export async function applyMigrations(databaseUrl: string, logger: Logger): Prom
     direction: 'up',
     migrationsTable: 'migrations',
     singleTransaction: true,
-    // Processes that start together take turns.
+    // A second process waits for the first one's advisory lock instead of failing.
     advisoryLockMode: 'wait',
     logger,
   });

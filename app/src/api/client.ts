@@ -5,6 +5,7 @@ import {
   type AuthConfig,
   type Change,
   type ChangesReply,
+  type Feedback,
   type Invite,
   type MembershipReply,
   type ModuleRequest,
@@ -88,7 +89,7 @@ export class ApiClient {
     return this.sendRequest({ method: 'POST', url: '/changes', data, signal }, 'results');
   }
 
-  postFeedback(data: { id: string; body: string }, signal: AbortSignal): Promise<{ id: string }> {
+  postFeedback(data: Feedback, signal: AbortSignal): Promise<{ id: string }> {
     return this.sendRequest({ method: 'POST', url: '/feedback', data, signal }, 'id');
   }
 

@@ -44,3 +44,10 @@ export function toRequestError(error: unknown): RequestError {
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof RequestError && error.code === code;
 }
+
+/** Whether the request ended without a reply from the API. */
+export function isConnectionError(error: unknown): boolean {
+  return (
+    error instanceof RequestError && (error.kind === 'timeout' || error.kind === 'unreachable')
+  );
+}

@@ -1,5 +1,7 @@
 import pLimit from 'p-limit';
 
+import { flattenLists } from '@towboard/domain';
+
 import type { KeyValueStorage } from '../services/types';
 import { type Chunk, type Table, updateChunks } from './chunks';
 import { readEntry, writeEntries } from './entries';
@@ -112,7 +114,7 @@ export class TableStore<State extends { tables: Record<string, Table> }> {
       this.entryLengths.set(key, text.length);
       return JSON.parse(text);
     });
-    const table = new Map(chunks.flat());
+    const table = new Map(flattenLists(chunks));
     this.storedTables.set(tableName, { table, chunks });
     return table;
   }

@@ -1,4 +1,4 @@
-import type { Timestamp } from '@towboard/domain';
+import type { Feedback, Timestamp } from '@towboard/domain';
 
 import { type Database, queryRows } from '../database';
 
@@ -11,7 +11,7 @@ interface FeedbackReportRow {
 export async function insertFeedback(
   database: Database,
   workspaceId: string,
-  feedback: { id: string; body: string },
+  feedback: Feedback,
 ): Promise<void> {
   await database.query(
     'INSERT INTO feedback (workspace_id, id, body) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',

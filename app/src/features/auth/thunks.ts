@@ -6,7 +6,7 @@ import type { ApiClient } from '../../api/client';
 import { hasErrorCode } from '../../api/errors';
 import { formatQuantity } from '../../formatting';
 import type { AppThunk } from '../../redux/types';
-import { cacheCleared } from '../cache/slice';
+import { cacheCleared, isBeforeFirstPage } from '../cache/slice';
 import { selectUnsentChanges } from '../queue/selectors';
 import { queueReplaced } from '../queue/slice';
 import { clearSession, loadSession, saveAccount, saveSession } from './sessionStorage';
@@ -28,10 +28,8 @@ export function openAccount(account: Account, assetCount = 0): AppThunk<Promise<
     }
     api.workspaceId = account.member?.workspace_id ?? null;
     dispatch(queueReplaced(queue));
-    const { since, partialPull } = getState().cache;
-    dispatch(
-      signedIn({ account, expectedAssetCount: since === 0 && !partialPull ? assetCount : 0 }),
-    );
+    const expectedAssetCount = isBeforeFirstPage(getState().cache) ? assetCount : 0;
+    dispatch(signedIn({ account, expectedAssetCount }));
   };
 }
 

@@ -41,9 +41,12 @@ export const linkMeasured = createAction<Partial<LinkEstimate>>('cache/linkMeasu
 export const cacheCleared = createAction<{ ownerKey: string | null }>('cache/cleared');
 export const fullSyncRequired = createAction('cache/fullSyncRequired');
 
+export function isBeforeFirstPage({ since, partialPull }: CacheState): boolean {
+  return since === 0 && !partialPull;
+}
+
 function applyPage(state: CacheState, page: SyncPage): CacheState {
   const { cursor, fetched, total } = page;
-  const startsFirstSync = state.since === 0 && !state.partialPull;
   const progress =
     cursor === null
       ? { since: page.next_since, partialPull: null, lastSyncedAt: page.server_time }
@@ -53,7 +56,7 @@ function applyPage(state: CacheState, page: SyncPage): CacheState {
     ...progress,
     workspace: page.workspace ?? state.workspace,
     moduleInterests: page.module_interests ?? state.moduleInterests,
-    tables: applyPageToTables(startsFirstSync ? EMPTY_TABLES : state.tables, page),
+    tables: applyPageToTables(isBeforeFirstPage(state) ? EMPTY_TABLES : state.tables, page),
   };
 }
 

@@ -21,3 +21,5 @@ export const UNSENT_STYLE: StatusStyle = {
   icon: 'cloud-upload-outline',
   color: 'primary',
 };
+
+export const DROP_TILE: Tile = { icon: 'anchor', tint: 'slate' };

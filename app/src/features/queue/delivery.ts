@@ -13,7 +13,7 @@ export function isRefusalStatus(status: number): boolean {
   return REFUSAL_STATUSES.includes(status);
 }
 
-/** Adds `changes` as waiting. A change that is already queued keeps its place and starts afresh. */
+/** Adds `changes` as waiting. A change that is already queued keeps its index, with 0 attempts. */
 export function markWaiting(queue: Queue, changes: readonly QueuedChange[]): Queue {
   const updatedQueue = new Map(queue);
   for (const change of changes) {

@@ -1,5 +1,6 @@
 import type {
   Change,
+  Feedback,
   ModuleRequest,
   ModuleWithdrawal,
   Position,
@@ -8,7 +9,7 @@ import type {
 
 /** These share the queue with the fleet's changes, but have their own endpoints. */
 export type VendorMessage = { id: string; created_at: Timestamp } & (
-  | { entity: 'feedback'; op: 'create'; payload: { id: string; body: string } }
+  | { entity: 'feedback'; op: 'create'; payload: Feedback }
   | { entity: 'module_interest'; op: 'create'; payload: ModuleRequest }
   | { entity: 'module_interest'; op: 'delete'; payload: ModuleWithdrawal }
 );

@@ -1,3 +1,5 @@
+import type { Feedback } from '@towboard/domain';
+
 import type { AppThunk } from '../../redux/types';
 import { toastQueued } from '../overlays/slice';
 import { enqueueChanges } from '../queue/thunks';
@@ -13,7 +15,7 @@ export function setStaleMinutes(staleMinutes: number): AppThunk<Promise<void>> {
   ]);
 }
 
-export function sendFeedback(payload: { id: string; body: string }): AppThunk<Promise<void>> {
+export function sendFeedback(payload: Feedback): AppThunk<Promise<void>> {
   return async dispatch => {
     await dispatch(
       enqueueChanges([{ entity: 'feedback', op: 'create', payload, description: 'Send feedback' }]),

@@ -1,7 +1,7 @@
 import type { ChangesReply } from '@towboard/domain';
 
 import type { ApiClient } from '../../api/client';
-import { RequestError } from '../../api/errors';
+import { isConnectionError, RequestError } from '../../api/errors';
 import { formatQuantity } from '../../formatting';
 import type { AppThunk, RootState } from '../../redux/types';
 import { linkMeasured } from '../cache/slice';
@@ -72,7 +72,7 @@ function recordFailure(batch: Batch, error: RequestError): AppThunk<Promise<void
       dispatch(linkMeasured({ pushBatchSize: halveSize(batch.length) }));
     }
     await dispatch(updateQueue(queue => applyFailure(queue, batch, error)));
-    if (error.kind !== 'api') services.connectivity.checkReachability();
+    if (isConnectionError(error)) services.connectivity.checkReachability();
     const fromMs = services.getDeviceTime();
     dispatch(
       pushBackoffStarted({ fromMs, untilMs: fromMs + getBackoffMs(getState().queue, batch) }),

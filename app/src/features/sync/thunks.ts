@@ -1,4 +1,4 @@
-import { hasErrorCode, RequestError } from '../../api/errors';
+import { hasErrorCode, isConnectionError, RequestError } from '../../api/errors';
 import { describeError } from '../../errorMessages';
 import type { AppThunk } from '../../redux/types';
 import { selectMember } from '../auth/selectors';
@@ -55,9 +55,8 @@ function handleSyncError(error: unknown): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     if (hasErrorCode(error, 'unauthenticated')) return dispatch(expireSession());
     if (hasErrorCode(error, 'not_a_member')) return dispatch(leaveWorkspace());
-    const kind = error instanceof RequestError ? error.kind : null;
-    if (kind === 'cancelled') return;
-    const isConnectionFailure = kind === 'timeout' || kind === 'unreachable';
+    if (error instanceof RequestError && error.kind === 'cancelled') return;
+    const isConnectionFailure = isConnectionError(error);
     dispatch(syncFailed({ message: describeError(error), isConnectionFailure }));
     if (isConnectionFailure) services.connectivity.checkReachability();
   };

@@ -7,6 +7,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { useOpenAsset } from '../../../navigation/hooks';
 import { useAppDispatch } from '../../../redux/hooks';
+import { DROP_TILE } from '../../fleet/appearance';
 import type { FleetEntry } from '../../fleet/entries';
 import { assignBarges, dropBarges } from '../thunks';
 import { BargeTowRow } from './BargeTowRow';
@@ -49,7 +50,7 @@ export function BargeTowGroup({
         />
         {towingVessel && (
           <ListRow
-            tile={{ icon: 'anchor', tint: 'slate' }}
+            tile={DROP_TILE}
             label="Drop from tow"
             onPress={() => setStep({ name: 'confirmDrop' })}
           />

@@ -6,10 +6,8 @@ import { ListRow } from '../../../components/ListRow';
 import { capitalizeText, formatPersonName, formatTime, joinDetails } from '../../../formatting';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectNow } from '../../clock/slice';
-import { ASSET_TILES } from '../../fleet/appearance';
+import { ASSET_TILES, DROP_TILE } from '../../fleet/appearance';
 import { selectAssets, selectAssignments } from '../../fleet/selectors';
-
-const DROPPED_TILE = { icon: 'anchor', tint: 'slate' } as const;
 
 interface Props {
   bargeId: string;
@@ -24,7 +22,7 @@ export function BargeTowRow({ bargeId, onVesselPress }: Props): ReactElement {
   const vessel = useAppSelector(
     state => assignment && selectAssets(state).get(assignment.vessel_id),
   );
-  if (!assignment) return <ListRow tile={DROPPED_TILE} label="Not in a tow" />;
+  if (!assignment) return <ListRow tile={DROP_TILE} label="Not in a tow" />;
 
   const link = vessel && { hasChevron: true, onPress: (): void => onVesselPress(vessel) };
   const vesselNumber = vessel?.number ?? 'a deleted vessel';
@@ -44,6 +42,6 @@ export function BargeTowRow({ bargeId, onVesselPress }: Props): ReactElement {
     ? `By ${member ? formatPersonName(member) : 'a former member'}, ${droppedAt}`
     : capitalizeText(droppedAt);
   return (
-    <ListRow tile={DROPPED_TILE} label={`Dropped from ${vesselNumber}`} detail={detail} {...link} />
+    <ListRow tile={DROP_TILE} label={`Dropped from ${vesselNumber}`} detail={detail} {...link} />
   );
 }

@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { formatQuantity } from '../../../formatting';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import type { AppThunk } from '../../../redux/types';
+import { DROP_TILE } from '../../fleet/appearance';
 import type { FleetEntry } from '../../fleet/entries';
 import { selectTow } from '../../fleet/selectors';
 import { assignBarges, dropBarges } from '../thunks';
@@ -64,11 +65,7 @@ export function VesselTowGroup({
           onPress={() => setStep({ name: 'add' })}
         />
         {towSize > 0 && (
-          <ListRow
-            tile={{ icon: 'anchor', tint: 'slate' }}
-            label="Drop barges"
-            onPress={() => setStep({ name: 'drop' })}
-          />
+          <ListRow tile={DROP_TILE} label="Drop barges" onPress={() => setStep({ name: 'drop' })} />
         )}
         {towSize > 0 && (
           <ListRow
