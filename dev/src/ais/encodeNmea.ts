@@ -3,15 +3,15 @@ import ggencoder from 'ggencoder';
 import { type AisReport, SECOND_MS } from '@towboard/domain';
 import { calculateChecksum } from '@towboard/server/ais/nmea';
 
-/** A sentence without a tag block. `messageType` is 1 for class A and 18 for class B. */
-export function encodeSentence(report: Omit<AisReport, 'reportedAtMs'>, messageType = 1): string {
+/** A class A position sentence without a tag block. */
+export function encodeSentence(report: Omit<AisReport, 'reportedAtMs'>): string {
   const { mmsi, lat, lon } = report;
   const motion = {
     sog: report.sog_knots ?? 102.3,
     cog: report.cog_deg ?? 360,
     hdg: report.heading_deg ?? 511,
   };
-  return new ggencoder.AisEncode({ aistype: messageType, mmsi, lat, lon, ...motion }).nmea;
+  return new ggencoder.AisEncode({ aistype: 1, mmsi, lat, lon, ...motion }).nmea;
 }
 
 export function addTagBlock(tags: string, sentence: string): string {
