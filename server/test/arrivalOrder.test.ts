@@ -16,6 +16,7 @@ import { setUpServer } from './support';
 
 const server = setUpServer();
 const START_MS = Date.now() - HOUR_MS;
+const PROPERTY_OPTIONS = { seed: 20270107, numRuns: 40 };
 
 // Few assets and few distinct times, so that conflicts and ties are common.
 const eventArbitrary = fc.record({
@@ -74,16 +75,25 @@ async function replayEvents(events) {
   };
 }
 
-it('gives the same tows and positions, with one open assignment at most, for any arrival order', async () => {
+it('gives the same tows and positions for any arrival order', async () => {
   const property = fc.asyncProperty(twoOrdersArbitrary, async orders => {
     const [expected, actual] = await Promise.all(orders.map(replayEvents));
-    const towedBarges = actual.assignments
+
+    expect(actual).toEqual(expected);
+  });
+
+  await fc.assert(property, PROPERTY_OPTIONS);
+});
+
+it('leaves a barge at most one open assignment for any arrival order', async () => {
+  const property = fc.asyncProperty(twoOrdersArbitrary, async ([, shuffledEvents]) => {
+    const { assignments } = await replayEvents(shuffledEvents);
+    const towedBarges = assignments
       .filter(({ released_at }) => !released_at)
       .map(({ barge }) => barge);
 
-    expect(actual).toEqual(expected);
     expect(new Set(towedBarges).size).toBe(towedBarges.length);
   });
 
-  await fc.assert(property, { seed: 20270107, numRuns: 40 });
+  await fc.assert(property, PROPERTY_OPTIONS);
 });

@@ -25,7 +25,7 @@ async function countBlockedQueries() {
   return rowCount;
 }
 
-it('serves from the build, and logs only JSON', async () => {
+it('serves from the build', async () => {
   execSync('npm run build');
   const server = await startServerProcess(dependencies.settings, {
     nodeArguments: ['server/dist/main.cjs'],

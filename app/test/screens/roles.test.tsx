@@ -33,13 +33,17 @@ describe('with a fleet', () => {
     await api.admin.applyChanges([buildAssignment(barge, vessel)]);
   });
 
-  it('hides Edit and Delete from crew, whose direct API delete is refused', async () => {
-    const crew = await api.admin.addMember('crew');
-    await signInAndSync(crew);
+  it('hides Edit and Delete from crew', async () => {
+    await signInAndSync(await api.admin.addMember('crew'));
 
     await openAsset('B-1');
 
     expect(screen.queryByText(/^(Edit|Delete)/)).toBeNull();
+  });
+
+  it('refuses a delete that crew send directly to the API', async () => {
+    const crew = await api.admin.addMember('crew');
+
     expect(await crew.postChange(buildAssetDelete(barge))).toMatchObject({ status: 403 });
   });
 
