@@ -8,14 +8,14 @@ import { Provider as ReduxProvider } from 'react-redux';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { Hero } from './components/Hero';
 import { ScreenLayout } from './components/ScreenLayout';
-import { startClock } from './features/clock/slice';
-import { Toast } from './features/overlays/Toast';
+import { Toast } from './components/Toast';
+import { startClock } from './data/clock/slice';
+import { createStore } from './data/store';
+import { startSyncScheduler } from './data/sync/scheduler';
 import { SyncOverlay } from './features/sync/components/SyncOverlay';
-import { startSyncScheduler } from './features/sync/scheduler';
 import { PaletteContext } from './hooks/usePalette';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
-import { createStore } from './redux/store';
 import type { Services } from './services/types';
 import { createPaperTheme, DARK_PALETTE, LIGHT_PALETTE } from './theme';
 

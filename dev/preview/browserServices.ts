@@ -47,7 +47,7 @@ const storage: KeyValueStorage = {
     const values = await keyval.getMany<string | undefined>(keys);
     return Object.fromEntries(keys.map((key, index) => [key, values[index] ?? null]));
   },
-  setMany: entries => keyval.setMany(Object.entries(entries)),
+  setMany: items => keyval.setMany(Object.entries(items)),
   removeMany: keys => keyval.delMany(keys),
 };
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { startAisSimulator } from './ais/simulator';
 import { DEV_CLIENT_ID, startIdentityProvider } from './identityProvider';
 import { startPreviewServer } from './previewServer';
-import { type LogEntry, type ServerProcess, startServerProcess } from './serverProcess';
+import { type LogRecord, type ServerProcess, startServerProcess } from './serverProcess';
 
 const PINO_WARN_LEVEL = 40;
 
@@ -20,7 +20,7 @@ export interface Environment {
   stop(): Promise<void>;
 }
 
-function printWarning({ level, msg, err }: LogEntry): void {
+function printWarning({ level, msg, err }: LogRecord): void {
   if (level >= PINO_WARN_LEVEL) console.warn(`Server: ${msg}`, err?.message ?? '');
 }
 

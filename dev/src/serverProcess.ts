@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 
 const SERVER_ENTRY = path.join(import.meta.dirname, '../../server/src/main.ts');
 
-export interface LogEntry {
+export interface LogRecord {
   level: number;
   msg: string;
   port?: number;
@@ -13,7 +13,7 @@ export interface LogEntry {
 }
 
 interface ProcessOptions {
-  onLog?: (entry: LogEntry) => void;
+  onLog?: (record: LogRecord) => void;
   /** The default runs the source. */
   nodeArguments?: string[];
 }
@@ -41,10 +41,10 @@ export async function startServerProcess(
   const port = await new Promise<number>((resolve, reject) => {
     let lastMessage = '';
     createInterface(child.stdout).on('line', line => {
-      const entry: LogEntry = JSON.parse(line);
-      lastMessage = entry.msg;
-      onLog?.(entry);
-      if (entry.port) resolve(entry.port);
+      const record: LogRecord = JSON.parse(line);
+      lastMessage = record.msg;
+      onLog?.(record);
+      if (record.port) resolve(record.port);
     });
     child.on('close', () => reject(new Error(`The server did not start: ${lastMessage}`)));
   });

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
-import { useFormPresence } from '../features/overlays/useFormPresence';
+import { useFormPresence } from '../hooks/useFormPresence';
 import { useTask } from '../hooks/useTask';
 import { AppText } from './AppText';
 import { Button } from './Button';

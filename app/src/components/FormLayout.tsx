@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 
-import { useFormPresence } from '../features/overlays/useFormPresence';
+import { useFormPresence } from '../hooks/useFormPresence';
 import type { FormSubmission } from '../hooks/useFormSubmission';
 import { PAGE_MARGIN } from '../theme';
 import { Button } from './Button';

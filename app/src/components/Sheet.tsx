@@ -8,8 +8,8 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 
-import { useFormPresence } from '../features/overlays/useFormPresence';
 import { useBackButton } from '../hooks/useBackButton';
+import { useFormPresence } from '../hooks/useFormPresence';
 import { usePalette } from '../hooks/usePalette';
 import { PAGE_MARGIN } from '../theme';
 import { AppText } from './AppText';

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { describeError } from '../errorMessages';
+import { describeError } from '../data/errorMessages';
 
 interface Task {
   isRunning: boolean;

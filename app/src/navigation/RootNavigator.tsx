@@ -3,16 +3,16 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { selectMember } from '../data/session/selectors';
 import { QueueRecoveryScreen } from '../features/auth/screens/QueueRecoveryScreen';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { WorkspaceSetupScreen } from '../features/auth/screens/WorkspaceSetupScreen';
-import { selectMember } from '../features/auth/selectors';
 import { ImportScreen } from '../features/csv/screens/ImportScreen';
 import { AssetFormScreen } from '../features/fleet/screens/AssetFormScreen';
 import { ModuleRequestScreen } from '../features/modules/screens/ModuleRequestScreen';
 import { FeedbackScreen } from '../features/settings/screens/FeedbackScreen';
 import { usePalette } from '../hooks/usePalette';
-import { useAppSelector } from '../redux/hooks';
+import { useAppSelector } from '../hooks/useStore';
 import { createNavigationTheme } from '../theme';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParams } from './types';
@@ -22,7 +22,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 export function RootNavigator(): ReactElement {
   const palette = usePalette();
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
-  const status = useAppSelector(state => state.auth.status);
+  const status = useAppSelector(state => state.session.status);
   const isMember = useAppSelector(state => selectMember(state) !== null);
 
   if (status === 'restoring') {

@@ -8,18 +8,18 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { Icon, type IconName } from '../components/Icon';
-import { AssetDetailScreen } from '../features/fleet/screens/AssetDetailScreen';
-import { FleetListScreen } from '../features/fleet/screens/FleetListScreen';
+import { selectChangesNeedingAttention } from '../data/queue/selectors';
+import { AssetDetailScreen } from '../features/assetDetail/screens/AssetDetailScreen';
+import { FleetListScreen } from '../features/fleetList/screens/FleetListScreen';
 import { FleetMapScreen } from '../features/map/screens/FleetMapScreen';
 import { MembersScreen } from '../features/members/screens/MembersScreen';
 import { ModuleScreen } from '../features/modules/screens/ModuleScreen';
 import { ModulesScreen } from '../features/modules/screens/ModulesScreen';
-import { selectChangesNeedingAttention } from '../features/queue/selectors';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { SyncScreen } from '../features/sync/screens/SyncScreen';
 import { formatQuantity } from '../formatting';
 import { usePalette } from '../hooks/usePalette';
-import { useAppSelector } from '../redux/hooks';
+import { useAppSelector } from '../hooks/useStore';
 import { FONTS, TAB_BAR_HEIGHT } from '../theme';
 import type { TabParams, TabStackParams } from './types';
 

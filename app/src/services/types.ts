@@ -10,8 +10,8 @@ export type Unsubscribe = () => void;
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** Writes every entry or none, which the cache and the queue depend on. At most 999 entries. */
-  setMany(entries: Record<string, string>): Promise<void>;
+  /** Writes every item or none, which the cache and the queue depend on. At most 999 items. */
+  setMany(items: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }
 

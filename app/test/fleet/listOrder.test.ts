@@ -1,7 +1,7 @@
 import { buildBarge, buildReport, buildVessel, getTimeAgo } from '@towboard/dev/testing/builders';
 import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 
-import { selectListEntries } from '../../src/features/fleet/listSelectors';
+import { selectListEntries } from '../../src/features/fleetList/selectors';
 import { setUpFakeApi } from '../support/fakeApi';
 
 const AGES_MINUTES = { 'V-1': 400, 'V-2': 5, 'V-3': 1, 'V-4': 20 };

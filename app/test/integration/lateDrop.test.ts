@@ -8,8 +8,8 @@ import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 import { createAdmin } from '@towboard/dev/testing/TestClient';
 import { startTestServer } from '@towboard/dev/testing/testServer';
 
-import { getEntryLocation } from '../../src/features/fleet/entries';
-import { selectVesselPositions } from '../../src/features/fleet/selectors';
+import { getEntryLocation } from '../../src/data/fleet/entries';
+import { selectVesselPositions } from '../../src/data/fleet/selectors';
 import { dropBarges } from '../../src/features/tows/thunks';
 
 function getTime(hour) {

@@ -1,6 +1,6 @@
 import { startTestServer } from '@towboard/dev/testing/testServer';
 
-import { applyPageToTables, EMPTY_TABLES } from '../../src/features/cache/tables';
+import { applyPageToTables, EMPTY_TABLES } from '../../src/data/cache/tables';
 import { listQueue } from '../support/phoneActions';
 import { runSimulation } from './simulation';
 

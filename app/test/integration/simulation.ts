@@ -13,13 +13,13 @@ import { SeededRandom } from '@towboard/dev/testing/SeededRandom';
 import { createAdmin } from '@towboard/dev/testing/TestClient';
 import { HOUR_MS } from '@towboard/domain';
 
-import { linkMeasured } from '../../src/features/cache/slice';
-import { selectEntries } from '../../src/features/fleet/selectors';
+import { requestSizesChanged } from '../../src/data/cache/slice';
+import { selectEntries } from '../../src/data/fleet/selectors';
+import { selectChangesNeedingAttention } from '../../src/data/queue/selectors';
+import { retryChanges } from '../../src/data/queue/thunks';
+import { cancelDownload, runManualSync } from '../../src/data/sync/thunks';
 import { createAsset, deleteAsset } from '../../src/features/fleet/thunks';
-import { selectChangesNeedingAttention } from '../../src/features/queue/selectors';
-import { retryChanges } from '../../src/features/queue/thunks';
 import { setStaleMinutes } from '../../src/features/settings/thunks';
-import { cancelDownload, runManualSync } from '../../src/features/sync/thunks';
 import { assignBarges, dropBarges } from '../../src/features/tows/thunks';
 import { editAsset } from '../support/phoneActions';
 
@@ -69,7 +69,7 @@ async function syncWithEvent({ phone, proxy }, method, interceptReply) {
     interception = interceptReply();
     return interception;
   };
-  phone.store.dispatch(linkMeasured({ pageSize: 1, pushBatchSize: 2 }));
+  phone.store.dispatch(requestSizesChanged({ pageSize: 1, pushBatchSize: 2 }));
   await phone.dispatch(runManualSync());
   await interception;
   proxy.interceptReply = null;
@@ -77,7 +77,7 @@ async function syncWithEvent({ phone, proxy }, method, interceptReply) {
 
 /** Calls `interrupt` once a page has arrived and the next is on its way. */
 async function interruptPull(phone, interrupt) {
-  phone.store.dispatch(linkMeasured({ pageSize: 1 }));
+  phone.store.dispatch(requestSizesChanged({ pageSize: 1 }));
   const previousPull = phone.state.cache.partialPull;
   const sync = phone.dispatch(runManualSync());
   await Promise.race([sync, phone.waitForState(state => state.cache.partialPull !== previousPull)]);

@@ -22,7 +22,7 @@ beforeEach(async () => {
 });
 
 function listQueueKeys() {
-  return [...device.storage.entries.keys()].filter(key => key.startsWith('queue/'));
+  return [...device.storage.items.keys()].filter(key => key.startsWith('queue/'));
 }
 
 describe('adding an asset', () => {

@@ -256,6 +256,6 @@ describe('with location allowed', () => {
   });
 
   it('neither sends nor stores the location', () => {
-    expect(JSON.stringify([api.faults.requests, ...device.storage.entries])).not.toContain('41.98');
+    expect(JSON.stringify([api.faults.requests, ...device.storage.items])).not.toContain('41.98');
   });
 });

@@ -154,7 +154,7 @@ describe('a request about Billing', () => {
       expect(api.listRequests('DELETE /module-interest/billing')).toHaveLength(1),
     );
 
-    expect(JSON.stringify([api.faults.requests, ...device.storage.entries])).not.toContain(CONTACT);
+    expect(JSON.stringify([api.faults.requests, ...device.storage.items])).not.toContain(CONTACT);
   });
 
   it('is removed from the server when it is withdrawn after sending', async () => {

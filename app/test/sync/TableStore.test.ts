@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { MemoryStorage } from '@towboard/dev/standIns/MemoryStorage';
 import { buildBarge } from '@towboard/dev/testing/builders';
 
-import { TableStore } from '../../src/storage/TableStore';
+import { TableStore } from '../../src/data/storage/TableStore';
 
 async function loadRows(storage, formatVersion = 1) {
   const state = await new TableStore(storage, 'test', formatVersion).loadState();

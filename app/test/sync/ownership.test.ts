@@ -1,7 +1,7 @@
 import { buildAssetDelete, buildBarge } from '@towboard/dev/testing/builders';
 import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 
-import { createWorkspace, signIn, signOut } from '../../src/features/auth/thunks';
+import { createWorkspace, signIn, signOut } from '../../src/data/session/thunks';
 import { setUpFakeApi } from '../support/fakeApi';
 import { editAsset, listQueue } from '../support/phoneActions';
 
@@ -21,7 +21,7 @@ async function signInAs(user) {
 }
 
 function readAllStorage() {
-  return [...phone.device.storage.entries.values()].join();
+  return [...phone.device.storage.items.values()].join();
 }
 
 it('shows the next user neither the cache nor the queue of an expired session', async () => {
@@ -117,12 +117,12 @@ describe('when the user moved to another workspace on another phone', () => {
   it('enters that workspace instead of creating a second one', async () => {
     await phone.dispatch(createWorkspace('Third Company'));
 
-    expect(phone.state.auth.account.member).toEqual(dispatcher.member);
+    expect(phone.state.session.account.member).toEqual(dispatcher.member);
   });
 });
 
 it('clears a token that outlived a reinstall', async () => {
-  phone.device.storage.entries.clear();
+  phone.device.storage.items.clear();
 
   await phone.restartApp();
 

@@ -1,9 +1,9 @@
 import { buildAssetUpdate, buildBarges, buildVessel } from '@towboard/dev/testing/builders';
 import { startPhone, startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 
-import { linkMeasured } from '../../src/features/cache/slice';
-import { selectIsOffline } from '../../src/features/sync/selectors';
-import { cancelDownload, runManualSync } from '../../src/features/sync/thunks';
+import { requestSizesChanged } from '../../src/data/cache/slice';
+import { selectIsOffline } from '../../src/data/sync/selectors';
+import { cancelDownload, runManualSync } from '../../src/data/sync/thunks';
 import { setUpFakeApi } from '../support/fakeApi';
 import { editAsset, setRequestTimeout } from '../support/phoneActions';
 
@@ -92,7 +92,7 @@ it('refreshes in one request after more vessels moved than a page holds', async 
   await api.admin.createAssets(Array.from({ length: 80 }, () => buildVessel()));
   api.addSampleReports();
   phone = await startSyncedPhone(api.admin);
-  phone.store.dispatch(linkMeasured({ pageSize: 50 }));
+  phone.store.dispatch(requestSizesChanged({ pageSize: 50 }));
   api.addSampleReports();
   api.faults.requests.length = 0;
 

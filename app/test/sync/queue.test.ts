@@ -6,10 +6,10 @@ import {
 } from '@towboard/dev/testing/builders';
 import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 
+import { selectWaitingChanges } from '../../src/data/queue/selectors';
+import { retryChanges } from '../../src/data/queue/thunks';
+import { runSync } from '../../src/data/sync/thunks';
 import { createAsset, deleteAsset } from '../../src/features/fleet/thunks';
-import { selectWaitingChanges } from '../../src/features/queue/selectors';
-import { retryChanges } from '../../src/features/queue/thunks';
-import { runSync } from '../../src/features/sync/thunks';
 import { assignBarges } from '../../src/features/tows/thunks';
 import { setUpFakeApi } from '../support/fakeApi';
 import { editAsset, listQueue, setRequestTimeout } from '../support/phoneActions';
@@ -169,7 +169,7 @@ describe('a rename', () => {
   it('is kept, with the cache, when a 401 returns to sign-in', async () => {
     await syncWithFault({ kind: 'refuse', code: 'unauthenticated' });
 
-    expect(phone.state.auth.status).toBe('signed_out');
+    expect(phone.state.session.status).toBe('signed_out');
     expect(listQueue(phone)).toMatchObject([{ status: 'waiting', attempts: 0 }]);
     expect(phone.state.cache.tables.assets.size).toBe(2);
   });

@@ -1,8 +1,8 @@
 import { buildBarge } from '@towboard/dev/testing/builders';
 import { startPhone } from '@towboard/dev/testing/HeadlessPhone';
 
-import { startSyncScheduler } from '../../src/features/sync/scheduler';
-import { downloadCancelled } from '../../src/features/sync/slice';
+import { startSyncScheduler } from '../../src/data/sync/scheduler';
+import { downloadCancelled } from '../../src/data/sync/slice';
 import { setUpFakeApi } from '../support/fakeApi';
 import { editAsset } from '../support/phoneActions';
 

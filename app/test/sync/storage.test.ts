@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 function findStorageKey(pattern) {
-  return [...phone.device.storage.entries.keys()].find(key => pattern.test(key));
+  return [...phone.device.storage.items.keys()].find(key => pattern.test(key));
 }
 
 it('restores the whole cache after a restart', async () => {
@@ -66,7 +66,7 @@ it('queues nothing when a change cannot be stored', async () => {
 
 it('downloads an unreadable cache again, and keeps the queue', async () => {
   await editAsset(phone, barge, { name: 'New' });
-  phone.device.storage.entries.set(findStorageKey(/^cache\/assets/), '[[');
+  phone.device.storage.items.set(findStorageKey(/^cache\/assets/), '[[');
 
   await phone.restartApp();
   await phone.syncNow();
@@ -80,11 +80,11 @@ it('downloads an unreadable cache again, and keeps the queue', async () => {
 it('stops at an unreadable queue instead of overwriting it', async () => {
   await editAsset(phone, barge, { name: 'New' });
   const queueKey = findStorageKey(/^queue\/.*changes/);
-  phone.device.storage.entries.set(queueKey, '[[');
+  phone.device.storage.items.set(queueKey, '[[');
 
   await phone.restartApp();
   await phone.syncNow();
 
-  expect(phone.state.auth.status).toBe('queue_unreadable');
-  expect(phone.device.storage.entries.get(queueKey)).toBe('[[');
+  expect(phone.state.session.status).toBe('queue_unreadable');
+  expect(phone.device.storage.items.get(queueKey)).toBe('[[');
 });

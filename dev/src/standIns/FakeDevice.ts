@@ -40,7 +40,7 @@ export class FakeDevice {
 
   /** Each call is a new start of the app. Like a killed process, the last one can write no more. */
   createServices(apiUrl: string): Services {
-    this.storage = new MemoryStorage(this.storage.entries);
+    this.storage = new MemoryStorage(this.storage.items);
     return {
       apiUrl,
       initialWindowMetrics: {

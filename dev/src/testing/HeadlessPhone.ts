@@ -1,10 +1,10 @@
-import { signIn } from '@towboard/app/features/auth/thunks';
-import type { FleetEntry } from '@towboard/app/features/fleet/entries';
-import { selectEntriesById } from '@towboard/app/features/fleet/selectors';
-import { connectivityChanged, pushBackoffStarted } from '@towboard/app/features/sync/slice';
-import { runSync } from '@towboard/app/features/sync/thunks';
-import { type AppStore, createStore } from '@towboard/app/redux/store';
-import type { AppThunk, RootState } from '@towboard/app/redux/types';
+import type { FleetEntry } from '@towboard/app/data/fleet/entries';
+import { selectEntriesById } from '@towboard/app/data/fleet/selectors';
+import { signIn } from '@towboard/app/data/session/thunks';
+import { type AppStore, createStore } from '@towboard/app/data/store';
+import { connectivityChanged, pushBackoffStarted } from '@towboard/app/data/sync/slice';
+import { runSync } from '@towboard/app/data/sync/thunks';
+import type { AppThunk, RootState } from '@towboard/app/data/types';
 
 import { FakeDevice } from '../standIns/FakeDevice';
 
@@ -54,7 +54,7 @@ export class HeadlessPhone {
   }
 
   async waitForStart(): Promise<void> {
-    await this.waitForState(state => state.auth.status !== 'restoring');
+    await this.waitForState(state => state.session.status !== 'restoring');
     this.setOnline(true);
   }
 

@@ -13,7 +13,7 @@ interface FeedOptions {
   pool: Pool;
   logger: Logger;
   flushIntervalMs?: number;
-  silenceTimeoutMs?: number;
+  idleTimeoutMs?: number;
   /** Beyond this, the older half of the buffer is dropped. */
   maxBufferedLineCount?: number;
 }
@@ -32,7 +32,7 @@ export function startFeed({
   pool,
   logger,
   flushIntervalMs = 1000,
-  silenceTimeoutMs = 60_000,
+  idleTimeoutMs = 60_000,
   maxBufferedLineCount = 100_000,
 }: FeedOptions): RunningFeed {
   const processId = randomUUID();
@@ -84,7 +84,7 @@ export function startFeed({
   }
 
   const tasks = [
-    readFeedLines({ url, silenceTimeoutMs, signal, logger, onLine: bufferLine }),
+    readFeedLines({ url, idleTimeoutMs, signal, logger, onLine: bufferLine }),
     flushUntilAborted(),
   ];
 

@@ -13,7 +13,7 @@ const LINE_LENGTH_LIMIT = { maxLength: 4096, skipOverflow: true };
 
 interface FeedConnectionOptions {
   url: string;
-  silenceTimeoutMs: number;
+  idleTimeoutMs: number;
   signal: AbortSignal;
   logger: Logger;
   onLine: (line: string) => void;
@@ -26,14 +26,14 @@ export async function sleepUnlessAborted(durationMs: number, signal: AbortSignal
 
 function readConnection({
   url,
-  silenceTimeoutMs,
+  idleTimeoutMs,
   signal,
   onLine,
 }: FeedConnectionOptions): Promise<void> {
   const { hostname, port } = new URL(url);
   const host = hostname.replace(/^\[|\]$/g, '');
-  const socket = connect({ host, port: Number(port), timeout: silenceTimeoutMs });
-  socket.on('timeout', () => socket.destroy(new Error(`No data for ${silenceTimeoutMs} ms`)));
+  const socket = connect({ host, port: Number(port), timeout: idleTimeoutMs });
+  socket.on('timeout', () => socket.destroy(new Error(`No data for ${idleTimeoutMs} ms`)));
   const lines = split(LINE_BREAK, LINE_LENGTH_LIMIT);
   lines.on('data', (line: string) => {
     if (line.trim() !== '') onLine(line);

@@ -6,13 +6,13 @@ export function createRequestLogger(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const startTime = performance.now();
     response.on('finish', () => {
-      const entry = {
+      const record = {
         method: request.method,
         route: request.route?.path ?? null,
         status: response.statusCode,
         duration_ms: Math.round(performance.now() - startTime),
       };
-      logger.info(entry, 'Handled a request');
+      logger.info(record, 'Handled a request');
     });
     next();
   };

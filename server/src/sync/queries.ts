@@ -16,14 +16,14 @@ interface WorkspaceVersions {
   min_sync_version: number;
 }
 
-export interface PageEntry extends Pick<Asset, 'id' | 'type'> {
+export interface ChangedAsset extends Pick<Asset, 'id' | 'type'> {
   /** False for a vessel that only moved. */
-  is_whole: boolean;
+  is_full_record: boolean;
 }
 
 /** The assets of workspace $1 that changed or moved after version $2. */
-const PAGE_ENTRIES = `
-  SELECT id, type, true AS is_whole FROM assets
+const CHANGED_ASSETS = `
+  SELECT id, type, true AS is_full_record FROM assets
   WHERE workspace_id = $1 AND version > $2 AND (deleted_at IS NULL OR $2 > 0)
   UNION ALL
   SELECT id, type, false FROM assets
@@ -41,29 +41,29 @@ export function getWorkspaceVersions(
   );
 }
 
-export async function countPageEntries(
+export async function countChangedAssets(
   database: Database,
   workspaceId: string,
   since: number,
 ): Promise<number> {
   const { count } = await queryRow<{ count: number }>(
     database,
-    `SELECT count(*) FROM (${PAGE_ENTRIES}) AS entries`,
+    `SELECT count(*) FROM (${CHANGED_ASSETS}) AS changed`,
     [workspaceId, since],
   );
   return count;
 }
 
-export function listPageEntries(
+export function listChangedAssets(
   database: Database,
   workspaceId: string,
   since: number,
   cursor: Cursor | undefined,
   limit: number,
-): Promise<PageEntry[]> {
+): Promise<ChangedAsset[]> {
   return queryRows(
     database,
-    `SELECT * FROM (${PAGE_ENTRIES}) AS entries
+    `SELECT * FROM (${CHANGED_ASSETS}) AS changed
      WHERE $3::asset_type IS NULL OR (type, id) > ($3, $4)
      ORDER BY type, id
      LIMIT $5`,
@@ -101,7 +101,7 @@ export async function listCurrentPositions(
 /** A whole vessel gets all of its points from `fromMs` on, and any other those after `since`. */
 export async function listTracks(
   database: Database,
-  vessels: PageEntry[],
+  vessels: ChangedAsset[],
   since: number,
   fromMs: number,
 ): Promise<Track[]> {
@@ -119,7 +119,7 @@ export async function listTracks(
      ) AS track ON track.points IS NOT NULL`,
     [
       vessels.map(vessel => vessel.id),
-      vessels.map(vessel => (vessel.is_whole ? 0 : since)),
+      vessels.map(vessel => (vessel.is_full_record ? 0 : since)),
       getTrackBucket(fromMs),
       fromMs,
     ],

@@ -13,14 +13,14 @@ import { listMembers } from '../members/queries';
 import { listModuleInterests } from '../modules/queries';
 import { getWorkspace } from '../workspaces/queries';
 import {
-  countPageEntries,
+  type ChangedAsset,
+  countChangedAssets,
   getWorkspaceVersions,
   listAssets,
+  listChangedAssets,
   listCurrentPositions,
-  listPageEntries,
   listRecentAssignments,
   listTracks,
-  type PageEntry,
 } from './queries';
 
 type AssetRecords = Pick<SyncPage, 'assets' | 'positions' | 'tracks' | 'tow_assignments'>;
@@ -38,14 +38,14 @@ async function readWorkspaceRecords(
 
 async function readAssetRecords(
   database: Database,
-  entries: PageEntry[],
+  changedAssets: ChangedAsset[],
   since: number,
 ): Promise<AssetRecords> {
   const fromMs = Date.now() - TRACK_DURATION_MS;
-  const assetIds = entries.map(entry => entry.id);
-  const wholeAssetIds = entries.filter(entry => entry.is_whole).map(entry => entry.id);
-  const vessels = entries.filter(entry => entry.type === 'vessel');
-  const assets = await listAssets(database, wholeAssetIds);
+  const assetIds = changedAssets.map(asset => asset.id);
+  const fullRecordIds = changedAssets.filter(asset => asset.is_full_record).map(asset => asset.id);
+  const vessels = changedAssets.filter(asset => asset.type === 'vessel');
+  const assets = await listAssets(database, fullRecordIds);
   const bargeIds = assets
     .filter(asset => asset.type === 'barge' && !asset.deleted_at)
     .map(asset => asset.id);
@@ -71,19 +71,21 @@ export async function readSyncPage(
     throw new ApiError('resync_required', 'since or cursor is not from this database; sync from 0');
   }
 
-  const entries = await listPageEntries(database, workspaceId, since, cursor, limit + 1);
-  const pageEntries = entries.slice(0, limit);
-  const hasNextPage = entries.length > limit;
+  const changedAssets = await listChangedAssets(database, workspaceId, since, cursor, limit + 1);
+  const pageAssets = changedAssets.slice(0, limit);
+  const hasNextPage = changedAssets.length > limit;
   const previousProgress = cursor ?? {
     fetched: 0,
-    total: hasNextPage ? await countPageEntries(database, workspaceId, since) : entries.length,
+    total: hasNextPage
+      ? await countChangedAssets(database, workspaceId, since)
+      : changedAssets.length,
     nextSince: versions.version,
   };
   const hasWorkspaceRecords = !cursor && versions.records_version > since;
   return {
-    ...getPageProgress(previousProgress, pageEntries, hasNextPage),
+    ...getPageProgress(previousProgress, pageAssets, hasNextPage),
     ...(hasWorkspaceRecords && (await readWorkspaceRecords(database, workspaceId))),
-    ...(await readAssetRecords(database, pageEntries, since)),
+    ...(await readAssetRecords(database, pageAssets, since)),
     server_time: toTimestamp(Date.now()),
   };
 }

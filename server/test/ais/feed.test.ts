@@ -95,7 +95,7 @@ it('reconnects when the feed closes the connection', async () => {
 });
 
 it('reconnects when the feed goes silent', async () => {
-  await connectFeed({ silenceTimeoutMs: 100 });
+  await connectFeed({ idleTimeoutMs: 100 });
 
   await expect.poll(() => sockets.length).toBeGreaterThan(1);
 });

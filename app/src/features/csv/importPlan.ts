@@ -6,9 +6,9 @@ import {
   MAX_ASSET_COUNT,
 } from '@towboard/domain';
 
-import { UserFacingError } from '../../errorMessages';
+import { UserFacingError } from '../../data/errorMessages';
+import type { IdentifierIndex } from '../../data/fleet/selectors';
 import { mapInSlices } from '../../mapInSlices';
-import type { IdentifierIndex } from '../fleet/selectors';
 import { validateAssetInput } from '../fleet/validation';
 import type { FleetFileRow } from './readFleetFile';
 

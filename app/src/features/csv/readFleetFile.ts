@@ -8,7 +8,7 @@ import {
   unescapeCsvCell,
 } from '@towboard/domain';
 
-import { UserFacingError } from '../../errorMessages';
+import { UserFacingError } from '../../data/errorMessages';
 import { mapInSlices } from '../../mapInSlices';
 import type { PickedFile } from '../../services/types';
 

@@ -4,14 +4,18 @@ import { v7 as generateUuid } from 'uuid';
 
 import { formatCsv } from '@towboard/domain';
 
+import { selectNow } from '../../data/clock/slice';
+import { getEntryLocation } from '../../data/fleet/entries';
+import {
+  selectEntries,
+  selectIdentifierIndex,
+  selectVesselPositions,
+} from '../../data/fleet/selectors';
+import { enqueueChanges } from '../../data/queue/thunks';
+import type { AppThunk } from '../../data/types';
 import { mapInSlices } from '../../mapInSlices';
-import type { AppThunk } from '../../redux/types';
 import type { PickedFile } from '../../services/types';
-import { selectNow } from '../clock/slice';
-import { getEntryLocation } from '../fleet/entries';
-import { selectEntries, selectIdentifierIndex, selectVesselPositions } from '../fleet/selectors';
 import { buildAssetCreation } from '../fleet/thunks';
-import { enqueueChanges } from '../queue/thunks';
 import { createImportPlan, type ImportPlan } from './importPlan';
 import { ASSET_COLUMNS, readFleetFile } from './readFleetFile';
 

@@ -2,7 +2,7 @@ import type { AssetType } from '@towboard/domain';
 
 import type { Tile } from '../../components/IconTile';
 import type { StatusStyle } from '../../components/StatusLabel';
-import type { PositionStatus } from './selectors';
+import type { PositionStatus } from '../../data/fleet/selectors';
 
 export const ASSET_TILES: Record<AssetType, Tile> = {
   vessel: { icon: 'ferry', tint: 'navy' },

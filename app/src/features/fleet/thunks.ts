@@ -5,12 +5,12 @@ import {
   EDITABLE_ASSET_FIELDS,
 } from '@towboard/domain';
 
-import type { AppThunk } from '../../redux/types';
-import { getIdentifierKeys } from '../queue/dependencies';
-import { enqueueChanges } from '../queue/thunks';
-import type { ChangeDraft } from '../queue/types';
+import { selectTow } from '../../data/fleet/selectors';
+import { getIdentifierKeys } from '../../data/queue/dependencies';
+import { enqueueChanges } from '../../data/queue/thunks';
+import type { ChangeDraft } from '../../data/queue/types';
+import type { AppThunk } from '../../data/types';
 import { getReleasePositions } from '../tows/thunks';
-import { selectTow } from './selectors';
 
 /** The fields that differ from `original`. An empty text and a missing value are the same. */
 function getChangedFields(fields: AssetFields, original: Partial<Asset>): AssetEdit {

@@ -8,7 +8,7 @@ import {
   getFieldErrors,
 } from '@towboard/domain';
 
-import type { IdentifierIndex } from './selectors';
+import type { IdentifierIndex } from '../../data/fleet/selectors';
 
 export type AssetInput = Record<EditableAssetField, string> & { type: AssetType };
 

@@ -2,7 +2,7 @@ import Supercluster from 'supercluster';
 
 import { type Bounds, type Coordinate, getBounds } from '@towboard/domain';
 
-import type { AssetGroup } from '../fleet/groups';
+import type { AssetGroup } from '../../data/fleet/groups';
 import {
   containsCoordinate,
   expandBounds,

@@ -1,6 +1,6 @@
 import { type Asset, type AssetType, formatCount, type Freshness } from '@towboard/domain';
 
-import { type AssetGroup, getGroupFreshness } from '../fleet/groups';
+import { type AssetGroup, getGroupFreshness } from '../../data/fleet/groups';
 import type { Cluster } from './clusters';
 
 export interface MarkerAppearance {

@@ -1,14 +1,13 @@
 import { searchItems } from '@towboard/domain';
 
-import { createAppSelector, createListSelector } from '../../redux/selectors';
-import type { RootState } from '../../redux/types';
-import { selectNow } from '../clock/slice';
+import { selectNow } from '../../data/clock/slice';
+import { createAppSelector, createListSelector } from '../../data/createSelector';
 import {
   type AssetGroup,
   buildVesselGroups,
   getGroupFreshness,
   partitionEntries,
-} from '../fleet/groups';
+} from '../../data/fleet/groups';
 import {
   type PositionStatus,
   selectEntries,
@@ -16,7 +15,8 @@ import {
   selectPositionedVesselIds,
   selectStaleMinutes,
   selectVesselPositions,
-} from '../fleet/selectors';
+} from '../../data/fleet/selectors';
+import type { RootState } from '../../data/types';
 import { createCluster, getVisibleClusters, mergeClusters } from './clusters';
 import { buildMarker } from './markers';
 import type { Viewport } from './viewport';

@@ -7,7 +7,7 @@ import {
   TRACK_DURATION_MS,
 } from '@towboard/domain';
 
-import type { CacheTables } from '../cache/tables';
+import type { CacheTables } from '../../data/cache/tables';
 
 /** The last 24 hours of an asset's track, drawn up to its `position`. */
 export function getTrackCoordinates(

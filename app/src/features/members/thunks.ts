@@ -1,7 +1,7 @@
 import type { Invite, Role } from '@towboard/domain';
 
-import type { AppThunk } from '../../redux/types';
-import { syncRequested } from '../sync/slice';
+import { syncRequested } from '../../data/sync/slice';
+import type { AppThunk } from '../../data/types';
 
 // These need a connection: an admin must know at once whether someone has access.
 

@@ -1,7 +1,7 @@
 import { listModules, type ModuleId, type ModuleInterest } from '@towboard/domain';
 
-import { createAppSelector } from '../../redux/selectors';
-import type { PendingChange } from '../queue/types';
+import { createAppSelector } from '../../data/createSelector';
+import type { PendingChange } from '../../data/queue/types';
 
 export interface OpenModuleRequest extends ModuleInterest {
   status: PendingChange['status'];

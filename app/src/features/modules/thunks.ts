@@ -2,10 +2,10 @@ import { v7 as generateUuid } from 'uuid';
 
 import { getModule, type ModuleId } from '@towboard/domain';
 
-import type { AppThunk } from '../../redux/types';
-import { getModuleKey } from '../queue/dependencies';
-import { enqueueChanges } from '../queue/thunks';
-import type { ChangeDraft } from '../queue/types';
+import { getModuleKey } from '../../data/queue/dependencies';
+import { enqueueChanges } from '../../data/queue/thunks';
+import type { ChangeDraft } from '../../data/queue/types';
+import type { AppThunk } from '../../data/types';
 import type { OpenModuleRequest } from './selectors';
 
 export function requestModules(

@@ -1,8 +1,8 @@
 import type { Feedback } from '@towboard/domain';
 
-import type { AppThunk } from '../../redux/types';
-import { toastQueued } from '../overlays/slice';
-import { enqueueChanges } from '../queue/thunks';
+import { toastQueued } from '../../data/overlays/slice';
+import { enqueueChanges } from '../../data/queue/thunks';
+import type { AppThunk } from '../../data/types';
 
 export function setStaleMinutes(staleMinutes: number): AppThunk<Promise<void>> {
   return enqueueChanges([

@@ -1,8 +1,12 @@
+import { selectNow } from '../../data/clock/slice';
+import { selectWaitingChanges } from '../../data/queue/selectors';
+import {
+  selectIsFleetPartial,
+  selectIsOffline,
+  selectSyncProblem,
+} from '../../data/sync/selectors';
+import type { RootState } from '../../data/types';
 import { formatFraction, formatQuantity, formatTime } from '../../formatting';
-import type { RootState } from '../../redux/types';
-import { selectNow } from '../clock/slice';
-import { selectWaitingChanges } from '../queue/selectors';
-import { selectIsFleetPartial, selectIsOffline, selectSyncProblem } from './selectors';
 
 /** A few changes leave within a second or two, and a banner for them would only flicker. */
 const MIN_ANNOUNCED_PUSH_COUNT = 50;

@@ -2,16 +2,16 @@ import { v7 as generateUuid } from 'uuid';
 
 import type { Asset, Position } from '@towboard/domain';
 
-import type { AppThunk, RootState } from '../../redux/types';
-import { type FleetEntry, getFollowedId } from '../fleet/entries';
-import { selectVesselPositions } from '../fleet/selectors';
-import { enqueueChanges } from '../queue/thunks';
-import type { ChangeDraft } from '../queue/types';
+import { type FleetEntry, getPositionSourceId } from '../../data/fleet/entries';
+import { selectVesselPositions } from '../../data/fleet/selectors';
+import { enqueueChanges } from '../../data/queue/thunks';
+import type { ChangeDraft } from '../../data/queue/types';
+import type { AppThunk, RootState } from '../../data/types';
 
 /** Where `barges` stay if they leave their tows now: their vessels' cached positions. */
 export function getReleasePositions(state: RootState, barges: readonly FleetEntry[]): Position[] {
   return barges.flatMap(barge => {
-    const position = selectVesselPositions(state).get(getFollowedId(barge));
+    const position = selectVesselPositions(state).get(getPositionSourceId(barge));
     return position ? { ...position, asset_id: barge.asset.id } : [];
   });
 }

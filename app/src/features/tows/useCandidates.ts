@@ -2,10 +2,10 @@ import { useMemo, useState } from 'react';
 
 import { type Coordinate, searchItems } from '@towboard/domain';
 
-import { useAppSelector } from '../../redux/hooks';
-import type { FleetEntry } from '../fleet/entries';
-import { listEntriesByDistance } from '../fleet/groups';
-import { selectEntries, selectGroups } from '../fleet/selectors';
+import type { FleetEntry } from '../../data/fleet/entries';
+import { listEntriesByDistance } from '../../data/fleet/groups';
+import { selectEntries, selectGroups } from '../../data/fleet/selectors';
+import { useAppSelector } from '../../hooks/useStore';
 
 interface Candidates {
   candidates: FleetEntry[];

@@ -28,7 +28,7 @@ export function createStorage(): KeyValueStorage {
     },
 
     // Batches would not be atomic. Where MAX_KEYS_PER_QUERY applies, a larger write rejects whole.
-    setMany: entries => database.setMany(entries),
+    setMany: items => database.setMany(items),
 
     async removeMany(keys) {
       for (const batch of splitIntoBatches(keys)) await database.removeMany(batch);

@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { selectUnsentChanges } from '../../../data/queue/selectors';
+import { signOut } from '../../../data/session/thunks';
 import { formatPersonName, formatQuantity } from '../../../formatting';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectUnsentChanges } from '../../queue/selectors';
-import { signOut } from '../thunks';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 
 function describeSignOut(unsentCount: number): string {
   if (unsentCount === 0) return 'You’ll need a signal to sign in again.';
@@ -15,7 +15,7 @@ function describeSignOut(unsentCount: number): string {
 
 export function SignOutGroup(): ReactElement {
   const dispatch = useAppDispatch();
-  const user = useAppSelector(state => state.auth.account?.user);
+  const user = useAppSelector(state => state.session.account?.user);
   const unsentCount = useAppSelector(state => selectUnsentChanges(state).length);
   const [isConfirming, setIsConfirming] = useState(false);
   return (

@@ -4,13 +4,13 @@ import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Hero } from '../../../components/Hero';
 import { ScreenLayout } from '../../../components/ScreenLayout';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { discardUnreadableQueue, openAccount } from '../thunks';
+import { discardUnreadableQueue, openAccount } from '../../../data/session/thunks';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 
 /** Unsent changes exist nowhere else, so only the user may give up on an unreadable queue. */
 export function QueueRecoveryScreen(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const account = useAppSelector(state => state.auth.account);
+  const account = useAppSelector(state => state.session.account);
   const [isConfirming, setIsConfirming] = useState(false);
   if (!account) return null;
   return (

@@ -8,13 +8,13 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Logo } from '../../../components/Logo';
 import { ScreenLayout } from '../../../components/ScreenLayout';
+import { signIn } from '../../../data/session/thunks';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTask } from '../../../hooks/useTask';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { signIn } from '../thunks';
 
 export function SignInScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const notice = useAppSelector(state => state.auth.notice);
+  const notice = useAppSelector(state => state.session.notice);
   const { isRunning, errorMessage, runTask } = useTask();
 
   return (

@@ -14,10 +14,10 @@ import { ListRow } from '../../../components/ListRow';
 import { LargeTitleHeader } from '../../../components/ScreenHeader';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { TextField } from '../../../components/TextField';
+import { createWorkspace, joinWorkspace } from '../../../data/session/thunks';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { SignOutGroup } from '../components/SignOutGroup';
-import { createWorkspace, joinWorkspace } from '../thunks';
 
 function CreateWorkspaceForm(): ReactElement {
   const dispatch = useAppDispatch();
@@ -73,7 +73,7 @@ function JoinWorkspaceForm(): ReactElement {
 }
 
 export function WorkspaceSetupScreen(): ReactElement {
-  const notice = useAppSelector(state => state.auth.notice);
+  const notice = useAppSelector(state => state.session.notice);
   const [isJoining, setIsJoining] = useState(false);
   return (
     <ScreenLayout header={<LargeTitleHeader title="Your workspace" />}>

@@ -5,9 +5,9 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { Asset, Coordinate } from '@towboard/domain';
 
 import { ListSeparator } from '../../../components/ListGroup';
+import type { FleetEntry } from '../../../data/fleet/entries';
 import { usePalette } from '../../../hooks/usePalette';
 import { CORNER_RADIUS } from '../../../theme';
-import type { FleetEntry } from '../entries';
 import { AssetRow } from './AssetRow';
 
 interface Props {

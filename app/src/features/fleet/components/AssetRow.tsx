@@ -6,13 +6,13 @@ import { type Asset, type Coordinate, getDistanceMiles } from '@towboard/domain'
 import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import { StatusLabel } from '../../../components/StatusLabel';
+import type { FleetEntry } from '../../../data/fleet/entries';
+import { selectTow } from '../../../data/fleet/selectors';
 import { formatMiles, formatQuantity, joinDetails } from '../../../formatting';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import { useAppSelector } from '../../../redux/hooks';
+import { useAppSelector } from '../../../hooks/useStore';
 import { ASSET_TILES, STATUS_STYLES, UNSENT_STYLE } from '../appearance';
-import type { FleetEntry } from '../entries';
 import { useAssetStatus } from '../hooks/useAssetStatus';
-import { selectTow } from '../selectors';
 
 interface Props {
   entry: FleetEntry;

@@ -5,10 +5,10 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { StatusLabel } from '../../../components/StatusLabel';
+import type { FleetEntry } from '../../../data/fleet/entries';
 import { capitalizeText, joinDetails } from '../../../formatting';
 import { useServices } from '../../../hooks/useServices';
 import { ASSET_TILES, STATUS_STYLES, UNSENT_STYLE } from '../appearance';
-import type { FleetEntry } from '../entries';
 import { useAssetStatus } from '../hooks/useAssetStatus';
 
 const COPY_CONFIRMATION_MS = 2000;

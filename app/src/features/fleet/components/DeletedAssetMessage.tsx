@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Hero } from '../../../components/Hero';
-import { useAppSelector } from '../../../redux/hooks';
+import { useAppSelector } from '../../../hooks/useStore';
 
 /** Replaces an open asset that is no longer in the cache. */
 export function DeletedAssetMessage(): ReactElement {

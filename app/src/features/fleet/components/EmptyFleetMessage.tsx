@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Hero } from '../../../components/Hero';
+import { selectIsFleetPartial } from '../../../data/sync/selectors';
 import { usePermission } from '../../../hooks/usePermission';
+import { useAppSelector } from '../../../hooks/useStore';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { useAppSelector } from '../../../redux/hooks';
-import { selectIsFleetPartial } from '../../sync/selectors';
 import { ASSET_TILES } from '../appearance';
 
 export function EmptyFleetMessage(): ReactElement {

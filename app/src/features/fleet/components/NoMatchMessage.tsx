@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { ListRow } from '../../../components/ListRow';
-import { useAppSelector } from '../../../redux/hooks';
-import { selectIsFleetPartial } from '../../sync/selectors';
+import { selectIsFleetPartial } from '../../../data/sync/selectors';
+import { useAppSelector } from '../../../hooks/useStore';
 
 export function NoMatchMessage({ query }: { query: string }): ReactElement {
   const isFleetPartial = useAppSelector(selectIsFleetPartial);

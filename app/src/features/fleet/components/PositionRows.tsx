@@ -4,10 +4,10 @@ import type { Position } from '@towboard/domain';
 
 import { ListSeparator } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { selectNow } from '../../../data/clock/slice';
+import type { FleetEntry } from '../../../data/fleet/entries';
 import { formatTime, joinDetails } from '../../../formatting';
-import { useAppSelector } from '../../../redux/hooks';
-import { selectNow } from '../../clock/slice';
-import type { FleetEntry } from '../entries';
+import { useAppSelector } from '../../../hooks/useStore';
 import { useAssetStatus } from '../hooks/useAssetStatus';
 
 const MILES_PER_NAUTICAL_MILE = 1.15078;

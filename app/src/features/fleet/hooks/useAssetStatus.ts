@@ -2,12 +2,16 @@ import { shallowEqual } from 'react-redux';
 
 import { getAgeMinutes, getFreshness, type Position } from '@towboard/domain';
 
+import { selectNow } from '../../../data/clock/slice';
+import { type FleetEntry, getEntryLocation } from '../../../data/fleet/entries';
+import {
+  type PositionStatus,
+  selectStaleMinutes,
+  selectVesselPositions,
+} from '../../../data/fleet/selectors';
+import { selectUnsentAssetIds } from '../../../data/queue/selectors';
 import { formatAge } from '../../../formatting';
-import { useAppSelector } from '../../../redux/hooks';
-import { selectNow } from '../../clock/slice';
-import { selectUnsentAssetIds } from '../../queue/selectors';
-import { type FleetEntry, getEntryLocation } from '../entries';
-import { type PositionStatus, selectStaleMinutes, selectVesselPositions } from '../selectors';
+import { useAppSelector } from '../../../hooks/useStore';
 
 interface AssetStatus {
   status: PositionStatus;

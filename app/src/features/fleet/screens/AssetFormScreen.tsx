@@ -15,12 +15,12 @@ import { FormLayout } from '../../../components/FormLayout';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { TextField } from '../../../components/TextField';
+import { selectAssets, selectIdentifierIndex } from '../../../data/fleet/selectors';
 import { capitalizeText } from '../../../formatting';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectAssets, selectIdentifierIndex } from '../selectors';
 import { createAsset, updateAsset } from '../thunks';
 import { type AssetInput, validateAssetInput } from '../validation';
 

@@ -6,10 +6,10 @@ import { formatCount, FRESHNESS_LEVELS } from '@towboard/domain';
 import { AppText } from '../../../components/AppText';
 import { FloatingCard } from '../../../components/FloatingCard';
 import { Icon } from '../../../components/Icon';
+import { type PositionStatus, selectStatusCounts } from '../../../data/fleet/selectors';
 import { usePalette } from '../../../hooks/usePalette';
-import { useAppSelector } from '../../../redux/hooks';
+import { useAppSelector } from '../../../hooks/useStore';
 import { STATUS_STYLES } from '../../fleet/appearance';
-import { type PositionStatus, selectStatusCounts } from '../../fleet/selectors';
 
 const STATUSES: PositionStatus[] = [...FRESHNESS_LEVELS, 'unknown'];
 

@@ -5,11 +5,11 @@ import type { Asset } from '@towboard/domain';
 
 import { FloatingCard } from '../../../components/FloatingCard';
 import { ListRow } from '../../../components/ListRow';
-import { useAppSelector } from '../../../redux/hooks';
+import { selectEntries, selectPartition } from '../../../data/fleet/selectors';
+import { useAppSelector } from '../../../hooks/useStore';
 import { AssetList } from '../../fleet/components/AssetList';
 import { EmptyFleetMessage } from '../../fleet/components/EmptyFleetMessage';
 import { NoMatchMessage } from '../../fleet/components/NoMatchMessage';
-import { selectEntries, selectPartition } from '../../fleet/selectors';
 import { type MapOptions, selectSearchMatches } from '../selectors';
 
 interface Props {

@@ -6,13 +6,13 @@ import { Button } from '../../../components/Button';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { ContentSheet } from '../../../components/Sheet';
+import { selectEntriesById, selectTow } from '../../../data/fleet/selectors';
 import { formatQuantity } from '../../../formatting';
-import { useAppSelector } from '../../../redux/hooks';
+import { useAppSelector } from '../../../hooks/useStore';
 import { ASSET_TILES } from '../../fleet/appearance';
 import { AssetSummary } from '../../fleet/components/AssetSummary';
 import { DeletedAssetMessage } from '../../fleet/components/DeletedAssetMessage';
 import { PositionRows } from '../../fleet/components/PositionRows';
-import { selectEntriesById, selectTow } from '../../fleet/selectors';
 import { BargeTowRow } from '../../tows/components/BargeTowRow';
 
 const LISTED_BARGE_COUNT = 3;

@@ -1,14 +1,14 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { selectNow } from '../../../data/clock/slice';
+import type { AssetLocation, FleetEntry } from '../../../data/fleet/entries';
+import { selectAssignments, selectStaleMinutes } from '../../../data/fleet/selectors';
 import { useIsDark, usePalette } from '../../../hooks/usePalette';
 import { useServices } from '../../../hooks/useServices';
+import { useAppSelector } from '../../../hooks/useStore';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { useAppSelector } from '../../../redux/hooks';
 import type { MapViewHandle } from '../../../services/mapTypes';
-import { selectNow } from '../../clock/slice';
-import type { AssetLocation, FleetEntry } from '../../fleet/entries';
-import { selectAssignments, selectStaleMinutes } from '../../fleet/selectors';
 import { createCluster } from '../clusters';
 import { buildMarker } from '../markers';
 import { getTrackCoordinates } from '../track';

@@ -3,9 +3,9 @@ import { useWindowDimensions } from 'react-native';
 
 import type { Bounds, Coordinate } from '@towboard/domain';
 
-import { useAppSelector } from '../../../redux/hooks';
+import { selectGroups } from '../../../data/fleet/selectors';
+import { useAppSelector } from '../../../hooks/useStore';
 import type { MapViewHandle } from '../../../services/mapTypes';
-import { selectGroups } from '../../fleet/selectors';
 import { createViewport, frameCoordinates, type Viewport } from '../viewport';
 
 interface MapCamera {

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import type { Coordinate } from '@towboard/domain';
 
+import type { PositionStatus } from '../../../data/fleet/selectors';
 import { type SearchText, useSearchText } from '../../../hooks/useSearchText';
-import type { PositionStatus } from '../../fleet/selectors';
 import type { MapOptions } from '../selectors';
 import type { Viewport } from '../viewport';
 

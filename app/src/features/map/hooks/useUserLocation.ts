@@ -3,16 +3,16 @@ import { useIsFocused } from '@react-navigation/native';
 
 import type { Coordinate } from '@towboard/domain';
 
+import { readItem, writeItems } from '../../../data/storage/items';
 import { useServices } from '../../../hooks/useServices';
 import type { Services } from '../../../services/types';
-import { readEntry, writeEntries } from '../../../storage/entries';
 
 const PROMPTED_KEY = 'location-prompted';
 
 /** The flag is written first: without working storage, no prompt is better than one at each start. */
 async function requestPermissionOnce({ storage, location }: Services): Promise<void> {
-  if (await readEntry(storage, PROMPTED_KEY)) return;
-  await writeEntries(storage, { [PROMPTED_KEY]: 'true' });
+  if (await readItem(storage, PROMPTED_KEY)) return;
+  await writeItems(storage, { [PROMPTED_KEY]: 'true' });
   await location.requestPermission();
 }
 

@@ -5,8 +5,8 @@ import { type Invite, INVITE_LIFETIME_DAYS, type Role, ROLES } from '@towboard/d
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { useServices } from '../../../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTask } from '../../../hooks/useTask';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { ROLE_DESCRIPTIONS } from '../roles';
 import { createInvite } from '../thunks';
 

@@ -10,7 +10,7 @@ import { StackHeader } from '../../../components/ScreenHeader';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { capitalizeText, formatPersonName, formatQuantity, joinDetails } from '../../../formatting';
 import { usePermission } from '../../../hooks/usePermission';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { InviteGroup } from '../components/InviteGroup';
 import { ROLE_DESCRIPTIONS } from '../roles';
@@ -19,7 +19,7 @@ import { removeMember } from '../thunks';
 export function MembersScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const canManage = usePermission('manageMembers');
-  const ownUserId = useAppSelector(state => state.auth.account?.user.id);
+  const ownUserId = useAppSelector(state => state.session.account?.user.id);
   const members = [...useAppSelector(state => state.cache.tables.members).values()];
   const [memberToRemove, setMemberToRemove] = useState<Member | null>(null);
 

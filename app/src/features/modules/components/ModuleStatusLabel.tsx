@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { PlatformModule } from '@towboard/domain';
 
 import { StatusLabel, type StatusStyle } from '../../../components/StatusLabel';
-import { useAppSelector } from '../../../redux/hooks';
+import { useAppSelector } from '../../../hooks/useStore';
 import { type OpenModuleRequest, selectModuleRequests } from '../selectors';
 
 const REQUEST_STYLES: Record<OpenModuleRequest['status'], StatusStyle> = {

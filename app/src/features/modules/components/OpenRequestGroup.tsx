@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { selectNow } from '../../../data/clock/slice';
 import { formatTime } from '../../../formatting';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectNow } from '../../clock/slice';
 import type { OpenModuleRequest } from '../selectors';
 import { withdrawModuleRequest } from '../thunks';
 

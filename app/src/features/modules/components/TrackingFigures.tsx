@@ -5,15 +5,15 @@ import { formatCount, LOST_AFTER_HOURS } from '@towboard/domain';
 import { Button } from '../../../components/Button';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
-import { useAppNavigation } from '../../../navigation/hooks';
-import { useAppSelector } from '../../../redux/hooks';
-import { ASSET_TILES, STATUS_STYLES } from '../../fleet/appearance';
 import {
   type PositionStatus,
   selectStaleMinutes,
   selectStatusCounts,
   selectTypeCounts,
-} from '../../fleet/selectors';
+} from '../../../data/fleet/selectors';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { ASSET_TILES, STATUS_STYLES } from '../../fleet/appearance';
 
 /** What the AIS tracking module does for this workspace, from the cache. */
 export function TrackingFigures(): ReactElement {

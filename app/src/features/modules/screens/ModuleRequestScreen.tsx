@@ -7,8 +7,8 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { TextField } from '../../../components/TextField';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/types';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectRequestableModules } from '../selectors';
 import { requestModules } from '../thunks';
 

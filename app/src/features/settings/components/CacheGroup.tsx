@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { selectIsOffline } from '../../../data/sync/selectors';
+import { clearCacheAndDownload } from '../../../data/sync/thunks';
 import { formatByteCount, formatQuantity } from '../../../formatting';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectIsOffline } from '../../sync/selectors';
-import { clearCacheAndDownload } from '../../sync/thunks';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 
 export function CacheGroup(): ReactElement {
   const dispatch = useAppDispatch();

@@ -6,12 +6,12 @@ import { LOST_AFTER_HOURS, MAX_STALE_MINUTES, MIN_STALE_MINUTES } from '@towboar
 
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { selectStaleMinutes } from '../../../data/fleet/selectors';
 import { usePalette } from '../../../hooks/usePalette';
 import { usePermission } from '../../../hooks/usePermission';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTask } from '../../../hooks/useTask';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { MIN_TARGET_SIZE, PAGE_MARGIN } from '../../../theme';
-import { selectStaleMinutes } from '../../fleet/selectors';
 import { setStaleMinutes } from '../thunks';
 
 const STEP_MINUTES = 5;

@@ -8,7 +8,7 @@ import { FormLayout } from '../../../components/FormLayout';
 import { ListBlock, ListGroup } from '../../../components/ListGroup';
 import { TextField } from '../../../components/TextField';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
-import { useAppDispatch } from '../../../redux/hooks';
+import { useAppDispatch } from '../../../hooks/useStore';
 import { sendFeedback } from '../thunks';
 
 export function FeedbackScreen(): ReactElement {

@@ -7,10 +7,10 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { LargeTitleHeader } from '../../../components/ScreenHeader';
 import { ScreenLayout } from '../../../components/ScreenLayout';
+import { selectSyncSummary } from '../../../data/sync/selectors';
+import { useAppSelector } from '../../../hooks/useStore';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { useAppSelector } from '../../../redux/hooks';
 import { SignOutGroup } from '../../auth/components/SignOutGroup';
-import { selectSyncSummary } from '../../sync/selectors';
 import { CacheGroup } from '../components/CacheGroup';
 import { StaleThresholdGroup } from '../components/StaleThresholdGroup';
 

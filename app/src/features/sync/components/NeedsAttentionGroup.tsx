@@ -9,11 +9,11 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ErrorText } from '../../../components/ErrorText';
 import { ListBlock } from '../../../components/ListGroup';
 import { PagedListGroup } from '../../../components/PagedListGroup';
+import { selectChangesNeedingAttention } from '../../../data/queue/selectors';
+import { discardChange, retryChanges } from '../../../data/queue/thunks';
+import type { QueuedChange } from '../../../data/queue/types';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTask } from '../../../hooks/useTask';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectChangesNeedingAttention } from '../../queue/selectors';
-import { discardChange, retryChanges } from '../../queue/thunks';
-import type { QueuedChange } from '../../queue/types';
 
 export function NeedsAttentionGroup(): ReactElement | null {
   const dispatch = useAppDispatch();

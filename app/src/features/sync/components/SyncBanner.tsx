@@ -6,11 +6,11 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon, type IconName } from '../../../components/Icon';
 import { HEADER_MAX_FONT_SCALE } from '../../../components/ScreenHeader';
+import { runManualSync } from '../../../data/sync/thunks';
 import { usePalette } from '../../../hooks/usePalette';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { CORNER_RADIUS, FLOATING_SHADOW } from '../../../theme';
 import { type BannerContent, selectBannerContent } from '../bannerContent';
-import { runManualSync } from '../thunks';
 
 const ICONS: Record<BannerContent['kind'], IconName> = {
   paused: 'pause-circle',

@@ -8,15 +8,15 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { ErrorText } from '../../../components/ErrorText';
 import { FloatingCard } from '../../../components/FloatingCard';
+import { selectIsFormOpen } from '../../../data/overlays/slice';
+import { selectSyncProblem } from '../../../data/sync/selectors';
+import { overlayHidden, type SyncProgress } from '../../../data/sync/slice';
+import { cancelDownload, runManualSync } from '../../../data/sync/thunks';
 import { formatFraction } from '../../../formatting';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { usePalette } from '../../../hooks/usePalette';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectIsFormOpen } from '../../overlays/slice';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useDisplayedProgress } from '../hooks/useDisplayedProgress';
-import { selectSyncProblem } from '../selectors';
-import { overlayHidden, type SyncProgress } from '../slice';
-import { cancelDownload, runManualSync } from '../thunks';
 import { ProgressBar } from './ProgressBar';
 
 function describeProgress({ fetched, total }: SyncProgress): string {

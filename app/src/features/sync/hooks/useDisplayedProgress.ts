@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { progressDismissed, type SyncProgress } from '../slice';
+import { progressDismissed, type SyncProgress } from '../../../data/sync/slice';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 
 /** A sync of unknown size that ends sooner than this shows nothing. */
 const OPEN_DELAY_MS = 1000;

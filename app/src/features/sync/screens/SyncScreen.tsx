@@ -7,14 +7,14 @@ import { ListRow } from '../../../components/ListRow';
 import { PagedListGroup } from '../../../components/PagedListGroup';
 import { StackHeader } from '../../../components/ScreenHeader';
 import { ScreenLayout } from '../../../components/ScreenLayout';
+import { selectNow } from '../../../data/clock/slice';
+import { selectWaitingChanges } from '../../../data/queue/selectors';
+import { selectSyncSummary } from '../../../data/sync/selectors';
+import { runManualSync } from '../../../data/sync/thunks';
 import { capitalizeText, formatQuantity, formatTime, joinDetails } from '../../../formatting';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectNow } from '../../clock/slice';
-import { selectWaitingChanges } from '../../queue/selectors';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { NeedsAttentionGroup } from '../components/NeedsAttentionGroup';
 import { SyncBanner } from '../components/SyncBanner';
-import { selectSyncSummary } from '../selectors';
-import { runManualSync } from '../thunks';
 
 export function SyncScreen(): ReactElement {
   const dispatch = useAppDispatch();

@@ -9,12 +9,12 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { SearchField } from '../../../components/SearchField';
 import { ListSheet } from '../../../components/Sheet';
+import type { FleetEntry } from '../../../data/fleet/entries';
 import { formatQuantity } from '../../../formatting';
 import { useSearchText } from '../../../hooks/useSearchText';
 import { useTask } from '../../../hooks/useTask';
 import { AssetList } from '../../fleet/components/AssetList';
 import { NoMatchMessage } from '../../fleet/components/NoMatchMessage';
-import type { FleetEntry } from '../../fleet/entries';
 import { useCandidates } from '../useCandidates';
 
 interface Props {

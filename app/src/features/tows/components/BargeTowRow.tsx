@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import type { Asset } from '@towboard/domain';
 
 import { ListRow } from '../../../components/ListRow';
+import { selectNow } from '../../../data/clock/slice';
+import { selectAssets, selectAssignments } from '../../../data/fleet/selectors';
 import { capitalizeText, formatPersonName, formatTime, joinDetails } from '../../../formatting';
-import { useAppSelector } from '../../../redux/hooks';
-import { selectNow } from '../../clock/slice';
+import { useAppSelector } from '../../../hooks/useStore';
 import { ASSET_TILES, DROP_TILE } from '../../fleet/appearance';
-import { selectAssets, selectAssignments } from '../../fleet/selectors';
 
 interface Props {
   bargeId: string;

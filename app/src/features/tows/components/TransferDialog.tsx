@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { type Asset, groupByKey } from '@towboard/domain';
 
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import type { FleetEntry } from '../../../data/fleet/entries';
 import { formatQuantity } from '../../../formatting';
-import type { FleetEntry } from '../../fleet/entries';
 
 interface Props {
   barges: readonly FleetEntry[];

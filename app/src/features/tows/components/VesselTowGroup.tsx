@@ -4,12 +4,12 @@ import type { Coordinate } from '@towboard/domain';
 
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import type { FleetEntry } from '../../../data/fleet/entries';
+import { selectTow } from '../../../data/fleet/selectors';
+import type { AppThunk } from '../../../data/types';
 import { formatQuantity } from '../../../formatting';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import type { AppThunk } from '../../../redux/types';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { DROP_TILE } from '../../fleet/appearance';
-import type { FleetEntry } from '../../fleet/entries';
-import { selectTow } from '../../fleet/selectors';
 import { assignBarges, dropBarges } from '../thunks';
 import { BargePicker } from './BargePicker';
 import { TransferDialog } from './TransferDialog';

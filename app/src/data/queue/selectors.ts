@@ -1,0 +1,31 @@
+import { getReferencedAssetIds } from '@towboard/domain';
+
+import { createAppSelector, createListSelector } from '../createSelector';
+import { isFleetChange } from './types';
+
+const selectPendingChanges = createAppSelector([state => state.queue], queue => [
+  ...queue.values(),
+]);
+
+/** Keeps its identity while only delivery states change, so a push does not rebuild the fleet. */
+export const selectQueuedChanges = createListSelector([selectPendingChanges], items =>
+  items.map(item => item.change),
+);
+
+export const selectUnsentChanges = createListSelector([selectPendingChanges], items =>
+  items.filter(item => item.status !== 'accepted'),
+);
+
+export const selectWaitingChanges = createListSelector([selectUnsentChanges], items =>
+  items.filter(item => item.status === 'waiting'),
+);
+
+export const selectChangesNeedingAttention = createListSelector([selectUnsentChanges], items =>
+  items.filter(item => item.status === 'needs_attention'),
+);
+
+export const selectUnsentAssetIds = createAppSelector(
+  [selectUnsentChanges],
+  items =>
+    new Set(items.map(({ change }) => isFleetChange(change) && getReferencedAssetIds(change)[0])),
+);

@@ -1,0 +1,15 @@
+import { hasPermission, type Member, type Permission } from '@towboard/domain';
+
+import type { RootState } from '../types';
+
+export function selectMember({ session }: RootState): Member | null {
+  return session.status === 'signed_in' ? (session.account?.member ?? null) : null;
+}
+
+export function selectHasPermission(state: RootState, permission: Permission): boolean {
+  const member = selectMember(state);
+  if (!member) return false;
+  // The synced record is newer than the one from sign-in.
+  const { role } = state.cache.tables.members.get(member.user_id) ?? member;
+  return hasPermission(role, permission);
+}

@@ -1,0 +1,66 @@
+import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { type Persistor, persistReducer, persistStore } from 'redux-persist';
+
+import type { Services } from '../services/types';
+import { ApiClient } from './api/client';
+import { createCachePersistConfig } from './cache/persistence';
+import { cacheReducer } from './cache/slice';
+import { clockSlice } from './clock/slice';
+import { createToastPersistConfig } from './overlays/persistence';
+import { overlaysSlice } from './overlays/slice';
+import { QueueStorage } from './queue/QueueStorage';
+import { queueReducer } from './queue/slice';
+import { sessionSlice } from './session/slice';
+import { restoreSession } from './session/thunks';
+import { cacheSaved, cacheSaveFailed, syncSlice } from './sync/slice';
+import { SyncRunner } from './sync/SyncRunner';
+import type { AppDispatch, RootState, ThunkContext } from './types';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** The store starts by loading the cache, and then the session and its queue. */
+export function createStore(services: Services): AppStore {
+  const listenerMiddleware = createListenerMiddleware();
+  const context: ThunkContext = {
+    services,
+    api: new ApiClient(services.apiUrl),
+    queueStorage: new QueueStorage(services.storage),
+    syncRunner: new SyncRunner(),
+    startListening: listenerMiddleware.startListening,
+    flushCache: () => persistor.flush(),
+  };
+
+  function reportSaveFailure(): void {
+    store.dispatch(cacheSaveFailed());
+  }
+
+  const cachePersistConfig = createCachePersistConfig(services.storage, {
+    onSaved(savedCache) {
+      store.dispatch(cacheSaved(savedCache));
+    },
+    onSaveFailed: reportSaveFailure,
+  });
+  const persistedCacheReducer = persistReducer(cachePersistConfig, cacheReducer);
+  const toastPersistConfig = createToastPersistConfig(services.storage, reportSaveFailure);
+  const persistedOverlaysReducer = persistReducer(toastPersistConfig, overlaysSlice.reducer);
+
+  const store = configureStore({
+    reducer: {
+      session: sessionSlice.reducer,
+      cache: persistedCacheReducer,
+      clock: clockSlice.reducer,
+      overlays: persistedOverlaysReducer,
+      queue: queueReducer,
+      sync: syncSlice.reducer,
+    },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        // The cache and the queue are large Maps, which these development checks do not support.
+        serializableCheck: false,
+        immutableCheck: false,
+      }).prepend(listenerMiddleware.middleware),
+  });
+  const persistor: Persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
+  return store;
+}

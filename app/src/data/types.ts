@@ -1,0 +1,39 @@
+import type {
+  ListenerMiddlewareInstance,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { Services } from '../services/types';
+import type { ApiClient } from './api/client';
+import type { CacheState } from './cache/slice';
+import type { ClockState } from './clock/slice';
+import type { OverlaysState } from './overlays/slice';
+import type { QueueStorage } from './queue/QueueStorage';
+import type { Queue } from './queue/types';
+import type { SessionState } from './session/slice';
+import type { SyncState } from './sync/slice';
+import type { SyncRunner } from './sync/SyncRunner';
+
+export interface RootState {
+  session: SessionState;
+  cache: CacheState;
+  clock: ClockState;
+  overlays: OverlaysState;
+  queue: Queue;
+  sync: SyncState;
+}
+
+export interface ThunkContext {
+  services: Services;
+  api: ApiClient;
+  queueStorage: QueueStorage;
+  syncRunner: SyncRunner;
+  startListening: ListenerMiddlewareInstance['startListening'];
+  /** Resolves when the cache is stored, or when the failure is in the sync state. */
+  flushCache: () => Promise<void>;
+}
+
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;

@@ -1,0 +1,101 @@
+import { type ReactElement, useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import { searchItems } from '@towboard/domain';
+
+import { ErrorText } from '../../../components/ErrorText';
+import { IconButton } from '../../../components/IconButton';
+import { LargeTitleHeader } from '../../../components/ScreenHeader';
+import { ScreenLayout } from '../../../components/ScreenLayout';
+import { SearchField } from '../../../components/SearchField';
+import { selectIsFleetPartial } from '../../../data/sync/selectors';
+import { runManualSync } from '../../../data/sync/thunks';
+import { usePermission } from '../../../hooks/usePermission';
+import { useSearchText } from '../../../hooks/useSearchText';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTask } from '../../../hooks/useTask';
+import { useAppNavigation, useOpenAsset } from '../../../navigation/hooks';
+import { PAGE_MARGIN } from '../../../theme';
+import { exportFleet } from '../../csv/thunks';
+import { AssetList } from '../../fleet/components/AssetList';
+import { EmptyFleetMessage } from '../../fleet/components/EmptyFleetMessage';
+import { NoMatchMessage } from '../../fleet/components/NoMatchMessage';
+import { SyncBanner } from '../../sync/components/SyncBanner';
+import { SortBar } from '../components/SortBar';
+import { selectListEntries, selectOrderedEntries, type SortOrder } from '../selectors';
+
+export function FleetListScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const openAsset = useOpenAsset();
+  const canEdit = usePermission('editAssets');
+  const search = useSearchText();
+  const [order, setOrder] = useState<SortOrder>({ field: 'number', isReversed: false });
+  const allEntries = useAppSelector(state => selectOrderedEntries(state, order));
+  const entries = useAppSelector(state => selectListEntries(state, order, search.query));
+  const isFleetPartial = useAppSelector(selectIsFleetPartial);
+  const refreshTask = useTask();
+  const exportTask = useTask();
+  const hasAssets = allEntries.length > 0;
+
+  function openFirstMatch(): void {
+    const [match] = searchItems(allEntries, search.text);
+    if (match) openAsset(match.asset);
+  }
+
+  const header = (
+    <LargeTitleHeader title="Fleet">
+      {hasAssets && !isFleetPartial && (
+        <IconButton
+          icon="export-variant"
+          label="Export CSV"
+          onPress={() => exportTask.runTask(() => dispatch(exportFleet()))}
+        />
+      )}
+      {canEdit && (
+        <IconButton
+          icon="file-import-outline"
+          label="Import CSV"
+          onPress={() => navigation.navigate('Import')}
+        />
+      )}
+      {canEdit && (
+        <IconButton
+          icon="plus-circle"
+          label="Add asset"
+          onPress={() => navigation.navigate('AssetForm')}
+        />
+      )}
+    </LargeTitleHeader>
+  );
+
+  return (
+    <ScreenLayout header={header} hasOwnList>
+      <View style={styles.content}>
+        <ErrorText message={exportTask.errorMessage} />
+        <SyncBanner />
+        {hasAssets && (
+          <SearchField label="Search the fleet" search={search} onSubmit={openFirstMatch} />
+        )}
+        {hasAssets && <SortBar order={order} onChange={setOrder} />}
+        <AssetList
+          // A new order starts at the top.
+          key={`${order.field} ${order.isReversed}`}
+          entries={entries}
+          onPress={openAsset}
+          emptyState={hasAssets ? <NoMatchMessage query={search.query} /> : <EmptyFleetMessage />}
+          refreshControl={
+            <RefreshControl
+              refreshing={refreshTask.isRunning}
+              onRefresh={() => refreshTask.runTask(() => dispatch(runManualSync()))}
+            />
+          }
+        />
+      </View>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: 8, paddingHorizontal: PAGE_MARGIN, paddingBottom: 8 },
+});
