@@ -6,9 +6,6 @@ import { createTextSchema } from './validation';
 export const ASSET_TYPES = ['barge', 'vessel'] as const;
 export type AssetType = (typeof ASSET_TYPES)[number];
 
-export const EDITABLE_ASSET_FIELDS = ['number', 'name', 'mmsi', 'notes'] as const;
-export type EditableAssetField = (typeof EDITABLE_ASSET_FIELDS)[number];
-
 export const MAX_ASSET_COUNT = 50_000;
 const MAX_NUMBER_LENGTH = 20;
 const MAX_NAME_LENGTH = 80;
@@ -19,17 +16,6 @@ const MAX_NOTES_LENGTH = 1000;
  * because Babel would expand `\p{L}` into hundreds of ranges for the phone.
  */
 export const SEPARATOR_RUN = /[^A-Z0-9\u00C0-\u1FFF\u3040-\uD7FF\uFF10-\uFFDC]+/g;
-
-export interface Asset {
-  id: string;
-  type: AssetType;
-  number: string;
-  name?: string | null;
-  mmsi?: string | null;
-  notes: string;
-  updated_at: Timestamp;
-  deleted_at?: Timestamp | null;
-}
 
 export const editableAssetFieldsSchema = z.object({
   number: z
@@ -56,7 +42,19 @@ export const editableAssetFieldsSchema = z.object({
     .optional(),
 });
 
-export type AssetEdit = Partial<z.infer<typeof editableAssetFieldsSchema>>;
+type EditableAssetFields = z.infer<typeof editableAssetFieldsSchema>;
+export type EditableAssetField = keyof EditableAssetFields;
+export type AssetEdit = Partial<EditableAssetFields>;
+
+export const EDITABLE_ASSET_FIELDS = editableAssetFieldsSchema.keyof().options;
+
+export interface Asset extends EditableAssetFields {
+  id: string;
+  type: AssetType;
+  notes: string;
+  updated_at: Timestamp;
+  deleted_at?: Timestamp | null;
+}
 
 /** A vessel must have an MMSI and a barge must not. Returns null when that holds. */
 export function getMmsiError({ type, mmsi }: Pick<Asset, 'type' | 'mmsi'>): string | null {

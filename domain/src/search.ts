@@ -10,6 +10,8 @@ export interface SearchKey {
 /** Surrounds each field of a key, so that one substring test finds an exact or a prefix match. */
 const DELIMITER = '|';
 
+const RANK_COUNT = 6;
+
 function normalizeText(text: string): SearchKey {
   const words = text.toUpperCase().replace(SEPARATOR_RUN, ' ');
   return {
@@ -50,11 +52,11 @@ export function searchItems<Item extends { searchKey: SearchKey }>(
     return key.literal.includes(literal) ? 4 : 5;
   }
 
-  const matchesByRank: Item[][] = [];
+  const matchesByRank = Array.from({ length: RANK_COUNT }, (): Item[] => []);
   for (const item of items) {
     const key = item.searchKey;
     if (key.literal.includes(literal) || key.unpadded.includes(unpadded)) {
-      (matchesByRank[getRank(key)] ??= []).push(item);
+      matchesByRank[getRank(key)]?.push(item);
     }
   }
   return flattenLists(matchesByRank);

@@ -25,6 +25,9 @@ export const timestampSchema = z.iso
   .pipe(z.number().min(0).max(MAX_EPOCH_MS))
   .transform(toTimestamp);
 
+/** The fields that every change has, besides `entity`, `op` and `payload`. */
+export const changeEnvelopeSchema = z.object({ id: idSchema, created_at: timestampSchema });
+
 /** One line that names each invalid field. */
 export function describeValidationError(error: z.ZodError): string {
   return error.issues

@@ -21,7 +21,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
-    // Frees the workspace lock of a process that vanished without closing its connection.
+    // Frees the workspace lock of a process that crashed without closing its connection.
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
     types: createTypeParsers(),
   });
@@ -73,4 +73,14 @@ export async function queryRow<Row extends pg.QueryResultRow>(
   const [row] = await queryRows<Row>(database, sql, values);
   if (!row) throw new Error(`Expected a row from: ${sql}`);
   return row;
+}
+
+/** The column names of `Row`. A field that is added to `Row` and not here is a compile error. */
+export function listColumns<Row>(columns: Record<keyof Row, true>): string[] {
+  return Object.keys(columns);
+}
+
+/** The SET list of an ON CONFLICT clause that overwrites `columns`. */
+export function formatReplacements(columns: string[]): string {
+  return columns.map(column => `${column} = excluded.${column}`).join();
 }

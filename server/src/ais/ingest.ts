@@ -20,7 +20,7 @@ export interface IngestCounts {
 /** Reports by MMSI, then by time. */
 type ReportIndex = Map<string, Map<number, AisReport>>;
 
-/** Of two reports with the same time the later wins, unless only the later one is suspect. */
+/** Replaces a report with the same `reportedAtMs`, unless only the new `report` is suspect. */
 function addReport(index: ReportIndex, report: AisReport): void {
   const reportsByTime = index.get(report.mmsi) ?? new Map<number, AisReport>();
   index.set(report.mmsi, reportsByTime);

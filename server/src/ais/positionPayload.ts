@@ -1,5 +1,8 @@
 import type { AisReport } from '@towboard/domain';
 
+// Decodes the six position fields without a library. ggencoder, the established AIS decoder on npm,
+// runs its self-test when it is bundled, as this server is.
+
 /** A message type's payload length in characters, and the bit offsets of its fields. */
 export interface PayloadLayout {
   length: number;

@@ -108,7 +108,7 @@ export async function insertPositions(
   await pipeline([lines.join('')], database.query(createCopyStream(sql)));
 }
 
-/** A bucket that already has a point keeps it. */
+/** Skips a report whose `bucket` already has a point. */
 export async function insertTrackPoints(
   { database, workspaceId, version }: WorkspaceTransaction,
   vesselReports: VesselReport[],
@@ -122,7 +122,7 @@ export async function insertTrackPoints(
   );
 }
 
-/** A newer stored position stays, but gets the version too, since its track may have changed. */
+/** Keeps a stored position with a later `reported_at`, and sets `version` either way for the track. */
 export async function updateLatestPositions(
   { database, workspaceId, version }: WorkspaceTransaction,
   newestReports: VesselReport[],

@@ -26,7 +26,7 @@ async function listNewReports(
     const vesselReports = (reportsByMmsi.get(vessel.mmsi) ?? [])
       .map(report => ({ vesselId: vessel.id, report }))
       .sort((left, right) => left.report.reportedAtMs - right.report.reportedAtMs);
-    // A live report is newer than every stored one, so only a late one can be a repeat.
+    // Only a report that is not after `last_reported_at` can be a duplicate of a stored one.
     const lastStoredMs = vessel.last_reported_at ? Date.parse(vessel.last_reported_at) : -Infinity;
     reportLists.push(vesselReports);
     lateReportLists.push(vesselReports.filter(({ report }) => report.reportedAtMs <= lastStoredMs));

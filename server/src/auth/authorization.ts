@@ -9,7 +9,7 @@ export function authorizeMember(
   request: Request,
   permission?: Permission,
 ): Member {
-  // A user who moved to another workspace may still have a phone with the old one's queue.
+  // The header stops a queue from the user's previous workspace from being applied to this one.
   const expectedWorkspaceId = request.get(WORKSPACE_HEADER) ?? member?.workspace_id;
   if (!member || member.workspace_id !== expectedWorkspaceId) {
     throw new ApiError('not_a_member', 'The user is not a member of the workspace');

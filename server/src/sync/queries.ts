@@ -3,8 +3,6 @@ import {
   type Cursor,
   getTrackBucket,
   type Position,
-  toTimestamp,
-  type TowAssignment,
   type Track,
 } from '@towboard/domain';
 
@@ -17,7 +15,7 @@ interface WorkspaceVersions {
 }
 
 export interface ChangedAsset extends Pick<Asset, 'id' | 'type'> {
-  /** False for a vessel that only moved. */
+  /** False when only the vessel's position or track changed. */
   is_full_record: boolean;
 }
 
@@ -71,17 +69,6 @@ export function listChangedAssets(
   );
 }
 
-export async function listAssets(database: Database, assetIds: string[]): Promise<Asset[]> {
-  if (assetIds.length === 0) return [];
-  return queryRows(
-    database,
-    `SELECT id, type, name, mmsi, deleted_at, number, notes, updated_at FROM assets
-     WHERE id = ANY ($1)
-     ORDER BY type, id`,
-    [assetIds],
-  );
-}
-
 export async function listCurrentPositions(
   database: Database,
   assetIds: string[],
@@ -98,7 +85,7 @@ export async function listCurrentPositions(
   );
 }
 
-/** A whole vessel gets all of its points from `fromMs` on, and any other those after `since`. */
+/** Returns points from `fromMs`. Unless `is_full_record`, only those with `version > since`. */
 export async function listTracks(
   database: Database,
   vessels: ChangedAsset[],
@@ -123,26 +110,5 @@ export async function listTracks(
       getTrackBucket(fromMs),
       fromMs,
     ],
-  );
-}
-
-/** Each barge's newest assignment, and those released from `fromMs` on, oldest first. */
-export async function listRecentAssignments(
-  database: Database,
-  bargeIds: string[],
-  fromMs: number,
-): Promise<TowAssignment[]> {
-  if (bargeIds.length === 0) return [];
-  return queryRows(
-    database,
-    `SELECT id, barge_id, vessel_id, assigned_by, assigned_at, released_by, released_at
-     FROM (
-       SELECT *, row_number() OVER (PARTITION BY barge_id ORDER BY assigned_at DESC, id DESC) AS rank
-       FROM tow_assignments
-       WHERE barge_id = ANY ($1)
-     ) AS ranked
-     WHERE rank = 1 OR released_at >= $2
-     ORDER BY assigned_at, id`,
-    [bargeIds, toTimestamp(fromMs)],
   );
 }

@@ -7,19 +7,19 @@ import {
   type WorkspaceRecords,
 } from '@towboard/domain';
 
+import { listAssets } from '../assets/queries';
 import type { Database } from '../database';
 import { ApiError } from '../http/errors';
 import { listMembers } from '../members/queries';
 import { listModuleInterests } from '../modules/queries';
+import { listRecentAssignments } from '../tows/queries';
 import { getWorkspace } from '../workspaces/queries';
 import {
   type ChangedAsset,
   countChangedAssets,
   getWorkspaceVersions,
-  listAssets,
   listChangedAssets,
   listCurrentPositions,
-  listRecentAssignments,
   listTracks,
 } from './queries';
 

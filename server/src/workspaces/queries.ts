@@ -1,4 +1,4 @@
-import { DEFAULT_STALE_MINUTES, type Workspace } from '@towboard/domain';
+import { DEFAULT_STALE_MINUTES, type FleetState, type Workspace } from '@towboard/domain';
 
 import { type Database, queryRow } from '../database';
 
@@ -71,4 +71,42 @@ export async function requireFullSync(database: Database): Promise<number> {
     [Date.now()],
   );
   return rowCount ?? 0;
+}
+
+type WorkspaceState = Pick<
+  FleetState,
+  'staleMinutes' | 'staleMinutesUpdatedAt' | 'lastSubstitutedTimeMs' | 'assetCount'
+>;
+
+export function loadWorkspaceState(
+  database: Database,
+  workspaceId: string,
+): Promise<WorkspaceState> {
+  return queryRow(
+    database,
+    `SELECT stale_minutes AS "staleMinutes", stale_minutes_updated_at AS "staleMinutesUpdatedAt",
+       last_substituted_time_ms AS "lastSubstitutedTimeMs", asset_count AS "assetCount"
+     FROM workspaces WHERE id = $1`,
+    [workspaceId],
+  );
+}
+
+export async function saveWorkspaceState(
+  { database, workspaceId }: WorkspaceTransaction,
+  state: FleetState,
+): Promise<void> {
+  await database.query(
+    `UPDATE workspaces
+     SET stale_minutes = $2, stale_minutes_updated_at = $3, last_substituted_time_ms = $4,
+       asset_count = $5,
+       records_version = CASE WHEN stale_minutes = $2 THEN records_version ELSE version END
+     WHERE id = $1`,
+    [
+      workspaceId,
+      state.staleMinutes,
+      state.staleMinutesUpdatedAt,
+      state.lastSubstitutedTimeMs,
+      state.assetCount,
+    ],
+  );
 }

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
+import { changeSchema } from '@towboard/domain';
+
+import { buildAssignment, buildBarges, buildVessel, getTimeAgo } from '../../src/testing/builders';
+import { createAdmin } from '../../src/testing/TestClient';
+import { describeContract } from './backends';
+
+/** Returns the object schemas in a nested union. */
+function listVariants(schema) {
+  return schema.options?.flatMap(listVariants) ?? [schema];
+}
+
+const PAYLOAD_FIELDS = listVariants(changeSchema).map(({ shape }) => [
+  `${shape.entity.value} ${shape.op.value}`,
+  Object.keys(shape.payload.shape).sort(),
+]);
+
+// Each case gives a payload with every field set, and what the next sync page must then contain.
+const CASES = {
+  'asset create': () => {
+    const payload = buildVessel({ name: 'Name', notes: 'Notes' });
+    return [payload, { assets: [payload] }];
+  },
+  'asset update': ({ vessel }) => {
+    const payload = buildVessel({ id: vessel.id, name: 'Name', notes: 'Notes' });
+    return [payload, { assets: [payload] }];
+  },
+  'asset delete': ({ barge }) => [
+    { id: barge.id },
+    { assets: [{ id: barge.id, deleted_at: expect.any(String) }] },
+  ],
+  'tow_assignment create': ({ barge, vessel }) => {
+    const payload = { id: randomUUID(), barge_id: barge.id, vessel_id: vessel.id };
+    return [payload, { tow_assignments: [payload] }];
+  },
+  'tow_release create': ({ towedBarge, vessel }) => {
+    const payload = { barge_id: towedBarge.id, vessel_id: vessel.id };
+    return [payload, { tow_assignments: [{ ...payload, released_at: expect.any(String) }] }];
+  },
+  'workspace update': () => [{ stale_minutes: 45 }, { workspace: { stale_minutes: 45 } }],
+};
+
+describeContract(backend => {
+  it.each(PAYLOAD_FIELDS)('syncs every field of %s', async (changeName, fieldNames) => {
+    const admin = await createAdmin(backend.url);
+    const [vessel, barge, towedBarge] = await admin.createAssets([
+      buildVessel(),
+      ...buildBarges(2),
+    ]);
+    const assignment = buildAssignment(towedBarge, vessel, getTimeAgo(60));
+    await admin.applyChanges([assignment]);
+    const since = (await admin.getPage()).next_since;
+    const [entity, op] = changeName.split(' ');
+    const [payload, expectedPage] = await CASES[changeName]({
+      admin,
+      vessel,
+      barge,
+      towedBarge,
+      assignment,
+    });
+
+    await admin.applyChanges([
+      { id: randomUUID(), created_at: getTimeAgo(0), entity, op, payload },
+    ]);
+
+    expect(Object.keys(payload).sort()).toEqual(fieldNames);
+    expect(await admin.getPage({ since })).toMatchObject(expectedPage);
+  });
+});

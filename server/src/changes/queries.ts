@@ -1,0 +1,44 @@
+import type { Change, ChangeResult } from '@towboard/domain';
+
+import { type Database, queryRows } from '../database';
+import type { WorkspaceTransaction } from '../workspaces/queries';
+
+export async function loadResults(
+  database: Database,
+  workspaceId: string,
+  changes: Change[],
+): Promise<Map<string, ChangeResult>> {
+  const rows = await queryRows<{ id: string; result: ChangeResult }>(
+    database,
+    `SELECT id, jsonb_strip_nulls(to_jsonb(change_results) - 'workspace_id') AS result
+     FROM change_results
+     WHERE workspace_id = $1 AND id = ANY ($2)`,
+    [workspaceId, changes.map(change => change.id)],
+  );
+  return new Map(rows.map(row => [row.id, row.result]));
+}
+
+export async function loadUsedIds(database: Database, changes: Change[]): Promise<Set<string>> {
+  const newIds = changes.flatMap(({ op, payload }) =>
+    op === 'create' && 'id' in payload ? payload.id : [],
+  );
+  const rows = await queryRows<{ id: string }>(
+    database,
+    `SELECT id FROM assets WHERE id = ANY ($1)
+     UNION ALL
+     SELECT id FROM tow_assignments WHERE id = ANY ($1)`,
+    [newIds],
+  );
+  return new Set(rows.map(row => row.id));
+}
+
+export async function saveResults(
+  { database, workspaceId }: WorkspaceTransaction,
+  results: ChangeResult[],
+): Promise<void> {
+  await database.query(
+    `INSERT INTO change_results (workspace_id, id, status, code, message)
+     SELECT $1, id, status, code, message FROM json_populate_recordset(NULL::change_results, $2)`,
+    [workspaceId, JSON.stringify(results)],
+  );
+}
