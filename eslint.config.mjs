@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import reactHooks from 'eslint-plugin-react-hooks';
@@ -5,11 +7,44 @@ import simpleImportSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-/** Imports point one way: dev → app, server → domain. */
-function forbidImports(files, workspaceNames) {
-  const names = workspaceNames.join('|');
-  const regex = `^(@towboard/|(\\.\\./)+)(${names})(/|$)`;
-  return { files, rules: { 'no-restricted-imports': ['error', { patterns: [{ regex }] }] } };
+/** A feature may import only the features before it, so the feature directories form no cycle. */
+const FEATURE_ORDER = [
+  'sync',
+  'auth',
+  'fleet',
+  'csv',
+  'tows',
+  'map',
+  'members',
+  'modules',
+  'settings',
+  'fleetList',
+  'assetDetail',
+];
+
+for (const name of readdirSync(new URL('app/src/features', import.meta.url))) {
+  if (!FEATURE_ORDER.includes(name)) throw new Error(`Add the feature "${name}" to FEATURE_ORDER`);
+}
+
+/** Matches an import of one of the workspaces or parent directories in `names`. */
+function buildDirectoryPattern(names) {
+  return `^(@towboard/|(\\.\\./)+)(${names.join('|')})(/|$)`;
+}
+
+function forbidImports(files, ...regexes) {
+  const patterns = regexes.map(regex => ({ regex }));
+  return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+/** The navigators import every feature, so nothing below them may import them. */
+function forbidAppImports(directory, ...regexes) {
+  const outerLayers = buildDirectoryPattern([
+    'server',
+    'dev',
+    'features',
+    'navigation/\\w+Navigator',
+  ]);
+  return forbidImports([`app/src/${directory}/**`], outerLayers, ...regexes);
 }
 
 export default defineConfig(
@@ -44,6 +79,7 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': 'error',
     },
   },
   {
@@ -51,7 +87,17 @@ export default defineConfig(
     languageOptions: { sourceType: 'commonjs', globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  forbidImports(['domain/src/**'], ['app', 'server', 'dev']),
-  forbidImports(['server/src/**'], ['app', 'dev']),
-  forbidImports(['app/src/**', 'app/index.js'], ['server', 'dev']),
+  // Imports point one way: dev → app, server → domain, and in the app features → data → domain.
+  forbidImports(['domain/src/**'], buildDirectoryPattern(['app', 'server', 'dev'])),
+  forbidImports(['server/src/**'], buildDirectoryPattern(['app', 'dev'])),
+  forbidImports(['app/src/**', 'app/index.js'], buildDirectoryPattern(['server', 'dev'])),
+  forbidAppImports('{components,hooks,services}'),
+  forbidAppImports(
+    'data',
+    '^@?react',
+    buildDirectoryPattern(['components', 'hooks', 'navigation', 'theme']),
+  ),
+  FEATURE_ORDER.map((name, index) =>
+    forbidAppImports(`features/${name}`, buildDirectoryPattern(FEATURE_ORDER.slice(index))),
+  ),
 );

@@ -2,9 +2,6 @@ import dayjs from 'dayjs';
 
 import { formatCount, type Timestamp, type User } from '@towboard/domain';
 
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
-
 /** "1 barge", "1,200 barges". */
 export function formatQuantity(count: number, noun: string): string {
   return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
@@ -14,11 +11,13 @@ export function formatFraction({ fetched, total }: { fetched: number; total: num
   return `${formatCount(fetched)} of ${formatCount(total)}`;
 }
 
-export function formatAge(ageMinutes: number): string {
-  if (ageMinutes < 1) return 'just now';
-  if (ageMinutes < 2 * MINUTES_PER_HOUR) return `${Math.floor(ageMinutes)} min ago`;
-  if (ageMinutes < 2 * MINUTES_PER_DAY) return `${Math.floor(ageMinutes / MINUTES_PER_HOUR)} h ago`;
-  return `${Math.floor(ageMinutes / MINUTES_PER_DAY)} days ago`;
+export function formatAge(timestamp: Timestamp, nowMs: number): string {
+  const now = dayjs(nowMs);
+  const minuteCount = now.diff(timestamp, 'minute');
+  if (minuteCount < 1) return 'just now';
+  if (minuteCount < 120) return `${minuteCount} min ago`;
+  const dayCount = now.diff(timestamp, 'day');
+  return dayCount < 2 ? `${now.diff(timestamp, 'hour')} h ago` : `${dayCount} days ago`;
 }
 
 /** Local time, with as much of the date as differs from today's. */

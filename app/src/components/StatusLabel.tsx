@@ -11,7 +11,7 @@ export interface StatusStyle {
   color: ColorName;
 }
 
-/** A state as a glyph, a word and a colour, so that none of the three has to carry it alone. */
+/** Shows a state as an icon, a label and a colour, so that it never depends on colour alone. */
 export function StatusLabel({ label, icon, color }: StatusStyle): ReactElement {
   return (
     <View style={styles.status}>

@@ -7,7 +7,7 @@ import { selectMember } from '../data/session/selectors';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { TAB_BAR_HEIGHT } from '../theme';
 
-/** A toast can report a discarded change while nobody is looking, so it waits for a tap. */
+/** Has no timeout, because a sync can discard a change while the user is not looking at the screen. */
 export function Toast(): ReactElement | null {
   const dispatch = useAppDispatch();
   const message = useAppSelector(state => state.overlays.toasts[0]);

@@ -2,7 +2,7 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 
 import type { Services } from '../services/types';
-import { ApiClient } from './api/client';
+import { REQUEST_TIMEOUT_MS } from './api/client';
 import { createCachePersistConfig } from './cache/persistence';
 import { cacheReducer } from './cache/slice';
 import { clockSlice } from './clock/slice';
@@ -23,7 +23,7 @@ export function createStore(services: Services): AppStore {
   const listenerMiddleware = createListenerMiddleware();
   const context: ThunkContext = {
     services,
-    api: new ApiClient(services.apiUrl),
+    requestTimeoutMs: REQUEST_TIMEOUT_MS,
     queueStorage: new QueueStorage(services.storage),
     syncRunner: new SyncRunner(),
     startListening: listenerMiddleware.startListening,

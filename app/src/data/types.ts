@@ -6,7 +6,6 @@ import type {
 } from '@reduxjs/toolkit';
 
 import type { Services } from '../services/types';
-import type { ApiClient } from './api/client';
 import type { CacheState } from './cache/slice';
 import type { ClockState } from './clock/slice';
 import type { OverlaysState } from './overlays/slice';
@@ -27,7 +26,7 @@ export interface RootState {
 
 export interface ThunkContext {
   services: Services;
-  api: ApiClient;
+  requestTimeoutMs: number;
   queueStorage: QueueStorage;
   syncRunner: SyncRunner;
   startListening: ListenerMiddlewareInstance['startListening'];

@@ -1,5 +1,6 @@
-import { useEffect, useMemo, useState } from 'react';
-import throttle from 'lodash.throttle';
+import { useState } from 'react';
+
+import { useThrottledValue } from './useThrottledValue';
 
 const SEARCH_THROTTLE_MS = 150;
 
@@ -13,13 +14,6 @@ export interface SearchText {
 
 export function useSearchText(): SearchText {
   const [text, setText] = useState('');
-  const [query, setQuery] = useState('');
-  const setQueryThrottled = useMemo(() => throttle(setQuery, SEARCH_THROTTLE_MS), []);
-
-  useEffect(() => {
-    setQueryThrottled(text.trim());
-  }, [text, setQueryThrottled]);
-  useEffect(() => setQueryThrottled.cancel, [setQueryThrottled]);
-
+  const query = useThrottledValue(text.trim(), SEARCH_THROTTLE_MS);
   return { text, query, setText };
 }

@@ -10,7 +10,7 @@ export function listQueue(phone) {
 }
 
 export function setRequestTimeout(phone, timeoutMs) {
-  phone.dispatch((_dispatch, _getState, { api }) => {
-    api.timeoutMs = timeoutMs;
+  phone.dispatch((_dispatch, _getState, context) => {
+    context.requestTimeoutMs = timeoutMs;
   });
 }

@@ -7,8 +7,8 @@ import {
 import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@towboard/domain';
 
+import { correctClockOffset } from '../../src/data/clock/offset';
 import { selectStatusCounts } from '../../src/data/fleet/selectors';
-import { correctClockOffset } from '../../src/data/sync/requestSizes';
 import { dropBarges } from '../../src/features/tows/thunks';
 import { setUpFakeApi } from '../support/fakeApi';
 import { editAsset, listQueue } from '../support/phoneActions';

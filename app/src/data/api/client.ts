@@ -20,7 +20,14 @@ import {
 
 import { RequestError, toRequestError } from './errors';
 
-const REQUEST_TIMEOUT_MS = 20_000;
+export const REQUEST_TIMEOUT_MS = 20_000;
+
+export interface ApiSession {
+  token: string;
+  workspaceId: string | undefined;
+  /** Called on a 401, before the request rejects. */
+  onUnauthenticated(): Promise<void>;
+}
 
 export interface PageRequest {
   since: number;
@@ -28,15 +35,16 @@ export interface PageRequest {
   limit: number;
 }
 
-/** Every method rejects with a `RequestError`. */
+/** Calls the API as one session, or with none for a sign-in. Methods reject with a `RequestError`. */
 export class ApiClient {
-  token: string | null = null;
-  workspaceId: string | null = null;
-  timeoutMs = REQUEST_TIMEOUT_MS;
   private readonly apiUrl: string;
+  private readonly timeoutMs: number;
+  private readonly session: ApiSession | null;
 
-  constructor(apiUrl: string) {
+  constructor(apiUrl: string, timeoutMs: number, session: ApiSession | null) {
     this.apiUrl = apiUrl;
+    this.timeoutMs = timeoutMs;
+    this.session = session;
   }
 
   getAuthConfig(): Promise<AuthConfig> {
@@ -76,7 +84,7 @@ export class ApiClient {
   }
 
   postChanges(changes: Change[], signal: AbortSignal): Promise<ChangesReply> {
-    // Callers may keep local fields on a change, and those stay on the phone.
+    // Omits the local fields of a queued change, such as `description`.
     const data = {
       changes: changes.map(({ id, entity, op, payload, created_at }) => ({
         id,
@@ -114,13 +122,15 @@ export class ApiClient {
     expectedField?: NoInfer<keyof Reply>,
   ): Promise<Reply> {
     const headers = {
-      Authorization: this.token && `Bearer ${this.token}`,
-      [WORKSPACE_HEADER]: this.workspaceId,
+      Authorization: this.session && `Bearer ${this.session.token}`,
+      [WORKSPACE_HEADER]: this.session?.workspaceId,
     };
     const { status, data } = await axios
       .request<Reply>({ ...request, baseURL: this.apiUrl, timeout: this.timeoutMs, headers })
-      .catch((error: unknown) => {
-        throw toRequestError(error);
+      .catch(async (cause: unknown) => {
+        const error = toRequestError(cause);
+        if (error.code === 'unauthenticated') await this.session?.onUnauthenticated();
+        throw error;
       });
     const isApiReply = expectedField ? data?.[expectedField] !== undefined : status === 204;
     if (!isApiReply) {

@@ -2,9 +2,8 @@ import type { PersistConfig } from 'redux-persist';
 
 import type { KeyValueStorage } from '../../services/types';
 import { TableStore } from '../storage/TableStore';
+import { CACHE_MIGRATIONS } from './migrations';
 import type { CacheState } from './slice';
-
-const CACHE_FORMAT_VERSION = 1;
 
 export interface SavedCache {
   since: number;
@@ -19,12 +18,12 @@ interface PersistenceListener {
 /** redux-persist documents `deserialize`, but its types omit it. */
 type CachePersistConfig = PersistConfig<CacheState> & { deserialize: false };
 
-/** Connects redux-persist to a `TableStore`, since one storage entry cannot hold a large fleet. */
+/** Connects redux-persist to a `TableStore`, since one storage item cannot hold a large fleet. */
 export function createCachePersistConfig(
   storage: KeyValueStorage,
   listener: PersistenceListener,
 ): CachePersistConfig {
-  const tableStore = new TableStore<CacheState>(storage, 'cache', CACHE_FORMAT_VERSION);
+  const tableStore = new TableStore<CacheState>(storage, 'cache', CACHE_MIGRATIONS);
 
   async function getItem(): Promise<CacheState | null> {
     try {

@@ -2,7 +2,7 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { ModuleInterest, SyncPage, Timestamp, Workspace } from '@towboard/domain';
 
-import { INITIAL_LINK_ESTIMATE, type LinkEstimate } from '../sync/requestSizes';
+import { INITIAL_REQUEST_SIZES, type RequestSizes } from '../sync/requestSizes';
 import { applyPageToTables, type CacheTables, EMPTY_TABLES } from './tables';
 
 export interface PartialPull {
@@ -19,7 +19,9 @@ export interface CacheState {
   since: number;
   partialPull: PartialPull | null;
   lastSyncedAt: Timestamp | null;
-  link: LinkEstimate;
+  /** Server time minus device time. */
+  clockOffsetMs: number;
+  requestSizes: RequestSizes;
   workspace: Workspace | null;
   moduleInterests: ModuleInterest[];
   tables: CacheTables;
@@ -30,14 +32,16 @@ const INITIAL_STATE: CacheState = {
   since: 0,
   partialPull: null,
   lastSyncedAt: null,
-  link: INITIAL_LINK_ESTIMATE,
+  clockOffsetMs: 0,
+  requestSizes: INITIAL_REQUEST_SIZES,
   workspace: null,
   moduleInterests: [],
   tables: EMPTY_TABLES,
 };
 
 export const pageReceived = createAction<SyncPage>('cache/pageReceived');
-export const requestSizesChanged = createAction<Partial<LinkEstimate>>('cache/requestSizesChanged');
+export const clockOffsetMeasured = createAction<number>('cache/clockOffsetMeasured');
+export const requestSizesChanged = createAction<Partial<RequestSizes>>('cache/requestSizesChanged');
 export const cacheCleared = createAction<{ ownerKey: string | null }>('cache/cleared');
 export const fullSyncRequired = createAction('cache/fullSyncRequired');
 
@@ -61,21 +65,28 @@ function applyPage(state: CacheState, page: SyncPage): CacheState {
 }
 
 /** A first sync starts with small pages again, because it begins with the large vessel records. */
-function resetPageSize(link: LinkEstimate): LinkEstimate {
-  return { ...link, pageSize: INITIAL_LINK_ESTIMATE.pageSize };
+function resetPageSize({ requestSizes }: CacheState): RequestSizes {
+  return { ...requestSizes, pageSize: INITIAL_REQUEST_SIZES.pageSize };
 }
 
 /** A plain reducer, because `createSlice` would proxy and freeze up to 50,000 records. */
 export function cacheReducer(state = INITIAL_STATE, action: UnknownAction): CacheState {
   if (pageReceived.match(action)) return applyPage(state, action.payload);
+  if (clockOffsetMeasured.match(action)) return { ...state, clockOffsetMs: action.payload };
   if (requestSizesChanged.match(action)) {
-    return { ...state, link: { ...state.link, ...action.payload } };
+    return { ...state, requestSizes: { ...state.requestSizes, ...action.payload } };
   }
   if (cacheCleared.match(action)) {
-    return { ...INITIAL_STATE, ...action.payload, link: resetPageSize(state.link) };
+    const { clockOffsetMs } = state;
+    return {
+      ...INITIAL_STATE,
+      ...action.payload,
+      clockOffsetMs,
+      requestSizes: resetPageSize(state),
+    };
   }
   if (fullSyncRequired.match(action)) {
-    return { ...state, since: 0, partialPull: null, link: resetPageSize(state.link) };
+    return { ...state, since: 0, partialPull: null, requestSizes: resetPageSize(state) };
   }
   return state;
 }

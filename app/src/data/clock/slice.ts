@@ -27,7 +27,7 @@ export const { clockTicked } = clockSlice.actions;
 
 /** The time that screens show ages against: the device's clock, corrected to the server's. */
 export function selectNow(state: RootState): number {
-  return state.clock.deviceTimeMs + state.cache.link.clockOffsetMs;
+  return state.clock.deviceTimeMs + state.cache.clockOffsetMs;
 }
 
 /** Keeps freshness advancing without any sync. */

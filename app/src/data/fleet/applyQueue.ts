@@ -42,7 +42,8 @@ function buildTowHistory(
   userId: string,
 ): TowHistory {
   const assignments = [...cachedAssignments];
-  // An assignment that the next one ended is no release, which would end that next one too.
+  // Skips a `released_at` equal to the next `assigned_at`: as a release, it would close a
+  // reassignment to the same vessel.
   const releases = cachedAssignments.flatMap(
     ({ vessel_id, released_at, released_by = null }, index) =>
       released_at && released_at !== cachedAssignments[index + 1]?.assigned_at

@@ -15,7 +15,13 @@ interface IndexedAsset {
   sortKey: string;
 }
 
-/** An asset with everything about it that does not change when a vessel moves. */
+export interface LastKnown {
+  position: Position;
+  /** Equal for positions with the same `mmsi` and `reported_at`, which are at one coordinate. */
+  groupKey: string;
+}
+
+/** An asset with its derived fields. None depends on a vessel's position, so a refresh reuses it. */
 export interface FleetEntry {
   asset: Asset;
   searchKey: SearchKey;
@@ -23,9 +29,7 @@ export interface FleetEntry {
   index: number;
   /** The vessel that tows this barge. */
   towingVessel: Asset | null;
-  lastKnownPosition: Position | null;
-  /** Equal for barges that were dropped together. Empty without a last known position. */
-  lastKnownKey: string;
+  lastKnown: LastKnown | null;
 }
 
 const indexedAssets = new WeakMap<Asset, IndexedAsset>();
@@ -61,13 +65,12 @@ export function buildFleetEntries(
       searchKey,
       index,
       towingVessel: (openAssignment && assets.get(openAssignment.vessel_id)) ?? null,
-      lastKnownPosition: position,
-      lastKnownKey: position ? `${position.mmsi} ${position.reported_at}` : '',
+      lastKnown: position && { position, groupKey: `${position.mmsi} ${position.reported_at}` },
     };
   });
 }
 
-/** The id under which `vesselPositions` would have the position that `entry` follows. */
+/** The key into `vesselPositions`: the id of `towingVessel`, or else the asset's own. */
 export function getPositionSourceId(entry: FleetEntry): string {
   return (entry.towingVessel ?? entry.asset).id;
 }
@@ -77,12 +80,12 @@ export interface AssetLocation {
   isLastKnown: boolean;
 }
 
-/** A barge in a tow is where its vessel is. Otherwise it is where it was last known to be. */
+/** Returns the latest position of the vessel or of `towingVessel`, or else `lastKnown`. */
 export function getEntryLocation(
   entry: FleetEntry,
   vesselPositions: ReadonlyMap<string, Position>,
 ): AssetLocation | null {
   const position = vesselPositions.get(getPositionSourceId(entry));
   if (position) return { position, isLastKnown: false };
-  return entry.lastKnownPosition && { position: entry.lastKnownPosition, isLastKnown: true };
+  return entry.lastKnown && { position: entry.lastKnown.position, isLastKnown: true };
 }

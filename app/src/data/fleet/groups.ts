@@ -9,7 +9,12 @@ import {
   type Position,
 } from '@towboard/domain';
 
-import { type AssetLocation, type FleetEntry, getPositionSourceId } from './entries';
+import {
+  type AssetLocation,
+  type FleetEntry,
+  getPositionSourceId,
+  type LastKnown,
+} from './entries';
 
 type EntryList = [FleetEntry, ...FleetEntry[]];
 
@@ -26,40 +31,40 @@ export interface FleetPartition {
   unpositionedEntries: FleetEntry[];
 }
 
+function addLastKnownEntry(
+  groups: Map<string, AssetGroup>,
+  entry: FleetEntry,
+  { position, groupKey: id }: LastKnown,
+): void {
+  const group = groups.get(id);
+  if (group) {
+    group.entries.push(entry);
+    return;
+  }
+  const reportedAtMs = Date.parse(position.reported_at);
+  groups.set(id, { id, position, reportedAtMs, isLastKnown: true, entries: [entry] });
+}
+
 /** Depends only on which vessels have a position, so a routine refresh does not repeat this work. */
 export function partitionEntries(
   entries: readonly FleetEntry[],
   positionedVesselIds: readonly string[],
 ): FleetPartition {
   const vesselIds = new Set(positionedVesselIds);
-  const partition: FleetPartition = {
-    entriesByVessel: new Map(),
-    lastKnownGroups: [],
-    unpositionedEntries: [],
-  };
-  const entriesByKey = groupByKey(entries, entry => {
-    const followedId = getPositionSourceId(entry);
-    return vesselIds.has(followedId) ? followedId : entry.lastKnownKey;
-  });
+  const vesselEntries: FleetEntry[] = [];
+  const lastKnownGroups = new Map<string, AssetGroup>();
+  const unpositionedEntries: FleetEntry[] = [];
 
-  entriesByKey.forEach((groupEntries, id) => {
-    const position = groupEntries[0].lastKnownPosition;
-    if (vesselIds.has(id)) {
-      partition.entriesByVessel.set(id, groupEntries);
-    } else if (position) {
-      const reportedAtMs = Date.parse(position.reported_at);
-      partition.lastKnownGroups.push({
-        id,
-        position,
-        reportedAtMs,
-        isLastKnown: true,
-        entries: groupEntries,
-      });
-    } else {
-      partition.unpositionedEntries = groupEntries;
-    }
+  entries.forEach(entry => {
+    if (vesselIds.has(getPositionSourceId(entry))) vesselEntries.push(entry);
+    else if (entry.lastKnown) addLastKnownEntry(lastKnownGroups, entry, entry.lastKnown);
+    else unpositionedEntries.push(entry);
   });
-  return partition;
+  return {
+    entriesByVessel: groupByKey(vesselEntries, getPositionSourceId),
+    lastKnownGroups: [...lastKnownGroups.values()],
+    unpositionedEntries,
+  };
 }
 
 export function buildVesselGroups(

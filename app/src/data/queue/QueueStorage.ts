@@ -1,11 +1,11 @@
 import pLimit from 'p-limit';
 
 import type { KeyValueStorage } from '../../services/types';
-import { TableStore } from '../storage/TableStore';
+import { type Migration, TableStore } from '../storage/TableStore';
 import { EMPTY_QUEUE } from './slice';
 import type { Queue } from './types';
 
-const QUEUE_FORMAT_VERSION = 1;
+const QUEUE_MIGRATIONS: Migration[] = [];
 
 type QueueTableStore = TableStore<{ tables: { changes: Queue } }>;
 
@@ -50,6 +50,6 @@ export class QueueStorage {
   }
 
   private createTableStore(ownerKey: string): QueueTableStore {
-    return new TableStore(this.storage, `queue/${ownerKey}`, QUEUE_FORMAT_VERSION);
+    return new TableStore(this.storage, `queue/${ownerKey}`, QUEUE_MIGRATIONS);
   }
 }

@@ -1,13 +1,7 @@
 import { type Timestamp, toTimestamp } from '@towboard/domain';
 
 import type { CacheTables } from '../cache/tables';
-import type { ChangeDraft, Queue } from './types';
-
-/** Changes with the same subject must have increasing times. */
-function getSubjectKey(change: ChangeDraft): string {
-  if (change.entity === 'asset') return change.payload.id;
-  return 'barge_id' in change.payload ? change.payload.barge_id : change.entity;
-}
+import { type ChangeDraft, getSubjectKey, type Queue } from './types';
 
 /**
  * Returns a function that gives each new change its `created_at`: `nowMs`, or just after the

@@ -1,6 +1,6 @@
 import { type Asset, getReferencedAssetIds, type ModuleId } from '@towboard/domain';
 
-import { isFleetChange, type QueuedChange } from './types';
+import type { QueuedChange } from './types';
 
 // A change provides a key when it creates an asset (the key is its id), frees a number or an MMSI,
 // or withdraws a module request. A later change that requires the key must not overtake it.
@@ -17,9 +17,19 @@ export function getModuleKey(moduleId: ModuleId): string {
 }
 
 export function getRequiredKeys(change: QueuedChange): string[] {
-  if (change.entity === 'module_interest') return [getModuleKey(change.payload.module)];
-  if (!isFleetChange(change)) return [];
-  const assetIds = getReferencedAssetIds(change);
-  if (change.entity !== 'asset' || change.op === 'delete') return assetIds;
-  return [...assetIds, ...getIdentifierKeys(change.payload)];
+  switch (change.entity) {
+    case 'asset':
+      return [
+        change.payload.id,
+        ...(change.op === 'delete' ? [] : getIdentifierKeys(change.payload)),
+      ];
+    case 'tow_assignment':
+    case 'tow_release':
+      return getReferencedAssetIds(change);
+    case 'module_interest':
+      return [getModuleKey(change.payload.module)];
+    case 'workspace':
+    case 'feedback':
+      return [];
+  }
 }

@@ -1,7 +1,5 @@
-import { getReferencedAssetIds } from '@towboard/domain';
-
 import { createAppSelector, createListSelector } from '../createSelector';
-import { isFleetChange } from './types';
+import { getSubjectKey } from './types';
 
 const selectPendingChanges = createAppSelector([state => state.queue], queue => [
   ...queue.values(),
@@ -24,8 +22,7 @@ export const selectChangesNeedingAttention = createListSelector([selectUnsentCha
   items.filter(item => item.status === 'needs_attention'),
 );
 
-export const selectUnsentAssetIds = createAppSelector(
+export const selectUnsentSubjectKeys = createAppSelector(
   [selectUnsentChanges],
-  items =>
-    new Set(items.map(({ change }) => isFleetChange(change) && getReferencedAssetIds(change)[0])),
+  items => new Set(items.map(item => getSubjectKey(item.change))),
 );

@@ -26,8 +26,8 @@ export function enqueueChanges(
   replacedChangeId: string | null = null,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
-    const { link, tables } = getState().cache;
-    const nowMs = services.getDeviceTime() + link.clockOffsetMs;
+    const { clockOffsetMs, tables } = getState().cache;
+    const nowMs = services.getDeviceTime() + clockOffsetMs;
     await dispatch(
       updateQueue(async queue => {
         const allocateTime = createTimeAllocator(queue, tables, nowMs);

@@ -48,3 +48,18 @@ export type Batch = [QueuedChange, ...QueuedChange[]];
 export function isFleetChange(change: QueuedChange): change is QueuedFleetChange {
   return change.entity !== 'feedback' && change.entity !== 'module_interest';
 }
+
+/** Identifies the record that `change` modifies: its id, or the entity's name where it has none. */
+export function getSubjectKey(change: ChangeDraft): string {
+  switch (change.entity) {
+    case 'asset':
+      return change.payload.id;
+    case 'tow_assignment':
+    case 'tow_release':
+      return change.payload.barge_id;
+    case 'workspace':
+    case 'feedback':
+    case 'module_interest':
+      return change.entity;
+  }
+}

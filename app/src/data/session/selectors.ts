@@ -1,6 +1,13 @@
 import { hasPermission, type Member, type Permission } from '@towboard/domain';
 
+import { createAppSelector } from '../createSelector';
 import type { RootState } from '../types';
+import type { Session } from './slice';
+
+export const selectSession = createAppSelector(
+  [state => state.session],
+  ({ token, account }): Session | null => (token && account ? { token, account } : null),
+);
 
 export function selectMember({ session }: RootState): Member | null {
   return session.status === 'signed_in' ? (session.account?.member ?? null) : null;

@@ -2,6 +2,7 @@ import type { Account } from '@towboard/domain';
 
 import type { Services } from '../../services/types';
 import { readItem, writeItems } from '../storage/items';
+import type { Session } from './slice';
 
 const ACCOUNT_KEY = 'account';
 
@@ -9,21 +10,14 @@ export function saveAccount({ storage }: Services, account: Account): Promise<vo
   return writeItems(storage, { [ACCOUNT_KEY]: JSON.stringify(account) });
 }
 
-/** In this order, a crash never pairs one user's token with another's account and queue. */
-export async function saveSession(
-  services: Services,
-  account: Account,
-  token: string,
-): Promise<void> {
+/** Clears the token first, so that a crash never pairs it with another user's account and queue. */
+export async function saveSession(services: Services, { account, token }: Session): Promise<void> {
   await services.tokenStore.clearToken();
   await saveAccount(services, account);
   await services.tokenStore.setToken(token);
 }
 
-export async function loadSession({
-  storage,
-  tokenStore,
-}: Services): Promise<{ account: Account; token: string } | null> {
+export async function loadSession({ storage, tokenStore }: Services): Promise<Session | null> {
   const accountText = await readItem(storage, ACCOUNT_KEY);
   if (accountText === null) {
     // An iOS keychain entry outlives a reinstall.

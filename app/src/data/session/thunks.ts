@@ -9,27 +9,28 @@ import { cacheCleared, isBeforeFirstPage } from '../cache/slice';
 import { selectUnsentChanges } from '../queue/selectors';
 import { queueReplaced } from '../queue/slice';
 import type { AppThunk } from '../types';
+import { createApiClient } from './apiAccess';
+import { selectSession } from './selectors';
 import { clearSession, loadSession, saveAccount, saveSession } from './sessionStorage';
-import { membershipEnded, queueLoadFailed, signedIn, signedOut } from './slice';
+import { membershipEnded, queueLoadFailed, type Session, signedIn, signedOut } from './slice';
 
 function getOwnerKey({ member }: Account): string | null {
   return member && `${member.workspace_id}/${encodeURIComponent(member.user_id)}`;
 }
 
-/** Switches the cache and the queue to `account`, and then shows its screens. */
-export function openAccount(account: Account, assetCount = 0): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, queueStorage }) => {
-    const ownerKey = getOwnerKey(account);
+/** Switches the cache and the queue to the account of `session`, and then shows its screens. */
+export function openSession(session: Session, assetCount = 0): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { queueStorage }) => {
+    const ownerKey = getOwnerKey(session.account);
     if (getState().cache.ownerKey !== ownerKey) dispatch(cacheCleared({ ownerKey }));
     const queue = await queueStorage.openQueue(ownerKey).catch(() => null);
     if (!queue) {
-      dispatch(queueLoadFailed(account));
+      dispatch(queueLoadFailed(session));
       return;
     }
-    api.workspaceId = account.member?.workspace_id ?? null;
     dispatch(queueReplaced(queue));
     const expectedAssetCount = isBeforeFirstPage(getState().cache) ? assetCount : 0;
-    dispatch(signedIn({ account, expectedAssetCount }));
+    dispatch(signedIn({ session, expectedAssetCount }));
   };
 }
 
@@ -42,35 +43,31 @@ function deleteAccountQueue(account: Account): AppThunk<Promise<void>> {
 
 /** Deletes the cache, and closes the queue without deleting it. */
 function closeAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { api, queueStorage, flushCache }) => {
-    api.workspaceId = null;
+  return async (dispatch, _getState, { queueStorage, flushCache }) => {
     dispatch(cacheCleared({ ownerKey: null }));
     dispatch(queueReplaced(await queueStorage.openQueue(null)));
     await flushCache();
   };
 }
 
-export function discardUnreadableQueue(account: Account): AppThunk<Promise<void>> {
+export function discardUnreadableQueue(session: Session): AppThunk<Promise<void>> {
   return async dispatch => {
-    await dispatch(deleteAccountQueue(account));
-    await dispatch(openAccount(account));
+    await dispatch(deleteAccountQueue(session.account));
+    await dispatch(openSession(session));
   };
 }
 
 export function restoreSession(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { api, services }) => {
+  return async (dispatch, _getState, { services }) => {
     const session = await loadSession(services).catch(() => null);
-    if (!session) {
-      dispatch(signedOut(null));
-      return;
-    }
-    api.token = session.token;
-    await dispatch(openAccount(session.account));
+    if (session) await dispatch(openSession(session));
+    else dispatch(signedOut(null));
   };
 }
 
 export function signIn(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { api, services }) => {
+  return async (dispatch, _getState, { services }) => {
+    const api = dispatch(createApiClient(null));
     const config = await api.getAuthConfig();
     const nonce = generateRandomUuid();
     const grant = await services.signInBrowser.requestAuthorization({
@@ -81,38 +78,33 @@ export function signIn(): AppThunk<Promise<void>> {
     });
     if (!grant) return;
 
-    const {
-      token,
-      user,
-      member,
-      asset_count: assetCount,
-    } = await api.createSession({
+    const reply = await api.createSession({
       code: grant.code,
       code_verifier: grant.codeVerifier,
       redirect_uri: grant.redirectUri,
       nonce,
     });
-    await saveSession(services, { user, member }, token);
-    api.token = token;
-    await dispatch(openAccount({ user, member }, assetCount));
+    const session = { token: reply.token, account: { user: reply.user, member: reply.member } };
+    await saveSession(services, session);
+    await dispatch(openSession(session, reply.asset_count));
   };
 }
 
 function enterWorkspace(
   requestMembership: (api: ApiClient) => Promise<MembershipReply>,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, services }) => {
+  return async (dispatch, getState, { services }) => {
+    const session = selectSession(getState());
+    if (!session) return;
+    const api = dispatch(createApiClient(session));
     const reply = await requestMembership(api).catch(async (error: unknown) => {
-      if (hasErrorCode(error, 'unauthenticated')) await dispatch(expireSession());
       // An earlier attempt succeeded and its reply was lost, or the user joined on another phone.
       if (!hasErrorCode(error, 'already_a_member')) throw error;
       return { ...(await api.getAccount()), asset_count: 0 };
     });
-    const user = getState().session.account?.user;
-    if (!user) return;
-    const account = { user, member: reply.member };
+    const account = { ...session.account, member: reply.member };
     await saveAccount(services, account);
-    await dispatch(openAccount(account, reply.asset_count));
+    await dispatch(openSession({ ...session, account }, reply.asset_count));
   };
 }
 
@@ -124,16 +116,7 @@ export function joinWorkspace(inviteCode: string): AppThunk<Promise<void>> {
   return enterWorkspace(api => api.redeemInvite(inviteCode));
 }
 
-/** After a 401. The cache and the queue wait for the same user to sign in again. */
-export function expireSession(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { api, services }) => {
-    api.token = null;
-    dispatch(signedOut('Your session has ended. Sign in again; your unsent changes are safe.'));
-    await clearSession(services);
-  };
-}
-
-/** After an admin removed this user: the company's data leaves the phone. */
+/** Deletes the cache and the queue of a user who is no longer a member. */
 export function leaveWorkspace(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const { account } = getState().session;
@@ -150,13 +133,13 @@ export function leaveWorkspace(): AppThunk<Promise<void>> {
 
 /** Works offline. Unsent changes stay in storage until the same user signs in again. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { api, services, syncRunner }) => {
+  return async (dispatch, getState, { services, syncRunner }) => {
+    const api = dispatch(createApiClient(selectSession(getState())));
     await clearSession(services);
     dispatch(signedOut(null));
     await syncRunner.abortRun();
     // If this request fails, the session expires on the server, and nobody holds its token.
     api.deleteSession().catch(() => undefined);
-    api.token = null;
     await dispatch(closeAccount());
   };
 }

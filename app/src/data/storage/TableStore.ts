@@ -13,6 +13,13 @@ interface Manifest {
   chunkCounts: Record<string, number>;
 }
 
+export interface StoredState {
+  tables: Record<string, Table>;
+}
+
+/** Converts a state from one format version to the next. Each declares its own input type. */
+export type Migration = (state: never) => StoredState;
+
 interface StoredTable {
   table: Table;
   chunks: readonly Chunk[];
@@ -22,36 +29,46 @@ interface StoredTable {
  * Stores a state with large tables as a manifest item and many small chunk items. A save writes
  * the manifest and the changed chunks in one atomic batch, and operations run in call order.
  */
-export class TableStore<State extends { tables: Record<string, Table> }> {
+export class TableStore<State extends StoredState> {
   private readonly storage: KeyValueStorage;
   private readonly keyPrefix: string;
+  private readonly migrations: readonly Migration[];
   private readonly formatVersion: number;
   private readonly runInOrder = pLimit(1);
   private readonly itemLengths = new Map<string, number>();
   private storedTables = new Map<string, StoredTable>();
 
-  constructor(storage: KeyValueStorage, name: string, formatVersion: number) {
+  /** `migrations[0]` converts format 1 to 2, and so on, so their count sets the current version. */
+  constructor(storage: KeyValueStorage, name: string, migrations: readonly Migration[]) {
     this.storage = storage;
     this.keyPrefix = `${name}/`;
-    this.formatVersion = formatVersion;
+    this.migrations = migrations;
+    this.formatVersion = migrations.length + 1;
   }
 
-  /** Resolves to null when nothing is stored, and rejects when any part is unreadable. */
+  /**
+   * Resolves to null when nothing is stored, and rejects when any part is unreadable. An older
+   * format is migrated in memory, and stays in storage until the next save replaces it atomically.
+   */
   loadState(): Promise<State | null> {
     return this.runInOrder(async () => {
       const manifestText = await readItem(this.storage, `${this.keyPrefix}manifest`);
       if (manifestText === null) return null;
       const { formatVersion, fields, chunkCounts }: Manifest = JSON.parse(manifestText);
-      if (formatVersion !== this.formatVersion) {
+      if (formatVersion > this.formatVersion) {
         throw new Error(
-          `${this.keyPrefix} has format ${formatVersion}, expected ${this.formatVersion}`,
+          `${this.keyPrefix} has format ${formatVersion}, expected at most ${this.formatVersion}`,
         );
       }
       const tables: Record<string, Table> = {};
       for (const [tableName, chunkCount] of Object.entries(chunkCounts)) {
         tables[tableName] = await this.loadTable(tableName, chunkCount);
       }
-      return { ...fields, tables } as State;
+      let state: StoredState = { ...fields, tables };
+      for (const migrateState of this.migrations.slice(formatVersion - 1)) {
+        state = migrateState(state as never);
+      }
+      return state as State;
     });
   }
 

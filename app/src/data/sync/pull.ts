@@ -1,21 +1,28 @@
 import { MAX_PAGE_SIZE, type SyncPage } from '@towboard/domain';
 
 import { RequestError } from '../api/errors';
-import { type CacheState, pageReceived, requestSizesChanged } from '../cache/slice';
+import {
+  type CacheState,
+  clockOffsetMeasured,
+  pageReceived,
+  requestSizesChanged,
+} from '../cache/slice';
+import { correctClockOffset } from '../clock/offset';
 import { clockTicked } from '../clock/slice';
+import { callApi } from '../session/apiAccess';
 import type { AppThunk, RootState } from '../types';
-import { correctClockOffset, halveSize, scalePageSize } from './requestSizes';
+import { halveSize, scalePageSize } from './requestSizes';
 import { selectIsFleetPartial } from './selectors';
 import { longDownloadDetected } from './slice';
 
-/** A catch-up is long when it has this many assets more than the vessels that may have moved. */
+/** A pull shows its progress when `total` exceeds the vessel count by at least this many. */
 const LONG_CATCH_UP_ASSET_COUNT = 100;
 
-/** A moved vessel costs few bytes, so a routine refresh makes room for all of them in one page. */
+/** Adds the vessel count to `limit`, so that position-only updates fit in one page. */
 function getPageLimit(state: RootState): number {
-  const { link, tables } = state.cache;
-  if (selectIsFleetPartial(state) || state.sync.failure) return link.pageSize;
-  return Math.min(link.pageSize + tables.vesselPositions.size, MAX_PAGE_SIZE);
+  const { requestSizes, tables } = state.cache;
+  if (selectIsFleetPartial(state) || state.sync.failure) return requestSizes.pageSize;
+  return Math.min(requestSizes.pageSize + tables.vesselPositions.size, MAX_PAGE_SIZE);
 }
 
 function isLongDownload(cache: CacheState, page: SyncPage): boolean {
@@ -27,34 +34,33 @@ function isLongDownload(cache: CacheState, page: SyncPage): boolean {
 
 /** Downloads the next page, and stores it together with its cursor. */
 export function pullPage(signal: AbortSignal): AppThunk<Promise<SyncPage>> {
-  return async (dispatch, getState, { api, services, flushCache }) => {
+  return async (dispatch, getState, { services, flushCache }) => {
     const { cache } = getState();
     const limit = getPageLimit(getState());
     const request = { since: cache.since, cursor: cache.partialPull?.cursor, limit };
 
     const sentAtMs = services.getDeviceTime();
-    const page = await api.getSyncPage(request, signal).catch((error: unknown) => {
-      if (error instanceof RequestError && error.kind === 'timeout') {
-        dispatch(requestSizesChanged({ pageSize: halveSize(cache.link.pageSize) }));
-      }
-      throw error;
-    });
+    const page = await dispatch(callApi(api => api.getSyncPage(request, signal))).catch(
+      (error: unknown) => {
+        if (error instanceof RequestError && error.kind === 'timeout') {
+          dispatch(requestSizesChanged({ pageSize: halveSize(cache.requestSizes.pageSize) }));
+        }
+        throw error;
+      },
+    );
     const receivedAtMs = services.getDeviceTime();
 
-    const { clockOffsetMs, pageSize } = cache.link;
+    const serverTimeMs = Date.parse(page.server_time);
     dispatch(clockTicked(receivedAtMs));
     dispatch(
-      requestSizesChanged({
-        clockOffsetMs: correctClockOffset(
-          clockOffsetMs,
-          Date.parse(page.server_time),
-          sentAtMs,
-          receivedAtMs,
-        ),
-        // A last page is usually not full, so its duration says nothing about the link.
-        pageSize: page.cursor === null ? pageSize : scalePageSize(limit, receivedAtMs - sentAtMs),
-      }),
+      clockOffsetMeasured(
+        correctClockOffset(cache.clockOffsetMs, serverTimeMs, sentAtMs, receivedAtMs),
+      ),
     );
+    // A last page is usually not full, so its duration does not measure the bandwidth.
+    if (page.cursor !== null) {
+      dispatch(requestSizesChanged({ pageSize: scalePageSize(limit, receivedAtMs - sentAtMs) }));
+    }
     dispatch(pageReceived(page));
     if (isLongDownload(cache, page) && !signal.aborted) {
       dispatch(

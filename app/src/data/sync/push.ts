@@ -9,6 +9,8 @@ import { getNextBatch } from '../queue/batching';
 import { applyFailure, applyReply, getBackoffMs, isRefusalStatus } from '../queue/delivery';
 import { updateQueue } from '../queue/thunks';
 import { type Batch, isFleetChange, type VendorMessage } from '../queue/types';
+import { createApiClient } from '../session/apiAccess';
+import { selectSession } from '../session/selectors';
 import type { AppThunk, RootState } from '../types';
 import { halveSize, scalePushBatchSize } from './requestSizes';
 import { pushBackoffStarted } from './slice';
@@ -94,9 +96,10 @@ export function getRemainingBackoffMs({ sync }: RootState, deviceTimeMs: number)
 
 /** Sends the waiting changes in order, until none is left or a failure starts a backoff. */
 export function pushQueue(signal: AbortSignal): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, services }) => {
+  return async (dispatch, getState, { services }) => {
+    const api = dispatch(createApiClient(selectSession(getState())));
     while (getRemainingBackoffMs(getState(), services.getDeviceTime()) === 0) {
-      const { pushBatchSize } = getState().cache.link;
+      const { pushBatchSize } = getState().cache.requestSizes;
       const batch = getNextBatch(getState().queue, pushBatchSize);
       if (!batch || !getState().sync.isDeviceOnline) return;
       const sentAtMs = services.getDeviceTime();

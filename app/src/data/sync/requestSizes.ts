@@ -1,15 +1,12 @@
-import { MAX_CHANGES_PER_REQUEST, MAX_PAGE_SIZE } from '@towboard/domain';
+import { clampNumber, MAX_CHANGES_PER_REQUEST, MAX_PAGE_SIZE } from '@towboard/domain';
 
-/** What earlier requests showed about the connection to the server. */
-export interface LinkEstimate {
-  /** Server time minus device time. */
-  clockOffsetMs: number;
+/** Record counts for one request, adapted to the duration of earlier requests. */
+export interface RequestSizes {
   pageSize: number;
   pushBatchSize: number;
 }
 
-export const INITIAL_LINK_ESTIMATE: LinkEstimate = {
-  clockOffsetMs: 0,
+export const INITIAL_REQUEST_SIZES: RequestSizes = {
   pageSize: 50,
   pushBatchSize: MAX_CHANGES_PER_REQUEST,
 };
@@ -17,10 +14,6 @@ export const INITIAL_LINK_ESTIMATE: LinkEstimate = {
 /** Long enough to amortize the round trip, and short enough that a lost page costs little. */
 const TARGET_REQUEST_MS = 6000;
 const MAX_GROWTH_FACTOR = 8;
-
-function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 function scaleSize(size: number, durationMs: number, maxSize: number): number {
   const factor = clampNumber(TARGET_REQUEST_MS / durationMs, 0.5, MAX_GROWTH_FACTOR);
@@ -38,17 +31,4 @@ export function scalePushBatchSize(batchSize: number, durationMs: number): numbe
 
 export function halveSize(size: number): number {
   return Math.ceil(size / 2);
-}
-
-/**
- * The server read its clock between `sentAtMs` and `receivedAtMs`. The offset moves only as far as
- * that requires, so a slow download never shifts a clock that is right.
- */
-export function correctClockOffset(
-  offsetMs: number,
-  serverTimeMs: number,
-  sentAtMs: number,
-  receivedAtMs: number,
-): number {
-  return clampNumber(offsetMs, serverTimeMs - receivedAtMs, serverTimeMs - sentAtMs);
 }

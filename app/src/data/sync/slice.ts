@@ -88,7 +88,7 @@ export const syncSlice = createSlice({
     downloadCancelled(state, { payload }: PayloadAction<{ isFleetPartial: boolean }>) {
       state.isDownloadPaused = payload.isFleetPartial;
       state.progress = null;
-      // No page arrives during a pause to clear an earlier failure.
+      // `pageReceived` normally resets the failure, and is not dispatched during a pause.
       if (state.isDownloadPaused) {
         state.failure = null;
         state.consecutiveFailureCount = 0;

@@ -5,7 +5,7 @@ import { toastQueued } from '../overlays/slice';
 import { removeSyncedChanges, resendAcceptedChanges } from '../queue/delivery';
 import { updateQueue } from '../queue/thunks';
 import { selectMember } from '../session/selectors';
-import { expireSession, leaveWorkspace } from '../session/thunks';
+import { leaveWorkspace } from '../session/thunks';
 import type { AppThunk } from '../types';
 import { pullPage } from './pull';
 import { pushQueue } from './push';
@@ -53,7 +53,7 @@ function synchronizeFleet(signal: AbortSignal): AppThunk<Promise<void>> {
 
 function handleSyncError(error: unknown): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    if (hasErrorCode(error, 'unauthenticated')) return dispatch(expireSession());
+    if (hasErrorCode(error, 'unauthenticated')) return;
     if (hasErrorCode(error, 'not_a_member')) return dispatch(leaveWorkspace());
     if (error instanceof RequestError && error.kind === 'cancelled') return;
     const isConnectionFailure = isConnectionError(error);

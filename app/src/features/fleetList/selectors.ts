@@ -20,6 +20,8 @@ export interface SortOrder {
   isReversed: boolean;
 }
 
+const NO_POSITION_RANK = FRESHNESS_LEVELS.length;
+
 const selectEntriesByType = createAppSelector([selectEntries], entries => {
   const entriesByType = groupByKey(entries, entry => entry.asset.type);
   return [...(entriesByType.get('vessel') ?? []), ...(entriesByType.get('barge') ?? [])];
@@ -28,15 +30,13 @@ const selectEntriesByType = createAppSelector([selectEntries], entries => {
 const selectEntriesByFreshness = createAppSelector(
   [selectEntries, selectGroups, selectNow, selectStaleMinutes],
   (entries, groups, nowMs, staleMinutes) => {
-    const ranks = new Array<number>(entries.length);
+    const ranks = entries.map((): number => NO_POSITION_RANK);
     for (const group of groups) {
       const rank = FRESHNESS_LEVELS.indexOf(getGroupFreshness(group, nowMs, staleMinutes));
       for (const entry of group.entries) ranks[entry.index] = rank;
     }
-    const entriesByRank: FleetEntry[][] = [];
-    for (const entry of entries) {
-      (entriesByRank[ranks[entry.index] ?? FRESHNESS_LEVELS.length] ??= []).push(entry);
-    }
+    const entriesByRank = Array.from({ length: NO_POSITION_RANK + 1 }, (): FleetEntry[] => []);
+    for (const entry of entries) entriesByRank[ranks[entry.index] ?? NO_POSITION_RANK]?.push(entry);
     return flattenLists(entriesByRank);
   },
 );

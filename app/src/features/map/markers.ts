@@ -37,7 +37,7 @@ function getCourseDegrees({ position, isLastKnown }: AssetGroup): number | null 
   return Math.round(course / COURSE_STEP_DEGREES) * COURSE_STEP_DEGREES;
 }
 
-/** A tow is named after its vessel, but during a search after its best match, which comes first. */
+/** Returns the group's vessel, or during a search its first entry, which is the best match. */
 function getLabelledAsset({ entries }: AssetGroup, isSearching: boolean): Asset {
   const vessel = isSearching ? null : entries.find(entry => entry.asset.type === 'vessel');
   return (vessel ?? entries[0]).asset;

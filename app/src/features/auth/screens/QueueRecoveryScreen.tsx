@@ -4,15 +4,16 @@ import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Hero } from '../../../components/Hero';
 import { ScreenLayout } from '../../../components/ScreenLayout';
-import { discardUnreadableQueue, openAccount } from '../../../data/session/thunks';
+import { selectSession } from '../../../data/session/selectors';
+import { discardUnreadableQueue, openSession } from '../../../data/session/thunks';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 
-/** Unsent changes exist nowhere else, so only the user may give up on an unreadable queue. */
+/** Unsent changes exist nowhere else, so only the user may discard an unreadable queue. */
 export function QueueRecoveryScreen(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const account = useAppSelector(state => state.session.account);
+  const session = useAppSelector(selectSession);
   const [isConfirming, setIsConfirming] = useState(false);
-  if (!account) return null;
+  if (!session) return null;
   return (
     <ScreenLayout>
       <Hero
@@ -20,7 +21,7 @@ export function QueueRecoveryScreen(): ReactElement | null {
         title="Your unsent changes couldn’t be read"
         message="Nothing was deleted. Try again, or restart the phone and check for an update to Towboard."
       >
-        <Button label="Try again" onPress={() => dispatch(openAccount(account))} />
+        <Button label="Try again" onPress={() => dispatch(openSession(session))} />
         <Button
           label="Continue without them"
           variant="destructive"
@@ -33,7 +34,7 @@ export function QueueRecoveryScreen(): ReactElement | null {
           message="Any change that hasn’t reached the server will be lost."
           confirmLabel="Discard"
           isDestructive
-          onConfirm={() => dispatch(discardUnreadableQueue(account))}
+          onConfirm={() => dispatch(discardUnreadableQueue(session))}
           onClose={() => setIsConfirming(false)}
         />
       )}

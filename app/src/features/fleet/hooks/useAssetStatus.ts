@@ -9,7 +9,7 @@ import {
   selectStaleMinutes,
   selectVesselPositions,
 } from '../../../data/fleet/selectors';
-import { selectUnsentAssetIds } from '../../../data/queue/selectors';
+import { selectUnsentSubjectKeys } from '../../../data/queue/selectors';
 import { formatAge } from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
 
@@ -21,14 +21,15 @@ interface AssetStatus {
   age?: string;
 }
 
-/** What changes about an asset with the clock, a refresh or a push. */
+/** The fields of `entry` that depend on the clock, the vessel positions or the queue's status. */
 export function useAssetStatus(entry: FleetEntry): AssetStatus {
   return useAppSelector((state): AssetStatus => {
-    const hasUnsentChanges = selectUnsentAssetIds(state).has(entry.asset.id);
+    const hasUnsentChanges = selectUnsentSubjectKeys(state).has(entry.asset.id);
     const location = getEntryLocation(entry, selectVesselPositions(state));
     if (!location) return { status: 'unknown', hasUnsentChanges };
-    const ageMinutes = getAgeMinutes(Date.parse(location.position.reported_at), selectNow(state));
+    const { reported_at: reportedAt } = location.position;
+    const ageMinutes = getAgeMinutes(Date.parse(reportedAt), selectNow(state));
     const status = getFreshness(ageMinutes, selectStaleMinutes(state));
-    return { ...location, status, hasUnsentChanges, age: formatAge(ageMinutes) };
+    return { ...location, status, hasUnsentChanges, age: formatAge(reportedAt, selectNow(state)) };
   }, shallowEqual);
 }

@@ -25,7 +25,7 @@ export function toMapViewMarker(
   };
 }
 
-/** The dot lies under the user's own vessel, where it takes no taps and its halo still shows. */
+/** Has the lowest `zIndex`, so that a vessel marker at the same coordinate receives the taps. */
 export function createUserMarker(coordinate: Coordinate): MapViewMarker {
   return {
     id: 'user',

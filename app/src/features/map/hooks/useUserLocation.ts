@@ -9,7 +9,7 @@ import type { Services } from '../../../services/types';
 
 const PROMPTED_KEY = 'location-prompted';
 
-/** The flag is written first: without working storage, no prompt is better than one at each start. */
+/** Writes `PROMPTED_KEY` before the prompt, so that failing storage cannot cause one at each start. */
 async function requestPermissionOnce({ storage, location }: Services): Promise<void> {
   if (await readItem(storage, PROMPTED_KEY)) return;
   await writeItems(storage, { [PROMPTED_KEY]: 'true' });

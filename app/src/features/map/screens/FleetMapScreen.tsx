@@ -15,6 +15,7 @@ import { formatQuantity } from '../../../formatting';
 import { useIsDark } from '../../../hooks/usePalette';
 import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useThrottledValue } from '../../../hooks/useThrottledValue';
 import { useOpenAsset } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { AssetList } from '../../fleet/components/AssetList';
@@ -31,6 +32,7 @@ import { selectMarkers } from '../selectors';
 import { frameAboveSheet, frameCoordinates } from '../viewport';
 
 const CONTROL_MARGIN = 12;
+const MARKER_THROTTLE_MS = 100;
 
 type OpenSheet = { assetId: string } | { entries: FleetEntry[] } | null;
 
@@ -49,7 +51,10 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
 
   const entries = useAppSelector(selectEntries);
   const vesselPositions = useAppSelector(selectVesselPositions);
-  const markers = useAppSelector(state => selectMarkers(state, options));
+  const markers = useThrottledValue(
+    useAppSelector(state => selectMarkers(state, options)),
+    MARKER_THROTTLE_MS,
+  );
   const fleetMarkers = useMemo(
     () => markers.map(marker => toMapViewMarker(marker, isDark)),
     [markers, isDark],
