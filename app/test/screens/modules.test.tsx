@@ -130,31 +130,43 @@ describe('a request about Billing', () => {
     expect(api.listRequests('POST /module-interest')).toHaveLength(1);
   });
 
-  it('waits offline, survives a restart, and goes out on reconnect', async () => {
-    device.setOnline(false);
-    await pressControl('Send');
-    await screen.findByText('Waiting to send');
-    await restartApp(device, api.url);
-    await openModules();
-    expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+  describe('that is submitted offline', () => {
+    beforeEach(async () => {
+      device.setOnline(false);
+      await pressControl('Send');
+      await screen.findByText('Waiting to send');
+    });
 
-    device.setOnline(true);
+    it('still shows "Waiting to send" after a restart', async () => {
+      await restartApp(device, api.url);
+      await openModules();
 
-    expect(await screen.findByText('Requested')).toBeOnTheScreen();
-    expect(api.workspace.moduleInterests).toMatchObject([{ contact_info: CONTACT }]);
-  });
+      expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+    });
 
-  it('never sends its contact detail when it is withdrawn before sending', async () => {
-    device.setOnline(false);
-    await pressControl('Send');
+    it('is sent on reconnect', async () => {
+      device.setOnline(true);
+      await screen.findByText('Requested');
 
-    await withdrawRequest();
-    device.setOnline(true);
-    await waitFor(() =>
-      expect(api.listRequests('DELETE /module-interest/billing')).toHaveLength(1),
-    );
+      expect(api.workspace.moduleInterests).toMatchObject([{ contact_info: CONTACT }]);
+    });
 
-    expect(JSON.stringify([api.faults.requests, ...device.storage.items])).not.toContain(CONTACT);
+    it('does not send its contact detail after a withdrawal', async () => {
+      await withdrawRequest();
+
+      device.setOnline(true);
+      await waitFor(() =>
+        expect(api.listRequests('DELETE /module-interest/billing')).toHaveLength(1),
+      );
+
+      expect(JSON.stringify(api.faults.requests)).not.toContain(CONTACT);
+    });
+
+    it('deletes its contact detail from storage on withdrawal', async () => {
+      await withdrawRequest();
+
+      expect(JSON.stringify([...device.storage.items])).not.toContain(CONTACT);
+    });
   });
 
   it('is removed from the server when it is withdrawn after sending', async () => {

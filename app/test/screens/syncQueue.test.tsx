@@ -89,20 +89,30 @@ it('hides a toast on the sign-in screen', async () => {
   expect(screen.queryByText(/was discarded/)).toBeNull();
 });
 
-it('offers a restart after a crash, and loses no queued change', async () => {
-  const crashingMap = jest.fn(() => {
-    throw new Error('The map crashed');
+describe('after a render error', () => {
+  beforeEach(async () => {
+    const crashingMap = jest.fn(() => {
+      throw new Error('The map crashed');
+    });
+    console.error.mockImplementation(() => undefined);
+    screen.unmount();
+    renderApp(device, api.url, { MapView: crashingMap });
+    await screen.findByText('Something went wrong');
+    console.error.mockRestore();
+    crashingMap.mockImplementation(TestMap);
   });
-  console.error.mockImplementation(() => undefined);
-  screen.unmount();
-  renderApp(device, api.url, { MapView: crashingMap });
-  await screen.findByText('Something went wrong');
-  console.error.mockRestore();
 
-  crashingMap.mockImplementation(TestMap);
-  await pressControl('Restart Towboard');
+  it('shows the map after "Restart Towboard"', async () => {
+    await pressControl('Restart Towboard');
 
-  expect(await screen.findByText(/2 changes waiting/)).toBeOnTheScreen();
+    expect(await screen.findByTestId('fleet-map')).toBeOnTheScreen();
+  });
+
+  it('keeps the queued changes through the restart', async () => {
+    await pressControl('Restart Towboard');
+
+    expect(await screen.findByText(/2 changes waiting/)).toBeOnTheScreen();
+  });
 });
 
 describe('when both changes need attention', () => {

@@ -1,4 +1,5 @@
 import {
+  buildAssetUpdate,
   buildAssignment,
   buildBarge,
   buildReport,
@@ -51,6 +52,17 @@ it('keeps two edits in order when the clock is set back between them', async () 
   phone.device.clockErrorMs = -HOUR_MS;
   await editAsset(phone, vessel, { name: 'Second' });
 
+  await phone.syncNow();
+
+  expect(api.workspace.fleet.assets.get(vessel.id).name).toBe('Second');
+});
+
+it('dates an edit after the cached updated_at when the device clock is behind', async () => {
+  await api.admin.applyChanges([buildAssetUpdate(vessel, { name: 'First' })]);
+  await phone.syncNow();
+  phone.device.clockErrorMs = -HOUR_MS;
+
+  await editAsset(phone, vessel, { name: 'Second' });
   await phone.syncNow();
 
   expect(api.workspace.fleet.assets.get(vessel.id).name).toBe('Second');

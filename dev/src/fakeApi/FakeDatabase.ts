@@ -21,7 +21,7 @@ import type { FakeWorkspace } from './FakeWorkspace';
 export class FakeDatabase {
   readonly usersByToken = new Map<string, User>();
   readonly workspaces = new Map<string, FakeWorkspace>();
-  readonly invites = new Map<string, StoredInvite>();
+  readonly invites = new Map<string, StoredInvite & { created_by: string }>();
 
   getWorkspace(workspaceId: string): FakeWorkspace {
     const workspace = this.workspaces.get(workspaceId);
@@ -66,5 +66,14 @@ export class FakeDatabase {
     workspace.members.push(member);
     workspace.incrementRecordsVersion();
     return { workspace: workspace.getRecord(), member, asset_count: workspace.fleet.assetCount };
+  }
+
+  /** Also deletes the member's unused invites, with which they could otherwise join again. */
+  removeMember(workspace: FakeWorkspace, member: Member): void {
+    workspace.members = workspace.members.filter(other => other !== member);
+    workspace.incrementRecordsVersion();
+    for (const [code, invite] of this.invites) {
+      if (invite.created_by === member.user_id && !invite.used_by) this.invites.delete(code);
+    }
   }
 }

@@ -68,9 +68,14 @@ export function createAccountRouter(database: FakeDatabase): Router {
   });
 
   router.post('/invites', (request, response) => {
-    const { workspace } = database.requireMember(request, 'manageMembers');
+    const { workspace, member } = database.requireMember(request, 'manageMembers');
     const invite = generateInvite(newInviteSchema.parse(request.body).role, Date.now(), randomInt);
-    database.invites.set(invite.code, { ...invite, workspace_id: workspace.id, used_by: null });
+    database.invites.set(invite.code, {
+      ...invite,
+      workspace_id: workspace.id,
+      created_by: member.user_id,
+      used_by: null,
+    });
     response.json(invite);
   });
 
@@ -95,8 +100,7 @@ export function createAccountRouter(database: FakeDatabase): Router {
     if (isLastAdmin(member, workspace.members)) {
       throw new ApiError('last_admin', 'The last admin cannot be removed');
     }
-    workspace.members = workspace.members.filter(other => other !== member);
-    workspace.incrementRecordsVersion();
+    database.removeMember(workspace, member);
     response.status(204).end();
   });
 

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@towboard/domain';
+
 import { buildBarges } from '../../src/testing/builders';
 import { createAdmin, TestClient } from '../../src/testing/TestClient';
 import { describeContract } from './backends';
@@ -99,6 +101,33 @@ describeContract(backend => {
     );
   });
 
+  it('issues an invite for 7 days', async () => {
+    const invite = await admin.fetchReply('POST /invites', { role: 'crew' });
+
+    expect((Date.parse(invite.expires_at) - Date.now()) / DAY_MS).toBeCloseTo(7);
+  });
+
+  it('admits one of two users who redeem an invite simultaneously', async () => {
+    const code = await admin.createInviteCode('crew');
+    const secondUser = await new TestClient(backend.url).signIn();
+
+    const responses = await Promise.all([
+      newcomer.sendRequest('POST /invites/redeem', { code }),
+      secondUser.sendRequest('POST /invites/redeem', { code }),
+    ]);
+
+    expect(responses.map(response => response.status).sort()).toEqual([200, 409]);
+  });
+
+  it('does not let a removed admin return with their own invite', async () => {
+    const secondAdmin = await admin.addMember('admin');
+    const code = await secondAdmin.createInviteCode('admin');
+
+    await admin.fetchReply(`DELETE /members/${secondAdmin.member.id}`);
+
+    expect((await secondAdmin.sendRequest('POST /invites/redeem', { code })).status).toBe(404);
+  });
+
   it('locks a removed member out', async () => {
     const crew = await admin.addMember('crew');
 
@@ -111,6 +140,17 @@ describeContract(backend => {
     expect(await admin.sendRequest(`DELETE /members/${admin.member.id}`)).toMatchObject(
       buildErrorReply(409, 'last_admin'),
     );
+  });
+
+  it('keeps one of two admins who remove each other simultaneously', async () => {
+    const secondAdmin = await admin.addMember('admin');
+
+    const responses = await Promise.all([
+      admin.sendRequest(`DELETE /members/${secondAdmin.member.id}`),
+      secondAdmin.sendRequest(`DELETE /members/${admin.member.id}`),
+    ]);
+
+    expect(responses.filter(response => response.status === 204)).toHaveLength(1);
   });
 
   it('refuses a request that is meant for another workspace', async () => {

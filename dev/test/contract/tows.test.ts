@@ -104,6 +104,52 @@ describeContract(backend => {
     ).toMatchObject({ status: 200 });
   });
 
+  describe('a vessel deletion dated between an assignment and its release', () => {
+    let towChanges, deletion;
+
+    beforeEach(() => {
+      towChanges = [
+        buildAssignment(barge, otherVessel, getTimeAgo(90)),
+        buildRelease(barge, otherVessel, getTimeAgo(30)),
+      ];
+      deletion = buildAssetDelete(otherVessel, getTimeAgo(60));
+    });
+
+    it('sets released_at to deleted_at when the deletion arrives last', async () => {
+      await admin.applyChanges(towChanges);
+
+      await admin.applyChanges([deletion]);
+
+      expect((await listAssignments()).at(-1)).toMatchObject({
+        vessel_id: otherVessel.id,
+        released_at: deletion.created_at,
+      });
+    });
+
+    it('sets released_at to deleted_at when the deletion arrives first', async () => {
+      await admin.applyChanges([deletion]);
+
+      await admin.postChanges(towChanges);
+
+      expect((await listAssignments()).at(-1)).toMatchObject({
+        vessel_id: otherVessel.id,
+        released_at: deletion.created_at,
+      });
+    });
+  });
+
+  it("keeps released_at at the vessel's deleted_at when the barge is reassigned later", async () => {
+    const deletedAt = getTimeAgo(60);
+    await admin.applyChanges([buildAssetDelete(vessel, deletedAt)]);
+
+    await admin.applyChanges([buildAssignment(barge, otherVessel, getTimeAgo(30))]);
+
+    expect((await listAssignments())[0]).toMatchObject({
+      vessel_id: vessel.id,
+      released_at: deletedAt,
+    });
+  });
+
   it('refuses a move from after its vessel was deleted', async () => {
     await admin.applyChanges([buildAssetDelete(otherVessel, getTimeAgo(60))]);
 

@@ -1,0 +1,28 @@
+import {
+  buildAssetCreate,
+  buildAssignment,
+  buildBarge,
+  buildVessel,
+} from '@towboard/dev/testing/builders';
+
+import { applyQueueToAssets, applyQueueToAssignments } from '../../src/data/fleet/applyQueue';
+
+it('does not overwrite a pulled asset with its queued create', () => {
+  const barge = buildBarge({ name: 'Original' });
+  const pulledAssets = new Map([[barge.id, { ...barge, name: 'Renamed' }]]);
+
+  const assets = applyQueueToAssets(pulledAssets, [buildAssetCreate(barge)]);
+
+  expect(assets.get(barge.id).name).toBe('Renamed');
+});
+
+it('does not duplicate a queued assignment that a pull has delivered', () => {
+  const barge = buildBarge();
+  const change = buildAssignment(barge, buildVessel());
+  const assignment = { ...change.payload, assigned_at: change.created_at, assigned_by: 'user' };
+  const pulledAssignments = new Map([[barge.id, [assignment]]]);
+
+  const assignments = applyQueueToAssignments(pulledAssignments, [change], 'user');
+
+  expect(assignments.get(barge.id)).toMatchObject([assignment]);
+});

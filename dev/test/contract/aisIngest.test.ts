@@ -1,0 +1,130 @@
+import { gzipSync } from 'node:zlib';
+
+import { encodeSentence } from '../../src/ais/encodeNmea';
+import { buildReport, buildVessel, getTimeAgo } from '../../src/testing/builders';
+import { createAdmin, TEST_INGEST_TOKEN } from '../../src/testing/TestClient';
+import { HOUR_MS, MINUTE_MS, toTimestamp } from '@towboard/domain';
+
+import { describeContract } from './backends';
+
+describeContract(backend => {
+  let admin, vessel;
+
+  beforeEach(async () => {
+    admin = await createAdmin(backend.url);
+    [vessel] = await admin.createAssets([buildVessel()]);
+  });
+
+  function encodeReport(fields) {
+    return encodeSentence(buildReport(vessel, fields));
+  }
+
+  it('counts stored, ignored and rejected reports', async () => {
+    const report = buildReport(vessel);
+
+    const counts = await admin.postReports([
+      report,
+      report,
+      { ...report, mmsi: '111111111' },
+      { ...report, lat: 91 },
+      { ...report, reported_at: getTimeAgo(-6) },
+      'unreadable',
+    ]);
+
+    expect(counts).toEqual({ stored_count: 1, ignored_count: 2, rejected_count: 3 });
+  });
+
+  it('stores an NMEA line between bad ones, with any line break', async () => {
+    const counts = await admin.postAisBody(
+      `noise\r${encodeReport()}\n\r\n${encodeReport().slice(0, -4)}\r\n`,
+    );
+
+    expect(counts).toEqual({ stored_count: 1, ignored_count: 0, rejected_count: 2 });
+  });
+
+  it('rejects an NMEA report whose position is not available', async () => {
+    expect(await admin.postAisBody(encodeReport({ lat: 91, lon: 181 }))).toMatchObject({
+      rejected_count: 1,
+    });
+  });
+
+  it('stores a repeated report once', async () => {
+    const report = buildReport(vessel);
+    await admin.postReports([report]);
+
+    expect(await admin.postReports([report])).toMatchObject({ stored_count: 0, ignored_count: 1 });
+  });
+
+  it('tells a late report from a repeat when two vessels share a time', async () => {
+    const [otherVessel] = await admin.createAssets([buildVessel()]);
+    const [repeat, lateReport] = [vessel, otherVessel].map(each =>
+      buildReport(each, { reported_at: '2026-01-01T00:00:00.250Z' }),
+    );
+    await admin.postReports([repeat, buildReport(otherVessel)]);
+
+    expect(await admin.postReports([lateReport, repeat])).toMatchObject({
+      stored_count: 1,
+      ignored_count: 1,
+    });
+  });
+
+  it('takes the last of several lines without a time', async () => {
+    await admin.postAisBody([31, 33, 32].map(lat => encodeReport({ lat })).join('\n'));
+
+    expect(await admin.findPosition(vessel)).toMatchObject({ lat: 32 });
+  });
+
+  it('does not lose a good line to a suspect one with the same time', async () => {
+    await admin.postAisBody(
+      `${encodeReport({ lat: 31 })}\n${encodeReport({ lat: 32, sog_knots: 45 })}`,
+    );
+
+    expect(await admin.findPosition(vessel)).toMatchObject({ lat: 31 });
+  });
+
+  it('builds the track from the first report in each quarter of an hour', async () => {
+    const hourStartMs = (Math.floor(Date.now() / HOUR_MS) - 2) * HOUR_MS;
+    const reports = [1, 7, 14, 15, 29].map(minute =>
+      buildReport(vessel, {
+        lat: minute,
+        reported_at: toTimestamp(hourStartMs + minute * MINUTE_MS),
+      }),
+    );
+
+    await admin.postReports(reports.slice(0, 2));
+    await admin.postReports(reports.slice(2));
+
+    expect((await admin.getPage()).tracks[0].points.map(point => point[1])).toEqual([1, 15]);
+  });
+
+  it('gives a report to every workspace that has the vessel', async () => {
+    const otherAdmin = await createAdmin(backend.url);
+    const [sameVessel] = await otherAdmin.createAssets([buildVessel({ mmsi: vessel.mmsi })]);
+
+    await admin.postReports([buildReport(vessel, { lat: 31 })]);
+
+    expect([
+      await admin.findPosition(vessel),
+      await otherAdmin.findPosition(sameVessel),
+    ]).toMatchObject([{ lat: 31 }, { lat: 31 }]);
+  });
+
+  it('reads a gzipped post from AIS-catcher', async () => {
+    const body = {
+      protocol: 'jsonaiscatcher',
+      msgs: [{ class: 'AIS', rxuxtime: 1_700_000_000.25, nmea: [encodeReport({ lat: 31 })] }],
+    };
+    const headers = {
+      Authorization: `Bearer ${TEST_INGEST_TOKEN}`,
+      'Content-Type': 'application/json',
+      'Content-Encoding': 'gzip',
+    };
+
+    await admin.fetchReply('POST /ais/positions', gzipSync(JSON.stringify(body)), { headers });
+
+    expect(await admin.findPosition(vessel)).toMatchObject({
+      lat: 31,
+      reported_at: '2023-11-14T22:13:20.250Z',
+    });
+  });
+});
