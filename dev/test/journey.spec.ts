@@ -19,7 +19,7 @@ test.afterAll(async () => {
   await database?.drop();
 });
 
-test('a new company watches a barge follow its vessel, and keeps its fleet offline', async ({
+test('in a new workspace, a towed barge inherits the vessel position and stays visible offline', async ({
   page,
 }) => {
   const phone = page.frameLocator('iframe');

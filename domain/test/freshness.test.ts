@@ -10,6 +10,6 @@ it.each([
   expect(getFreshness(ageMinutes, 15)).toBe(expected);
 });
 
-it('reads a negative age as 0', () => {
+it('clamps a negative age to 0', () => {
   expect(getAgeMinutes(120_000, 0)).toBe(0);
 });

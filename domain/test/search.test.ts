@@ -25,7 +25,7 @@ it('orders exact, prefix and substring matches', () => {
   ]);
 });
 
-it('prefers the number whose zeros are as typed', () => {
+it('ranks the number with the same leading zeros as the query first', () => {
   expect(searchTexts(['B-1', 'B-01'], 'b01')).toEqual(['B-01', 'B-1']);
 });
 

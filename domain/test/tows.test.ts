@@ -47,7 +47,7 @@ it('ends an assignment at its first release', () => {
   expect(assignment).toMatchObject({ released_at: getTime(3), released_by: 'deckhand' });
 });
 
-it('counts a release at the time of the assignment', () => {
+it('applies a release whose released_at equals assigned_at', () => {
   expect(resolveHistory([buildAssignment('V1', 1)], [buildRelease('V1', 1)])[0].released_at).toBe(
     getTime(1),
   );
@@ -71,7 +71,7 @@ it('ends an assignment when its vessel is deleted', () => {
   );
 });
 
-it('never ends an assignment before it started', () => {
+it('clamps released_at to assigned_at', () => {
   expect(resolveHistory([buildAssignment('V1', 3)], [], { V1: getTime(2) })[0].released_at).toBe(
     getTime(3),
   );

@@ -47,7 +47,7 @@ async function replayEvents(events) {
       vessels[vesselIndex],
       toTimestamp(START_MS + minute * MINUTE_MS),
     ];
-    // Ids break ties, so they must sort alike in both workspaces.
+    // Ids break ties, so they must have the same sort order in both workspaces.
     const assignmentId = String(index).padStart(8, '0') + randomUUID().slice(8);
     if (kind === 'assign') {
       await admin.applyChanges([buildAssignment(barge, vessel, time, assignmentId)]);

@@ -25,7 +25,7 @@ function ageSessions(user, dayCount) {
   );
 }
 
-it('tells the app where to sign in', async () => {
+it('returns the OIDC settings from GET /auth/config', async () => {
   expect(await new TestClient(server.url).fetchReply('GET /auth/config')).toEqual({
     issuer: server.settings.OIDC_ISSUER,
     client_id: server.settings.OIDC_CLIENT_ID,
@@ -90,15 +90,15 @@ it('keeps a session that is in use', async () => {
 describe('behind a reverse proxy', () => {
   beforeAll(() => failSignIns('192.0.2.50'));
 
-  it('limits an address after its failed sign-ins', async () => {
+  it('rate-limits an IP address after repeated failed sign-ins', async () => {
     expect((await signInWithClaims({}, '192.0.2.50')).status).toBe(429);
   });
 
-  it('ignores an address that the client put in front of its own', async () => {
+  it('ignores a client-supplied prefix in X-Forwarded-For', async () => {
     expect((await signInWithClaims({}, '192.0.2.99, 192.0.2.50')).status).toBe(429);
   });
 
-  it('does not limit other addresses', async () => {
+  it('does not rate-limit other IP addresses', async () => {
     expect((await signInWithClaims({}, '192.0.2.51')).status).toBe(200);
   });
 

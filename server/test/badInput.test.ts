@@ -65,7 +65,7 @@ it.each([
     true,
   ],
 ])(
-  'answers no malformed body at %s with a server error',
+  'returns no 5xx status for a malformed body at %s',
   async (route, validBody, needsMembership) => {
     const user = needsMembership ? admin : await new TestClient(server.url).signIn();
 
@@ -79,7 +79,7 @@ it.each([
   },
 );
 
-it('gives every malformed change its own result', async () => {
+it('returns one result per malformed change', async () => {
   const validChanges = [
     buildAssetCreate(buildVessel({ name: 'Name', notes: 'Notes' })),
     buildAssetUpdate(vessel, { number: 'N-1', name: 'Name', mmsi: '368999999', notes: 'Notes' }),

@@ -28,7 +28,7 @@ it('refuses an expired invite', async () => {
   });
 });
 
-it('limits a user after their failed codes', async () => {
+it('rate-limits a user after repeated invalid invite codes', async () => {
   for (let count = 0; count < MAX_FAILURE_COUNT; count += 1) await redeemCode(newcomer, 'AAAAAAAA');
 
   expect((await redeemCode(newcomer, await admin.createInviteCode('crew'))).status).toBe(429);

@@ -25,7 +25,7 @@ function changeMmsi(mmsi, minutesAgo) {
   return admin.applyChanges([buildAssetUpdate(vessel, { mmsi }, getTimeAgo(minutesAgo))]);
 }
 
-it('lets a dropped barge keep what it inherited, through its later moves', async () => {
+it('keeps the old-MMSI last known position of a barge through later tow changes', async () => {
   await admin.applyChanges([buildRelease(barge, vessel, getTimeAgo(30))]);
   await changeMmsi('368999999', 40);
 
@@ -34,7 +34,7 @@ it('lets a dropped barge keep what it inherited, through its later moves', async
   expect(await admin.findPosition(barge)).toMatchObject({ lat: 31 });
 });
 
-it('gives a late drop from before the change the position under the old MMSI', async () => {
+it('uses old-MMSI reports for a late-arriving release dated before the MMSI change', async () => {
   await changeMmsi('368999999', 20);
 
   await admin.applyChanges([buildRelease(barge, vessel, getTimeAgo(30))]);
@@ -42,7 +42,7 @@ it('gives a late drop from before the change the position under the old MMSI', a
   expect(await admin.findPosition(barge)).toMatchObject({ lat: 31 });
 });
 
-it('gives a drop from after the change no position under the old MMSI', async () => {
+it('ignores old-MMSI reports for a release after the MMSI change', async () => {
   await changeMmsi('368999999', 20);
 
   await admin.applyChanges([buildRelease(barge, vessel, getTimeAgo(10))]);

@@ -25,7 +25,7 @@ async function countBlockedQueries() {
   return rowCount;
 }
 
-it('serves from the build', async () => {
+it('serves requests from the production bundle', async () => {
   execSync('npm run build');
   const server = await startServerProcess(dependencies.settings, {
     nodeArguments: ['server/dist/main.cjs'],
@@ -72,7 +72,7 @@ it('finishes the request in flight on SIGTERM, and exits with 0', async () => {
   expect(await exitCode).toBe(0);
 });
 
-describe('when PostgreSQL goes away', () => {
+describe('when PostgreSQL is unavailable', () => {
   let databaseLink, admin;
 
   beforeEach(async () => {
@@ -87,7 +87,7 @@ describe('when PostgreSQL goes away', () => {
     expect((await admin.sendRequest('GET /health')).status).toBe(503);
   });
 
-  it('serves again when PostgreSQL is back', async () => {
+  it('recovers when PostgreSQL is available again', async () => {
     await admin.sendRequest('GET /sync');
 
     databaseLink.setConnected(true);

@@ -19,7 +19,7 @@ function getTime(minute) {
   return toTimestamp(START_MS + minute * MINUTE_MS);
 }
 
-// One hour of reports, 40 days ago. Each one's latitude is its minute.
+// One hour of reports, 40 days ago. `lat` equals the minute offset from `START_MS`.
 beforeEach(async () => {
   admin = await createAdmin(server.url);
   [barge, vessel] = await admin.createAssets([buildBarge(), buildVessel()]);
@@ -59,7 +59,7 @@ it('keeps a last known position', async () => {
   expect(await listStoredMinutes()).toContain(22);
 });
 
-it('puts a drop that syncs after thinning within one track interval', async () => {
+it('uses the preceding track point for a release that arrives after thinning', async () => {
   await thinPositions(server.pool, Date.now());
 
   await admin.applyChanges([buildRelease(barge, vessel, getTime(44))]);

@@ -34,7 +34,7 @@ it('exports a barge with its tow and its position', () => {
   expect(csv).toContain(`,MV-ALTON,35.5,-90.25,${report.reported_at},`);
 });
 
-it('keeps text as text', () => {
+it('escapes cells that a spreadsheet would reinterpret', () => {
   expect(csv).toContain(`barge,"'0012","'=1+1",`);
 });
 

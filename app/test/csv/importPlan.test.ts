@@ -55,7 +55,7 @@ it('reads the 200 assets of the sample fleet', async () => {
   expect((await planImport(readFileSync('dev/sample-fleet.csv'))).newRows).toHaveLength(200);
 });
 
-it('leaves a number that is already in the fleet', async () => {
+it('skips a row whose number is already in the fleet', async () => {
   expect(
     (await planImport(CLEAN_FILE, [{ id: 'id', number: 'CBC-212' }])).existingRows,
   ).toMatchObject([{ rowNumber: 2, number: 'CBC-212' }]);
@@ -97,7 +97,7 @@ it.each([
   await expect(planImport(content)).rejects.toThrow(expectedMessage);
 });
 
-it('refuses a file that would take the fleet over its limit', async () => {
+it('refuses a file that would exceed the asset limit', async () => {
   const fleetAssets = Array.from({ length: MAX_ASSET_COUNT - 1 }, (_, index) => ({
     number: `B-${index}`,
   }));

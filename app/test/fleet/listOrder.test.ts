@@ -37,7 +37,7 @@ describe.each([
   ['freshness', ['V-2', 'V-3', 'V-4', 'V-1', 'B-9', 'B-10']],
   ['lastUpdate', ['V-3', 'V-2', 'V-4', 'V-1', 'B-9', 'B-10']],
 ])('by %s', (field, expectedNumbers) => {
-  it('sorts forwards', () => {
+  it('sorts in the default direction', () => {
     expect(listNumbers(field, false)).toEqual(expectedNumbers);
   });
 

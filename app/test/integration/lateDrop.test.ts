@@ -16,7 +16,7 @@ function getTime(hour) {
   return new Date(Date.UTC(2026, 5, 1, hour)).toISOString();
 }
 
-it('leaves a barge dropped offline at 09:00 and synced at 15:00 where the vessel was at 09:00, on every phone', async () => {
+it('uses the 09:00 vessel position on every phone for a release dated 09:00 and synced at 15:00', async () => {
   const server = await startTestServer();
   onTestFinished(() => server.stop());
   onTestFinished(() => vi.useRealTimers());

@@ -25,7 +25,7 @@ import { editAsset } from '../support/phoneActions';
 
 const STEP_COUNT = 70;
 
-/** Forwards requests, and lets `interceptReply` act before each reply, or lose it by returning true. */
+/** Forwards requests, and calls `interceptReply` before each reply. A true result drops the reply. */
 async function startProxy(targetUrl) {
   const proxy = { interceptReply: null };
   const server = createServer((request, response) => {
@@ -45,7 +45,7 @@ function makeRandomEdit(phone, random) {
   const asset = random.pickItem(entries)?.asset;
   const barge = random.pickItem(entries.filter(entry => entry.asset.type === 'barge'));
   const vessel = random.pickItem(entries.filter(entry => entry.asset.type === 'vessel'))?.asset;
-  // Few numbers, so that phones claim the same one.
+  // A small range of asset numbers causes duplicate-number conflicts between phones.
   const number = `N-${random.pickInteger(1, 6)}`;
   const edits = [
     () => phone.dispatch(createAsset(buildBarge().id, { type: 'barge', number })),
@@ -75,7 +75,7 @@ async function syncWithEvent({ phone, proxy }, method, interceptReply) {
   proxy.interceptReply = null;
 }
 
-/** Calls `interrupt` once a page has arrived and the next is on its way. */
+/** Calls `interrupt` after the first page is received, while the next request is in flight. */
 async function interruptPull(phone, interrupt) {
   phone.store.dispatch(requestSizesChanged({ pageSize: 1 }));
   const previousPull = phone.state.cache.partialPull;
@@ -85,7 +85,7 @@ async function interruptPull(phone, interrupt) {
   await sync;
 }
 
-/** Drives three phones through random edits and faults, then lets all of them sync undisturbed. */
+/** Runs random edits and faults on three phones, then syncs each of them without faults. */
 export async function runSimulation(serverUrl, seed) {
   const random = new SeededRandom(seed);
   const admin = await createAdmin(serverUrl);

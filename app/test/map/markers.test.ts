@@ -47,7 +47,7 @@ async function dropTowAnHourAgo() {
   await api.admin.applyChanges(barges.map(barge => buildRelease(barge, vessel, getTimeAgo(60))));
 }
 
-it('gives a vessel and its tow one marker with a count', async () => {
+it('groups a vessel and its tow into one marker with a count', async () => {
   await api.admin.postReports([buildReport(vessel)]);
 
   expect(await listAppearances()).toMatchObject([
@@ -55,7 +55,7 @@ it('gives a vessel and its tow one marker with a count', async () => {
   ]);
 });
 
-it('gives barges that were dropped together one hollow marker without a course', async () => {
+it('groups barges released together into one hollow marker without a course', async () => {
   await dropTowAnHourAgo();
 
   expect(await listAppearances()).toContainEqual({
@@ -90,7 +90,7 @@ it.each([
   },
 );
 
-it('shows a cluster as no fresher than its oldest member', async () => {
+it('derives the freshness of a cluster from its oldest position', async () => {
   await api.admin.postReports([
     buildReport(vessel),
     buildReport(otherVessel, { lat: 35.01, reported_at: getTimeAgo(400) }),
@@ -101,7 +101,7 @@ it('shows a cluster as no fresher than its oldest member', async () => {
   ]);
 });
 
-it('gives a matching barge in a tow its own labelled marker', async () => {
+it('creates a separate labelled marker for a towed barge that matches the search', async () => {
   await api.admin.postReports([buildReport(vessel)]);
 
   expect(await listAppearances({ query: 'b2' })).toMatchObject([

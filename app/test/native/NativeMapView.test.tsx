@@ -114,7 +114,7 @@ describe('viewport', () => {
     expect(onViewportChange).toHaveBeenLastCalledWith(HARBOR_BOUNDS);
   });
 
-  it('keeps west below east across the antimeridian', async () => {
+  it('reports west < east for bounds that cross the antimeridian', async () => {
     const onViewportChange = jest.fn();
     render(buildMap({ onViewportChange }));
     await emitMapReady();
@@ -124,7 +124,7 @@ describe('viewport', () => {
     expect(onViewportChange.mock.lastCall[0]).toMatchObject({ west: 165, east: 185 });
   });
 
-  it('keeps the viewport in the new map that a change to dark creates', async () => {
+  it('preserves the viewport when a switch to dark mode remounts the map', async () => {
     render(buildMap());
     await emitMapReady();
     emitRegionChange(HARBOR_REGION);
@@ -156,7 +156,7 @@ describe('showBounds', () => {
     expect(getMap().fitToCoordinates.mock.calls).toEqual([[HARBOR_CORNERS, { animated: true }]]);
   });
 
-  it('applies the last early call when the map is ready', async () => {
+  it('defers calls until the map is ready, and applies only the last', async () => {
     const ref = renderMapWithRef();
     ref.current.showBounds(FLEET_BOUNDS);
     ref.current.showBounds(HARBOR_BOUNDS);
@@ -257,7 +257,7 @@ describe('mini map', () => {
     expect(screen.UNSAFE_queryByType(Polyline)).toBeNull();
   });
 
-  it('leaves gestures to the screen when it is not interactive', () => {
+  it('does not capture gestures when it is not interactive', () => {
     render(buildMap({ isInteractive: false }));
 
     expect(screen.root).toHaveProp('pointerEvents', 'none');

@@ -144,7 +144,7 @@ it('is online when the server answers on a network that Android has not validate
   expect(reports.at(-1)).toBe(true);
 });
 
-it('gives a late subscriber the current state', async () => {
+it('emits the current state to a new subscriber', async () => {
   const { connectivity } = await startConnectivity(NO_NETWORK);
   const listener = jest.fn();
 

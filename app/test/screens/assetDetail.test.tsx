@@ -16,7 +16,7 @@ import { openAsset, pressControl, signInAndSync, typeText } from '../support/scr
 const api = setUpFakeApi();
 let device, vessel;
 
-// The vessel ran north from 34° to 35°. It dropped B-DROPPED at 34.9°, and picked B-TOWED up at 34.5°.
+// The vessel's latitude goes from 34° to 35°. B-TOWED is assigned at 34.5°, B-DROPPED released at 34.9°.
 beforeEach(async () => {
   const [towed, dropped] = await api.admin.createAssets([
     buildBarge({ number: 'B-TOWED', notes: 'Leaks aft' }),
@@ -54,7 +54,7 @@ it('shows a towed barge with the report of its vessel', async () => {
   }
 });
 
-it('draws the track of a barge from its pick-up on, offline too', async () => {
+it('draws the track of a barge from its assigned_at while offline', async () => {
   device.setOnline(false);
 
   await openAsset('B-TOWED');
@@ -80,7 +80,7 @@ it('links a barge and its vessel both ways', async () => {
   expect(await screen.findByRole('heading', { name: 'B-TOWED' })).toBeOnTheScreen();
 });
 
-it('says who dropped a barge and when', async () => {
+it('shows the user and the time of a release', async () => {
   await openAsset('B-DROPPED');
 
   expect(screen.getByText(/^By Test Deckhand, .* at \d+:\d\d/)).toBeOnTheScreen();
@@ -94,7 +94,7 @@ it('lists nearby barges outside the tow, in statute miles', async () => {
   );
 });
 
-it('says how many barges the deletion of a vessel drops', async () => {
+it('shows the towed barge count in the confirmation of a vessel deletion', async () => {
   await openAsset('MV-ALTON');
 
   await pressControl('Delete vessel');
@@ -102,7 +102,7 @@ it('says how many barges the deletion of a vessel drops', async () => {
   expect(await screen.findByText(/drops the 1 barge in its tow/)).toBeOnTheScreen();
 });
 
-it('deletes softly after a confirmation', async () => {
+it('soft-deletes the asset after a confirmation', async () => {
   await openAsset('MV-ALTON');
 
   await pressControl('Delete vessel');
@@ -126,7 +126,7 @@ it('leaves the tow at its last known position when its vessel is deleted offline
   );
 });
 
-it('says so when a sync deletes the open asset', async () => {
+it('shows "This asset was deleted" when a sync deletes the open asset', async () => {
   await openAsset('MV-ALTON');
   await api.admin.applyChanges([buildAssetDelete(vessel)]);
 

@@ -51,7 +51,7 @@ describe('adding an asset', () => {
     expect(listQueueKeys()).toEqual([]);
   });
 
-  it('saves on Enter and leads to Asset Detail', async () => {
+  it('navigates to Asset Detail after saving on Enter', async () => {
     await typeText('Number', 'cbc-1');
 
     await pressEnter('Number');
@@ -103,7 +103,7 @@ describe('adding an asset', () => {
     expect(await screen.findByRole('heading', { name: 'Fleet' })).toBeOnTheScreen();
   });
 
-  it('stays open with its text when the phone cannot save', async () => {
+  it('keeps the form and its values when the storage write fails', async () => {
     await typeText('Number', 'CBC-1');
     device.storage.isFull = true;
 
@@ -134,7 +134,7 @@ describe('editing an asset', () => {
     expect(api.workspace.fleet.assets.get(barge.id).name).toBe('Soy King');
   });
 
-  it('says so when a sync deletes the asset', async () => {
+  it('shows "BX-1234 was deleted" when a sync deletes the asset', async () => {
     await api.admin.applyChanges([buildAssetDelete(barge)]);
 
     device.setForeground(true);

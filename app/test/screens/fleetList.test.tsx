@@ -88,7 +88,7 @@ describe('an import', () => {
     );
   });
 
-  it('goes through the queue when it is made offline', async () => {
+  it('is queued while the device is offline', async () => {
     device.setOnline(false);
     await chooseFile(CONTENT);
     await pressControl('Import');
@@ -99,7 +99,7 @@ describe('an import', () => {
     await waitFor(() => expect(api.workspace.fleet.assetsByNumber.has('CBC-212')).toBe(true));
   });
 
-  it('adds nothing the second time', async () => {
+  it('creates no assets when the same file is imported again', async () => {
     await chooseFile(CONTENT);
     await pressControl('Import');
 
@@ -108,7 +108,7 @@ describe('an import', () => {
     expect(await screen.findByText('This file has nothing new to import.')).toBeOnTheScreen();
   });
 
-  it('says what to do with a workbook', async () => {
+  it('shows the "CSV UTF-8" instruction for a workbook file', async () => {
     await chooseFile('', 'fleet.xlsx');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/save it as “CSV UTF-8”/);

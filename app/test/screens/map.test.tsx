@@ -178,7 +178,7 @@ describe('with the fleet synced', () => {
     expect(await screen.findByRole('heading', { name: 'CBC-101' })).toBeOnTheScreen();
   });
 
-  it('keeps the list of matches closed after the quick view of the chosen one', async () => {
+  it('does not reopen the search results when the quick view closes', async () => {
     await typeText(SEARCH_LABEL, 'cbc');
     await pressControl('With MV-ALTON');
 
@@ -188,7 +188,7 @@ describe('with the fleet synced', () => {
     expect(screen.queryByText('CBC-1013')).toBeNull();
   });
 
-  it('shows an asset from its mini map in spite of an earlier search', async () => {
+  it('shows an asset opened from its mini map when an earlier search excluded it', async () => {
     await typeText(SEARCH_LABEL, 'zzz');
     await waitForMarkers([]);
     await openAsset('MV-ALTON');
@@ -198,13 +198,13 @@ describe('with the fleet synced', () => {
     await waitForMarkers([{ label: 'MV-ALTON and 1 more, stale' }]);
   });
 
-  it('says that nothing matches', async () => {
+  it('shows "No match" for a search without results', async () => {
     await typeText(SEARCH_LABEL, 'zzz');
 
     expect(await screen.findByText('No match for “zzz”')).toBeOnTheScreen();
   });
 
-  it('says that a match has no position', async () => {
+  it('labels a search result that has no position', async () => {
     await typeText(SEARCH_LABEL, 'cbc 1013');
 
     expect(await screen.findByRole('button', { name: 'CBC-1013' })).toHaveTextContent(
@@ -227,7 +227,7 @@ describe('with location denied', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
-  it('does not ask again after a restart', async () => {
+  it('does not request the permission again after a restart', async () => {
     const device = await signInAndSync(api.admin);
 
     await restartApp(device, api.url);
@@ -248,7 +248,7 @@ describe('with location allowed', () => {
     );
   });
 
-  it('goes to the user dot', async () => {
+  it('centres the map on the user location', async () => {
     await pressControl('Go to my location');
 
     expect(listMarkers()).toEqual([{ label: 'You are here', ...location }]);

@@ -42,7 +42,7 @@ it('marks AIS tracking alone as included', () => {
   expect(screen.getByRole('button', { name: 'Included' })).toHaveTextContent(/AIS tracking/);
 });
 
-it('shows the figures of the workspace under AIS tracking', async () => {
+it('shows asset and freshness counts under AIS tracking', async () => {
   await pressControl('AIS tracking');
 
   expect(screen.root).toHaveTextContent(
@@ -50,7 +50,7 @@ it('shows the figures of the workspace under AIS tracking', async () => {
   );
 });
 
-it('leads from AIS tracking to the map', async () => {
+it('navigates from AIS tracking to the map', async () => {
   await pressControl('AIS tracking');
 
   await pressControl('Open the map');
@@ -58,7 +58,7 @@ it('leads from AIS tracking to the map', async () => {
   expect(await screen.findByTestId('fleet-map')).toBeOnTheScreen();
 });
 
-it('asks for at least one module', async () => {
+it('shows a validation error when no module is selected', async () => {
   await pressControl('Ask about several modules');
 
   await pressControl('Send');
@@ -79,7 +79,7 @@ describe('a request about Billing', () => {
     await screen.findByRole('button', { name: 'Request contact' });
   }
 
-  it('says what the vendor will receive', () => {
+  it('previews the company, module and contact that are sent to the vendor', () => {
     expect(screen.root).toHaveTextContent(
       /CompanyRiver TowingModulesBillingContactoffice@example\.com/,
     );
@@ -96,7 +96,7 @@ describe('a request about Billing', () => {
     });
   });
 
-  it('can name several modules', async () => {
+  it('creates one request per selected module', async () => {
     await pressControl('Add more modules');
     await pressControl('Surveys', 'checkbox');
 

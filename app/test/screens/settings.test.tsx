@@ -31,7 +31,7 @@ describe('Members', () => {
     expect(api.database.invites.get(sharedCode)).toMatchObject({ role: 'dispatcher' });
   });
 
-  it('says why an invite failed', async () => {
+  it('shows a connection error when creating an invite fails', async () => {
     api.faults.setFault('POST /invites', { kind: 'disconnect' });
 
     await pressControl('Invite crew');

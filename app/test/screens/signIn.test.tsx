@@ -48,7 +48,7 @@ it('refuses a company name of one character', async () => {
   expect(screen.getByText('Use at least 2 characters')).toBeOnTheScreen();
 });
 
-it('leads to the map after joining with an invite code', async () => {
+it('navigates to the map after an invite code is redeemed', async () => {
   await joinWithCode(await api.admin.createInviteCode('crew'));
 
   expect(await screen.findByTestId('fleet-map')).toBeOnTheScreen();
@@ -69,7 +69,7 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
-it('says so when sign-in cannot reach the server', async () => {
+it('shows a connection error when sign-in cannot reach the server', async () => {
   api.faults.setFault('*', { kind: 'disconnect' });
 
   await signInNewUser();
@@ -96,7 +96,7 @@ it('returns to sign-in when the session ends during workspace set-up', async () 
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
 });
 
-it('tells a removed member what happened', async () => {
+it('shows a removal notice to a removed member', async () => {
   const crew = await api.admin.addMember('crew');
   const device = await signInAndSync(crew);
   await api.admin.fetchReply(`DELETE /members/${crew.member.id}`);
@@ -106,7 +106,7 @@ it('tells a removed member what happened', async () => {
   expect(await screen.findByText(/no longer a member/)).toBeOnTheScreen();
 });
 
-it('explains a build without a server address', () => {
+it('shows a configuration error when apiUrl is unset', () => {
   renderApp(new FakeDevice(null), '');
 
   expect(screen.getByText('No server address')).toBeOnTheScreen();

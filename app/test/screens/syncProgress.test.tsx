@@ -22,7 +22,7 @@ function waitForHeldRequestCount(expectedCount) {
   return waitFor(() => expect(api.faults.countHeldRequests()).toBe(expectedCount));
 }
 
-/** Lets one page through, after 4 seconds on the device's clock. */
+/** Advances the device clock by 4 seconds, then releases the held GET /sync request. */
 async function releasePage() {
   await waitForHeldRequestCount(1);
   device.clockErrorMs += 4000;
@@ -41,7 +41,7 @@ describe('a first sync of 200 assets', () => {
     await screen.findByText('0 of 200');
   });
 
-  it('raises the bar from 0% to 100% with "x of 200", and then closes', async () => {
+  it('advances the progress bar from 0% to 100% with "x of 200" before it closes', async () => {
     expect(screen.getByText('0%')).toBeOnTheScreen();
 
     for (const [fraction, percent] of [
@@ -58,7 +58,7 @@ describe('a first sync of 200 assets', () => {
     await waitUntilAbsent('100%');
   });
 
-  it('gives screen readers the value', async () => {
+  it('exposes the progress as an accessibility value', async () => {
     await releasePage();
     await screen.findByText('25%');
 
@@ -76,13 +76,13 @@ describe('a first sync of 200 assets', () => {
     await waitForHeldRequestCount(0);
   });
 
-  it('does not look empty after a cancel before the first page', async () => {
+  it('shows "Your fleet hasn’t arrived yet" after a cancel before the first page', async () => {
     await pressControl('Cancel');
 
     expect(await screen.findByText('Your fleet hasn’t arrived yet')).toBeOnTheScreen();
   });
 
-  it('goes on under a banner when it is hidden', async () => {
+  it('shows the progress in a banner after Hide', async () => {
     await pressControl('Hide');
 
     await releasePage();
@@ -90,7 +90,7 @@ describe('a first sync of 200 assets', () => {
     expect(await screen.findByText('Downloading 50 of 200')).toBeOnTheScreen();
   });
 
-  it('explains a failure and offers Retry', async () => {
+  it('shows the error message with Retry when a page request fails', async () => {
     await waitForHeldRequestCount(1);
     api.faults.setFault('GET /sync', { kind: 'refuse', code: 'internal' });
 
@@ -111,7 +111,7 @@ describe('a first sync of 200 assets', () => {
       await screen.findByText('Paused at 50 of 200');
     });
 
-    it('shows what has arrived', async () => {
+    it('lists the downloaded assets', async () => {
       await openTab('Fleet');
 
       expect(await screen.findByText('B-1')).toBeOnTheScreen();

@@ -18,7 +18,7 @@ const DESCRIPTION = 'Assign CBC-212 to MV-ALTON';
 const api = setUpFakeApi();
 let device, barge;
 
-// Two assignments wait on a phone without signal.
+// Queues two assignments while the device is offline.
 beforeEach(async () => {
   [barge] = await api.admin.createAssets([
     buildBarge({ number: 'CBC-212' }),
@@ -45,7 +45,7 @@ it('counts the waiting changes in the offline banner', async () => {
   expect(screen.getByText(/2 changes waiting/)).toBeOnTheScreen();
 });
 
-it('lists a waiting change as the user would say it', async () => {
+it('lists a queued assignment by its barge and vessel numbers', async () => {
   await pressControl('Sync');
 
   expect(screen.getByText(DESCRIPTION)).toBeOnTheScreen();
@@ -67,7 +67,7 @@ it('keeps unsent changes when the cache is cleared', async () => {
   await waitForAssignedBargeCount(2);
 });
 
-it('explains a refused change in a toast', async () => {
+it('shows a toast with the reason for a refused change', async () => {
   await api.admin.applyChanges([buildAssetDelete(barge)]);
 
   device.setOnline(true);

@@ -23,7 +23,7 @@ import {
 const api = setUpFakeApi();
 let device, barges, alton, cairo;
 
-// MV-ALTON tows 25 barges, with MV-CAIRO beside it. A-FAR was dropped a long way off.
+// MV-ALTON tows 25 barges, and MV-CAIRO is nearby. A-FAR is unassigned, at a distant position.
 beforeEach(async () => {
   [alton, cairo] = await api.admin.createAssets([
     buildVessel({ number: 'MV-ALTON' }),
@@ -127,7 +127,7 @@ describe('the Barge Number Picker', () => {
   });
 
   it('builds a tow of 25 nearby barges in 28 taps', async () => {
-    // A tall list mounts all 25 rows, in place of scrolling.
+    // A large layout height makes the list mount all 25 rows without scroll events.
     const list = await screen.findByLabelText('Assets');
     fireEvent(list, 'layout', { nativeEvent: { layout: { width: 360, height: 2000 } } });
     fireEvent(list, 'contentSizeChange', 360, 2000);
@@ -145,7 +145,7 @@ describe('the Barge Number Picker', () => {
     );
   });
 
-  it('says so before it takes a barge from another tow', async () => {
+  it('shows the current vessel of a selected barge before a reassignment', async () => {
     await pressControl('B-1', 'checkbox');
 
     await pressControl('Add 1 barge');

@@ -5,7 +5,7 @@ import { FakeDevice } from '@towboard/dev/standIns/FakeDevice';
 import { App } from '../../src/App';
 import { TestMap } from './TestMap';
 
-// The app talks to a real HTTP server here, so its updates arrive outside any `act` call.
+// The app talks to a real HTTP server here, so its state updates occur outside any `act` call.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });

@@ -110,7 +110,7 @@ describe('when the user moved to another workspace on another phone', () => {
     await phone.syncNow();
   });
 
-  it('does not send the old queue there', () => {
+  it('does not push the queue of the previous workspace', () => {
     expect(api.database.getWorkspace(dispatcher.member.workspace_id).fleet.results.size).toBe(0);
   });
 
@@ -121,7 +121,7 @@ describe('when the user moved to another workspace on another phone', () => {
   });
 });
 
-it('clears a token that outlived a reinstall', async () => {
+it('clears a keychain token left by a previous installation', async () => {
   phone.device.storage.items.clear();
 
   await phone.restartApp();

@@ -61,7 +61,7 @@ describe('after a cancel on the second page', () => {
     expect(fractions).toEqual(fractions.toSorted());
   });
 
-  it('follows the resumed pull with a new one', async () => {
+  it('starts a new pull when the resumed pull completes', async () => {
     await api.admin.applyChanges([buildAssetUpdate(barges[0], { name: 'During the pause' })]);
     await phone.restartApp();
 
@@ -71,14 +71,14 @@ describe('after a cancel on the second page', () => {
   });
 });
 
-it('grows the page while pages arrive quickly', async () => {
+it('increases the page size after fast responses', async () => {
   await phone.syncNow();
 
   const [first, second] = listPageQueries().map(query => Number(query.limit));
   expect(second).toBeGreaterThan(first);
 });
 
-it('halves the page after a timeout', async () => {
+it('halves the page size after a timeout', async () => {
   setRequestTimeout(phone, 300);
   api.faults.setFault('GET /sync', { kind: 'delay', durationMs: 2000 });
 
@@ -88,7 +88,7 @@ it('halves the page after a timeout', async () => {
   expect(listPageQueries().map(query => query.limit)).toEqual(['50', '25']);
 });
 
-it('refreshes in one request after more vessels moved than a page holds', async () => {
+it('refreshes in one request when position-only updates exceed the page size', async () => {
   await api.admin.createAssets(Array.from({ length: 80 }, () => buildVessel()));
   api.addSampleReports();
   phone = await startSyncedPhone(api.admin);

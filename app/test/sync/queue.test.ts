@@ -35,7 +35,7 @@ async function syncWithFault(fault, route = 'POST /changes') {
 describe('a rename', () => {
   beforeEach(() => editAsset(phone, barge, { name: 'New' }));
 
-  it('carries only the changed field', async () => {
+  it('sends only the changed field', async () => {
     await phone.syncNow();
 
     expect(api.listRequests('POST /changes')[0].body.changes).toEqual([
@@ -49,14 +49,14 @@ describe('a rename', () => {
     ]);
   });
 
-  it('stays applied, and no longer waits, when it is accepted', async () => {
+  it('stays applied, but is not counted as waiting, once it is accepted', async () => {
     await syncWithFault({ kind: 'disconnect' }, 'GET /sync');
 
     expect(phone.getEntry(barge).asset.name).toBe('New');
     expect(selectWaitingChanges(phone.state)).toEqual([]);
   });
 
-  it('leaves the queue when the stored cache contains it', async () => {
+  it('is dequeued once the persisted cache contains it', async () => {
     await phone.syncNow();
 
     expect(listQueue(phone)).toEqual([]);
@@ -133,7 +133,7 @@ describe('a rename', () => {
     expect(listQueue(phone)).toMatchObject([{ status: 'waiting', attempts: 1 }]);
   });
 
-  it('is not sent again during its backoff', async () => {
+  it('is not retried during its backoff', async () => {
     await syncWithFault({ kind: 'disconnect' });
 
     await phone.dispatch(runSync());
@@ -230,7 +230,7 @@ it('halves the push batch after a timeout', async () => {
   expect(api.listRequests('POST /changes')[1].body.changes).toHaveLength(2);
 });
 
-describe('behind a change that needs attention', () => {
+describe('when an earlier queued change needs attention', () => {
   const newBarge = buildBarge();
 
   function addAsset({ id, ...fields }) {
@@ -241,7 +241,7 @@ describe('behind a change that needs attention', () => {
     return syncWithFault({ kind: 'refuse', code: 'invalid' });
   }
 
-  it('an unrelated change goes ahead', async () => {
+  it('sends an independent change', async () => {
     await addAsset(newBarge);
     await failQueuedChange();
 
@@ -275,7 +275,7 @@ describe('behind a change that needs attention', () => {
       await phone.syncNow();
     });
 
-    it('waits', () => {
+    it('is not sent', () => {
       expect(listQueue(phone)).toMatchObject([
         { status: 'needs_attention' },
         { status: 'waiting', attempts: 0 },

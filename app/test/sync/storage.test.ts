@@ -45,7 +45,7 @@ it('reports a failed cache write', async () => {
   expect(selectBannerContent(phone.state).title).toBe('Can’t save to this phone');
 });
 
-it('stores what a failed write missed once there is space', async () => {
+it('persists the rows of a failed write on the next successful write', async () => {
   await api.admin.createAssets([buildBarge()]);
   phone.device.storage.isFull = true;
   await phone.syncNow();

@@ -68,7 +68,7 @@ it('dates an edit after the cached updated_at when the device clock is behind', 
   expect(api.workspace.fleet.assets.get(vessel.id).name).toBe('Second');
 });
 
-it('dates a drop after the assignment that the user saw', async () => {
+it('dates a release after the cached assigned_at', async () => {
   phone.device.clockErrorMs = -HOUR_MS;
 
   await phone.dispatch(dropBarges([phone.getEntry(barge)], vessel));
@@ -77,7 +77,7 @@ it('dates a drop after the assignment that the user saw', async () => {
   expect(phone.getEntry(barge).towingVessel).toBeNull();
 });
 
-it('does not let a misdated change of one asset affect another', async () => {
+it('ignores a future created_at queued for another asset when it dates a change', async () => {
   phone.device.clockErrorMs = DAY_MS;
   await editAsset(phone, vessel, { name: 'Misdated' });
   phone.device.clockErrorMs = 0;
@@ -87,6 +87,6 @@ it('does not let a misdated change of one asset affect another', async () => {
   expect(getLastChangeErrorMs()).toBeLessThan(MINUTE_MS);
 });
 
-it('does not shift a correct clock after a slow download', () => {
+it('keeps a clock offset of 0 after a slow response', () => {
   expect(correctClockOffset(0, 1000, 0, 19_000)).toBe(0);
 });

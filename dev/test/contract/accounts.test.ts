@@ -20,7 +20,7 @@ describeContract(backend => {
     expect(await admin.fetchReply('GET /health')).toEqual({ status: 'ok' });
   });
 
-  it('signs a new user in without a member', () => {
+  it('returns a null member when a new user signs in', () => {
     expect(newcomer.member).toBeNull();
   });
 
@@ -58,7 +58,7 @@ describeContract(backend => {
     );
   });
 
-  it('issues invite codes of 8 characters without look-alikes', async () => {
+  it('issues invite codes of 8 characters without ambiguous characters', async () => {
     expect(await admin.createInviteCode('crew')).toMatch(/^[2-9A-HJKMNP-Z]{8}$/);
   });
 
@@ -75,7 +75,7 @@ describeContract(backend => {
     });
   });
 
-  it('tells a new member the size of the fleet', async () => {
+  it('returns asset_count when an invite is redeemed', async () => {
     await admin.createAssets(buildBarges(3));
 
     const reply = await newcomer.fetchReply('POST /invites/redeem', {
@@ -119,7 +119,7 @@ describeContract(backend => {
     expect(responses.map(response => response.status).sort()).toEqual([200, 409]);
   });
 
-  it('does not let a removed admin return with their own invite', async () => {
+  it('refuses an unused invite whose creator was removed', async () => {
     const secondAdmin = await admin.addMember('admin');
     const code = await secondAdmin.createInviteCode('admin');
 
@@ -128,7 +128,7 @@ describeContract(backend => {
     expect((await secondAdmin.sendRequest('POST /invites/redeem', { code })).status).toBe(404);
   });
 
-  it('locks a removed member out', async () => {
+  it('returns not_a_member to a removed member', async () => {
     const crew = await admin.addMember('crew');
 
     await admin.fetchReply(`DELETE /members/${crew.member.id}`);
@@ -136,7 +136,7 @@ describeContract(backend => {
     expect(await crew.sendRequest('GET /sync')).toMatchObject(buildErrorReply(403, 'not_a_member'));
   });
 
-  it('keeps the last admin', async () => {
+  it('refuses to remove the last admin', async () => {
     expect(await admin.sendRequest(`DELETE /members/${admin.member.id}`)).toMatchObject(
       buildErrorReply(409, 'last_admin'),
     );
@@ -153,7 +153,7 @@ describeContract(backend => {
     expect(responses.filter(response => response.status === 204)).toHaveLength(1);
   });
 
-  it('refuses a request that is meant for another workspace', async () => {
+  it('refuses a request whose X-Workspace-Id is another workspace', async () => {
     const otherAdmin = await createAdmin(backend.url);
     const headers = { 'X-Workspace-Id': otherAdmin.member.workspace_id };
 

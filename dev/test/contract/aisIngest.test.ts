@@ -34,7 +34,7 @@ describeContract(backend => {
     expect(counts).toEqual({ stored_count: 1, ignored_count: 2, rejected_count: 3 });
   });
 
-  it('stores an NMEA line between bad ones, with any line break', async () => {
+  it('stores a valid NMEA line between malformed ones, with any line break', async () => {
     const counts = await admin.postAisBody(
       `noise\r${encodeReport()}\n\r\n${encodeReport().slice(0, -4)}\r\n`,
     );
@@ -55,7 +55,7 @@ describeContract(backend => {
     expect(await admin.postReports([report])).toMatchObject({ stored_count: 0, ignored_count: 1 });
   });
 
-  it('tells a late report from a repeat when two vessels share a time', async () => {
+  it('distinguishes a late report from a duplicate when two vessels share a reported_at', async () => {
     const [otherVessel] = await admin.createAssets([buildVessel()]);
     const [repeat, lateReport] = [vessel, otherVessel].map(each =>
       buildReport(each, { reported_at: '2026-01-01T00:00:00.250Z' }),
@@ -68,13 +68,13 @@ describeContract(backend => {
     });
   });
 
-  it('takes the last of several lines without a time', async () => {
+  it('stores the last of several NMEA lines without a timestamp', async () => {
     await admin.postAisBody([31, 33, 32].map(lat => encodeReport({ lat })).join('\n'));
 
     expect(await admin.findPosition(vessel)).toMatchObject({ lat: 32 });
   });
 
-  it('does not lose a good line to a suspect one with the same time', async () => {
+  it('prefers a valid report to a suspect one with the same timestamp', async () => {
     await admin.postAisBody(
       `${encodeReport({ lat: 31 })}\n${encodeReport({ lat: 32, sog_knots: 45 })}`,
     );
@@ -97,7 +97,7 @@ describeContract(backend => {
     expect((await admin.getPage()).tracks[0].points.map(point => point[1])).toEqual([1, 15]);
   });
 
-  it('gives a report to every workspace that has the vessel', async () => {
+  it('stores a report in every workspace that has its MMSI', async () => {
     const otherAdmin = await createAdmin(backend.url);
     const [sameVessel] = await otherAdmin.createAssets([buildVessel({ mmsi: vessel.mmsi })]);
 

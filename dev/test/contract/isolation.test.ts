@@ -27,11 +27,11 @@ describeContract(backend => {
     });
   });
 
-  it('does not repeat the result of another workspace for the same change id', async () => {
+  it('does not return the stored result of another workspace for the same change id', async () => {
     expect(await outsider.postChange(assignment)).toMatchObject({ code: 'asset_not_found' });
   });
 
-  it('does not send the moves of a vessel in another workspace', async () => {
+  it('does not send the positions of a vessel in another workspace', async () => {
     const since = (await outsider.getPage()).next_since;
 
     await owner.postReports([buildReport(vessel)]);

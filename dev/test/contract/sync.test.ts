@@ -24,7 +24,7 @@ describeContract(backend => {
     expect((await admin.getPage({ limit: 1 })).assets).toMatchObject([{ id: vessel.id }]);
   });
 
-  it('counts assets up to the total', async () => {
+  it('increases fetched with each page until it equals total', async () => {
     const first = await admin.getPage({ limit: 2 });
     const second = await admin.getPage({ limit: 2, cursor: first.cursor });
     const third = await admin.getPage({ limit: 2, cursor: second.cursor });
@@ -54,7 +54,7 @@ describeContract(backend => {
     });
   });
 
-  it('sends a vessel that only moved as its position and new track points', async () => {
+  it('sends only the position and new track points for a position-only update', async () => {
     await admin.postReports([buildReport(vessel, { lat: 32 })]);
 
     expect(await admin.getPage({ since })).toMatchObject({
@@ -65,14 +65,14 @@ describeContract(backend => {
     });
   });
 
-  it('shapes a position as the API documents it', async () => {
+  it('returns a position with the documented fields', async () => {
     const report = buildReport(vessel);
     await admin.postReports([report]);
 
     expect(await admin.findPosition(vessel)).toEqual({ ...report, asset_id: vessel.id });
   });
 
-  it('sends a changed vessel whole', async () => {
+  it('sends the full record of an edited vessel', async () => {
     await admin.applyChanges([buildAssetUpdate(vessel, { name: 'Renamed' })]);
 
     expect(await admin.getPage({ since })).toMatchObject({
@@ -97,13 +97,13 @@ describeContract(backend => {
     expect((await admin.getPage()).tracks[0].points).toHaveLength(1);
   });
 
-  it('does not draw a report of over 30 knots', async () => {
+  it('excludes a report of over 30 knots', async () => {
     await admin.postReports([buildReport(vessel, { lat: 40, sog_knots: 30.1 })]);
 
     expect(await admin.getPage({ since })).toMatchObject({ positions: [], tracks: [] });
   });
 
-  it('hides the position and the track from under an old MMSI', async () => {
+  it('omits the position and the track of a previous MMSI', async () => {
     await admin.applyChanges([buildAssetUpdate(vessel, { mmsi: '368999999' })]);
 
     expect(await admin.getPage()).toMatchObject({ positions: [], tracks: [] });
@@ -125,7 +125,7 @@ describeContract(backend => {
     expect((await admin.getPage()).total).toBe(4);
   });
 
-  it('delivers an edit behind the cursor in the next pull', async () => {
+  it('delivers an edit to an already paged asset in the next pull', async () => {
     const first = await admin.getPage({ limit: 3 });
     await admin.applyChanges([buildAssetUpdate(barges[0], { name: 'Edited' })]);
     const last = await admin.getPage({ cursor: first.cursor });
@@ -144,7 +144,7 @@ describeContract(backend => {
     ]);
   });
 
-  it('asks for a full sync when since is ahead of the workspace', async () => {
+  it('returns resync_required when since exceeds the workspace version', async () => {
     expect(await admin.sendRequest(`GET /sync?since=${since + 1}`)).toMatchObject({
       status: 409,
       data: { error: { code: 'resync_required' } },

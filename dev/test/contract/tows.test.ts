@@ -44,19 +44,19 @@ describeContract(backend => {
     ]);
   });
 
-  it('does not let a late, older move replace the present tow', async () => {
+  it('keeps the open assignment when an older assignment arrives later', async () => {
     await admin.applyChanges([buildAssignment(barge, otherVessel, getTimeAgo(6000))]);
 
     expect(await listAssignments()).toMatchObject([{ vessel_id: vessel.id, released_at: null }]);
   });
 
-  it('sends the newest assignment, with who dropped it, however old it is', async () => {
+  it('sends the newest assignment with released_by, regardless of its age', async () => {
     await admin.applyChanges([buildRelease(barge, vessel, getTimeAgo(4000))]);
 
     expect(await listAssignments()).toMatchObject([{ released_by: admin.userId }]);
   });
 
-  it('leaves a dropped barge at the last report before the drop', async () => {
+  it('positions a released barge at the last report before released_at', async () => {
     await Promise.all([reportLatitude(31, 70), reportLatitude(32, 61), reportLatitude(33, 59)]);
 
     await admin.applyChanges([buildRelease(barge, vessel, getTimeAgo(60))]);
@@ -64,7 +64,7 @@ describeContract(backend => {
     expect(await admin.findPosition(barge)).toMatchObject({ lat: 32 });
   });
 
-  it('never takes a suspect report as a last known position', async () => {
+  it('never uses a suspect report as a last known position', async () => {
     await Promise.all([reportLatitude(31, 70), reportLatitude(32, 61, { sog_knots: 31 })]);
 
     await admin.applyChanges([buildRelease(barge, vessel, getTimeAgo(60))]);
@@ -84,7 +84,7 @@ describeContract(backend => {
     );
   });
 
-  it('drops the tow where a deleted vessel was', async () => {
+  it('releases the barges of a deleted vessel at its last position', async () => {
     await reportLatitude(31, 70);
     const deletedAt = getTimeAgo(60);
 
@@ -96,7 +96,7 @@ describeContract(backend => {
     });
   });
 
-  it('accepts a move from before its vessel was deleted', async () => {
+  it('accepts an assignment dated before the deletion of its vessel', async () => {
     await admin.applyChanges([buildAssetDelete(otherVessel, getTimeAgo(60))]);
 
     expect(
@@ -150,7 +150,7 @@ describeContract(backend => {
     });
   });
 
-  it('refuses a move from after its vessel was deleted', async () => {
+  it('refuses an assignment dated after the deletion of its vessel', async () => {
     await admin.applyChanges([buildAssetDelete(otherVessel, getTimeAgo(60))]);
 
     expect(

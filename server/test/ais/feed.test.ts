@@ -94,7 +94,7 @@ it('reconnects when the feed closes the connection', async () => {
   await expect.poll(listStoredLatitudes).toEqual([31, 32]);
 });
 
-it('reconnects when the feed goes silent', async () => {
+it('reconnects after the idle timeout', async () => {
   await connectFeed({ idleTimeoutMs: 100 });
 
   await expect.poll(() => sockets.length).toBeGreaterThan(1);
@@ -110,7 +110,7 @@ it('doubles the delay between failed connections', async () => {
     .toEqual([250, 500, 1000]);
 });
 
-it('stores the reports that arrived while the database was away', async () => {
+it('stores the reports that arrived while the database was unavailable', async () => {
   const databaseLink = await connectFeedWithoutDatabase();
   sockets[0].write(encodeLine(31));
   await expect.poll(() => logLines.join('')).toContain('will be retried');
@@ -148,7 +148,7 @@ it('stores a report once when two processes receive it at different times', asyn
   expect(await listStoredLatitudes()).toEqual([31]);
 });
 
-it('hands the feed to the second process when the first stops', async () => {
+it('fails over to the second process when the first stops', async () => {
   const firstFeed = await connectFeed();
   await connectFeed();
   sockets[0].write(encodeLine(31));
