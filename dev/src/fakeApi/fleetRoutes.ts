@@ -3,6 +3,7 @@ import { Router } from 'express';
 import {
   feedbackSchema,
   filterReport,
+  isSuspectReport,
   moduleInterestSchema,
   moduleWithdrawalSchema,
   syncQuerySchema,
@@ -16,14 +17,33 @@ import { parseChangesBody } from '@towboard/server/changes/requestBody';
 import type { FakeDatabase } from './FakeDatabase';
 import { readSyncPage } from './readSyncPage';
 
-function storeParseResult(database: FakeDatabase, result: ParseResult): keyof IngestCounts {
-  if (result === 'ignored') return 'ignored_count';
-  const report = result === 'rejected' ? null : filterReport(result, Date.now());
-  if (!report) return 'rejected_count';
-  const outcomes = Array.from(database.workspaces.values(), workspace =>
-    workspace.storeReport(report),
+function ingestReports(database: FakeDatabase, results: readonly ParseResult[]): IngestCounts {
+  const candidates = results.filter(result => result !== 'ignored');
+  const reports = candidates.flatMap(result =>
+    result === 'rejected' ? [] : (filterReport(result, Date.now()) ?? []),
   );
-  return outcomes.includes(true) ? 'stored_count' : 'ignored_count';
+  // `storeReport` keeps the first report per timestamp; the server keeps the last non-suspect one.
+  reports
+    .reverse()
+    .sort(
+      (left, right) =>
+        Number(isSuspectReport(left)) - Number(isSuspectReport(right)) ||
+        left.reportedAtMs - right.reportedAtMs,
+    );
+
+  let storedCount = 0;
+  for (const report of reports) {
+    const outcomes = Array.from(database.workspaces.values(), workspace =>
+      workspace.storeReport(report),
+    );
+    if (outcomes.includes(true)) storedCount += 1;
+  }
+  const rejectedCount = candidates.length - reports.length;
+  return {
+    stored_count: storedCount,
+    ignored_count: results.length - storedCount - rejectedCount,
+    rejected_count: rejectedCount,
+  };
 }
 
 export function createFleetRouter(database: FakeDatabase): Router {
@@ -40,11 +60,7 @@ export function createFleetRouter(database: FakeDatabase): Router {
   });
 
   router.post('/ais/positions', (request, response) => {
-    const counts = { stored_count: 0, ignored_count: 0, rejected_count: 0 };
-    for (const result of parseAisBody(request.body, Date.now())) {
-      counts[storeParseResult(database, result)] += 1;
-    }
-    response.json(counts);
+    response.json(ingestReports(database, parseAisBody(request.body, Date.now())));
   });
 
   router.post('/feedback', (request, response) => {
