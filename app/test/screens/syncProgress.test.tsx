@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildBarges } from '@towboard/dev/testing/builders';
 
@@ -118,9 +118,10 @@ describe('a first sync of 200 assets', () => {
     });
 
     it('resumes at its percentage', async () => {
-      await pressControl('Resume');
+      // `pressControl` awaits the handler's promise, which is pending while GET /sync is held.
+      fireEvent.press(screen.getByRole('button', { name: 'Resume' }));
 
-      expect(screen.getByText('25%')).toBeOnTheScreen();
+      expect(await screen.findByText('25%')).toBeOnTheScreen();
     });
 
     it('finishes after Resume', async () => {
