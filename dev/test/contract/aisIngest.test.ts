@@ -1,10 +1,10 @@
 import { gzipSync } from 'node:zlib';
 
+import { HOUR_MS, MINUTE_MS, toTimestamp } from '@towboard/domain';
+
 import { encodeSentence } from '../../src/ais/encodeNmea';
 import { buildReport, buildVessel, getTimeAgo } from '../../src/testing/builders';
 import { createAdmin, TEST_INGEST_TOKEN } from '../../src/testing/TestClient';
-import { HOUR_MS, MINUTE_MS, toTimestamp } from '@towboard/domain';
-
 import { describeContract } from './backends';
 
 describeContract(backend => {
