@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeDevice } from '@towboard/dev/standIns/FakeDevice';
 import {
@@ -83,7 +83,7 @@ it('shows the fleet under the offline banner after a restart without signal', as
 
   await restartApp(device, api.url);
 
-  expect(listMarkers()).toHaveLength(1);
+  await waitFor(() => expect(listMarkers()).toHaveLength(1));
   expect(screen.getByText(/^Last sync .* at \d+:\d\d/)).toBeOnTheScreen();
 });
 
@@ -93,11 +93,13 @@ it('opens fitted to the whole fleet after a first sync of several pages', async 
 
   await signInAndSync(api.admin);
 
-  expect(
-    listMarkers()
-      .map(marker => marker.lat)
-      .sort(),
-  ).toEqual([35, 44]);
+  await waitFor(() =>
+    expect(
+      listMarkers()
+        .map(marker => marker.lat)
+        .sort(),
+    ).toEqual([35, 44]),
+  );
 });
 
 describe('after a sync brings a distant vessel', () => {
@@ -118,7 +120,7 @@ describe('after a sync brings a distant vessel', () => {
   it('fits the fleet on request', async () => {
     await pressControl('Fit the fleet');
 
-    expect(listMarkers()).toHaveLength(2);
+    await waitFor(() => expect(listMarkers()).toHaveLength(2));
   });
 
   it('filters by a count in the legend', async () => {
@@ -126,7 +128,7 @@ describe('after a sync brings a distant vessel', () => {
 
     await pressControl('Stale: 2');
 
-    expect(listMarkers()).toMatchObject([{ lat: 35 }]);
+    await waitFor(() => expect(listMarkers()).toMatchObject([{ lat: 35 }]));
   });
 });
 
@@ -140,11 +142,13 @@ it('zooms in on a cluster when it is tapped', async () => {
 
   await pressControl('3 assets, oldest stale');
 
-  expect(
-    listMarkers()
-      .map(marker => marker.label)
-      .sort(),
-  ).toEqual(['MV-ALTON and 1 more, stale', 'MV-CAIRO, fresh']);
+  await waitFor(() =>
+    expect(
+      listMarkers()
+        .map(marker => marker.label)
+        .sort(),
+    ).toEqual(['MV-ALTON and 1 more, stale', 'MV-CAIRO, fresh']),
+  );
 });
 
 it('lists the barges that share a last known marker', async () => {
@@ -223,7 +227,9 @@ describe('with location denied', () => {
   it('loads the map without the user dot and without an error', async () => {
     await signInAndSync(api.admin);
 
-    expect(listMarkers()).toMatchObject([{ label: 'MV-ALTON and 1 more, stale' }]);
+    await waitFor(() =>
+      expect(listMarkers()).toMatchObject([{ label: 'MV-ALTON and 1 more, stale' }]),
+    );
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
@@ -251,7 +257,7 @@ describe('with location allowed', () => {
   it('centres the map on the user location', async () => {
     await pressControl('Go to my location');
 
-    expect(listMarkers()).toEqual([{ label: 'You are here', ...location }]);
+    await waitFor(() => expect(listMarkers()).toEqual([{ label: 'You are here', ...location }]));
     expect(containsCoordinate(getMapBounds(), location)).toBe(true);
   });
 

@@ -5,8 +5,8 @@ import { buildBarge } from '@towboard/dev/testing/builders';
 
 import { TableStore } from '../../src/data/storage/TableStore';
 
-async function loadRows(storage, formatVersion = 1) {
-  const state = await new TableStore(storage, 'test', formatVersion).loadState();
+async function loadRows(storage, migrations = []) {
+  const state = await new TableStore(storage, 'test', migrations).loadState();
   return state.tables.rows;
 }
 
@@ -17,16 +17,44 @@ it('keeps every entry readable at ten times the largest fleet, with the longest 
     Array.from({ length: 52_200 }, (_, index) => [`${asset.id}${index}`, asset]),
   );
 
-  await new TableStore(storage, 'test', 1).saveState({ tables: { rows } });
+  await new TableStore(storage, 'test', []).saveState({ tables: { rows } });
 
   expect((await loadRows(storage)).size).toBe(rows.size);
 });
 
-it('refuses to load another format version', async () => {
-  const storage = new MemoryStorage();
-  await new TableStore(storage, 'test', 2).saveState({ tables: { rows: new Map() } });
+function appendSuffix(suffix) {
+  return ({ tables }) => ({ tables: { rows: new Map([['id', tables.rows.get('id') + suffix]]) } });
+}
 
-  await expect(loadRows(storage, 1)).rejects.toThrow('format 2');
+async function saveRow(migrations) {
+  const storage = new MemoryStorage();
+  await new TableStore(storage, 'test', migrations).saveState({
+    tables: { rows: new Map([['id', 'value']]) },
+  });
+  return storage;
+}
+
+it('refuses to load a newer format version', async () => {
+  const storage = await saveRow([appendSuffix('-2')]);
+
+  await expect(loadRows(storage)).rejects.toThrow('format 2');
+});
+
+it('applies only the migrations after the stored format version, in order', async () => {
+  const migrations = ['-2', '-3', '-4'].map(appendSuffix);
+  const storage = await saveRow(migrations.slice(0, 1));
+
+  expect((await loadRows(storage, migrations)).get('id')).toBe('value-3-4');
+});
+
+it('stores migrated rows with the next save', async () => {
+  const migrations = [appendSuffix('-2')];
+  const storage = await saveRow([]);
+  const store = new TableStore(storage, 'test', migrations);
+
+  await store.saveState(await store.loadState());
+
+  expect((await loadRows(storage, migrations)).get('id')).toBe('value-2');
 });
 
 it('loads the rows in order after any sequence of additions and removals', async () => {
@@ -37,7 +65,7 @@ it('loads the rows in order after any sequence of additions and removals', async
   });
   const property = fc.asyncProperty(fc.array(editArbitrary, { minLength: 1 }), async edits => {
     const storage = new MemoryStorage();
-    const store = new TableStore(storage, 'test', 1);
+    const store = new TableStore(storage, 'test', []);
     const rows = [];
     for (const [editIndex, { start, removedCount, addedCount }] of edits.entries()) {
       rows.splice(start, removedCount);

@@ -46,7 +46,8 @@ export class FaultInjector {
       const route = `${request.method} ${request.path}`;
       this.requests.push({ route, query: request.query, body: request.body });
       const fault = this.faultsByRoute.get(route) ?? this.faultsByRoute.get('*');
-      switch (fault?.kind) {
+      if (!fault) return next();
+      switch (fault.kind) {
         case 'refuse':
           throw new ApiError(fault.code, 'Refused by the fake API');
         case 'disconnect':

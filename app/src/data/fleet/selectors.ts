@@ -1,4 +1,10 @@
-import { type Asset, DEFAULT_STALE_MINUTES, type Freshness, groupByKey } from '@towboard/domain';
+import {
+  type Asset,
+  DEFAULT_STALE_MINUTES,
+  type Freshness,
+  groupByKey,
+  type Position,
+} from '@towboard/domain';
 
 import type { CacheTables } from '../cache/tables';
 import { selectNow } from '../clock/slice';
@@ -10,7 +16,12 @@ import {
   applyQueueToAssignments,
   applyQueueToLastKnownPositions,
 } from './applyQueue';
-import { buildFleetEntries, type FleetEntry, sortAssetsByNumber } from './entries';
+import {
+  buildFleetEntries,
+  type FleetEntry,
+  getPositionSourceId,
+  sortAssetsByNumber,
+} from './entries';
 import { buildVesselGroups, getGroupFreshness, partitionEntries } from './groups';
 
 export type PositionStatus = Freshness | 'unknown';
@@ -124,3 +135,11 @@ export const selectTypeCounts = createAppSelector([selectEntries], entries => {
   }
   return counts;
 });
+
+/** Where `barges` stay if they leave their tows now: their vessels' cached positions. */
+export function getReleasePositions(state: RootState, barges: readonly FleetEntry[]): Position[] {
+  return barges.flatMap(barge => {
+    const position = selectVesselPositions(state).get(getPositionSourceId(barge));
+    return position ? { ...position, asset_id: barge.asset.id } : [];
+  });
+}

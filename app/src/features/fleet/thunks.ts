@@ -5,12 +5,11 @@ import {
   EDITABLE_ASSET_FIELDS,
 } from '@towboard/domain';
 
-import { selectTow } from '../../data/fleet/selectors';
+import { getReleasePositions, selectTow } from '../../data/fleet/selectors';
 import { getIdentifierKeys } from '../../data/queue/dependencies';
 import { enqueueChanges } from '../../data/queue/thunks';
 import type { ChangeDraft } from '../../data/queue/types';
 import type { AppThunk } from '../../data/types';
-import { getReleasePositions } from '../tows/thunks';
 
 /** The fields that differ from `original`. An empty text and a missing value are the same. */
 function getChangedFields(fields: AssetFields, original: Partial<Asset>): AssetEdit {

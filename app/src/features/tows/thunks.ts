@@ -1,20 +1,12 @@
 import { v7 as generateUuid } from 'uuid';
 
-import type { Asset, Position } from '@towboard/domain';
+import type { Asset } from '@towboard/domain';
 
-import { type FleetEntry, getPositionSourceId } from '../../data/fleet/entries';
-import { selectVesselPositions } from '../../data/fleet/selectors';
+import type { FleetEntry } from '../../data/fleet/entries';
+import { getReleasePositions } from '../../data/fleet/selectors';
 import { enqueueChanges } from '../../data/queue/thunks';
 import type { ChangeDraft } from '../../data/queue/types';
-import type { AppThunk, RootState } from '../../data/types';
-
-/** Where `barges` stay if they leave their tows now: their vessels' cached positions. */
-export function getReleasePositions(state: RootState, barges: readonly FleetEntry[]): Position[] {
-  return barges.flatMap(barge => {
-    const position = selectVesselPositions(state).get(getPositionSourceId(barge));
-    return position ? { ...position, asset_id: barge.asset.id } : [];
-  });
-}
+import type { AppThunk } from '../../data/types';
 
 /** Picks `barges` up, or transfers them from their present tows. */
 export function assignBarges(
