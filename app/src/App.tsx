@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal, ThemeProvider } from 'react-native-paper';
@@ -10,7 +10,7 @@ import { Hero } from './components/Hero';
 import { ScreenLayout } from './components/ScreenLayout';
 import { Toast } from './components/Toast';
 import { startClock } from './data/clock/slice';
-import { createStore } from './data/store';
+import type { AppStore } from './data/store';
 import { startSyncScheduler } from './data/sync/scheduler';
 import { SyncOverlay } from './features/sync/components/SyncOverlay';
 import { PaletteContext } from './hooks/usePalette';
@@ -23,10 +23,10 @@ const API_URL_PATTERN = /^https?:\/\/[^\s/]\S*$/;
 
 interface Props {
   services: Services;
+  store: AppStore;
 }
 
-function ConnectedApp({ services }: Props): ReactElement {
-  const [store] = useState(() => createStore(services));
+function ConnectedApp({ services, store }: Props): ReactElement {
   useEffect(() => store.dispatch(startClock()), [store]);
   useEffect(() => store.dispatch(startSyncScheduler()), [store]);
 
@@ -57,7 +57,7 @@ function MissingApiUrlScreen(): ReactElement {
   );
 }
 
-export function App({ services }: Props): ReactElement {
+export function App({ services, store }: Props): ReactElement {
   const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
   const paperTheme = useMemo(() => createPaperTheme(palette), [palette]);
   return (
@@ -67,7 +67,7 @@ export function App({ services }: Props): ReactElement {
           <StatusBar barStyle={paperTheme.dark ? 'light-content' : 'dark-content'} />
           <PaletteContext value={palette}>
             {API_URL_PATTERN.test(services.apiUrl) ? (
-              <ConnectedApp services={services} />
+              <ConnectedApp services={services} store={store} />
             ) : (
               <MissingApiUrlScreen />
             )}

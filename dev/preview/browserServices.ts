@@ -9,12 +9,14 @@ import type {
   Sharing,
   Unsubscribe,
 } from '@towboard/app/services/types';
+import { MINUTE_MS } from '@towboard/domain';
 
 import { requestAuthorization } from './browserSignIn';
 import { PreviewMap } from './PreviewMap';
 
 const API_URL = `${location.origin}/api`;
 const REACHABILITY_INTERVAL_MS = 5000;
+const BACKGROUND_INTERVAL_MS = 15 * MINUTE_MS;
 
 function addListener(target: EventTarget, eventName: string, listener: () => void): Unsubscribe {
   target.addEventListener(eventName, listener);
@@ -95,10 +97,14 @@ export function createBrowserServices(): Services {
     initialWindowMetrics: null,
     MapView: PreviewMap,
     storage,
-    tokenStore: {
-      getToken: async () => localStorage.getItem('token'),
-      setToken: async token => localStorage.setItem('token', token),
-      clearToken: async () => localStorage.removeItem('token'),
+    secretStore: {
+      getSecret: async name => localStorage.getItem(name),
+      setSecret: async (name, value) => localStorage.setItem(name, value),
+      deleteSecret: async name => localStorage.removeItem(name),
+    },
+    backgroundScheduler: {
+      registerTask: task =>
+        void setInterval(() => document.hidden && task(), BACKGROUND_INTERVAL_MS),
     },
     connectivity: createConnectivity(),
     lifecycle: {

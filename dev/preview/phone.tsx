@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { TextInput } from 'react-native';
 
 import { App } from '@towboard/app/App';
+import { createStore } from '@towboard/app/data/store';
 
 import { createBrowserServices } from './browserServices';
 
@@ -12,4 +13,5 @@ Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentl
 
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('phone.html has no element with the id "root"');
-createRoot(rootElement).render(<App services={createBrowserServices()} />);
+const services = createBrowserServices();
+createRoot(rootElement).render(<App services={services} store={createStore(services)} />);

@@ -24,6 +24,10 @@ interface Direction {
   busyUntilMs: number;
 }
 
+async function sleepUntil(timeMs: number): Promise<void> {
+  if (timeMs > performance.now()) await sleep(timeMs - performance.now());
+}
+
 /** A TCP proxy with limited bandwidth and added latency. It models no handshake and no packet loss. */
 export async function startLink(targetUrl: string, initialProfile = UNLIMITED_LINK): Promise<Link> {
   const { hostname, port } = new URL(targetUrl);
@@ -34,24 +38,37 @@ export async function startLink(targetUrl: string, initialProfile = UNLIMITED_LI
   let byteCount = 0;
 
   function forwardData(source: Socket, destination: Socket, direction: Direction): void {
+    let transmission = Promise.resolve();
     let delivery = Promise.resolve();
+
+    // A segment takes bandwidth only once the previous one is sent, so an aborted reply frees the link.
+    async function transmitSegment(segment: Buffer, readyAtMs: number): Promise<void> {
+      if (destination.destroyed) return;
+      direction.busyUntilMs =
+        Math.max(direction.busyUntilMs, readyAtMs) +
+        (segment.length * 8) / profile.kilobitsPerSecond;
+      const sentAtMs = direction.busyUntilMs;
+      delivery = delivery.then(async () => {
+        await sleepUntil(sentAtMs + profile.roundTripMs / 2);
+        if (destination.destroyed) return;
+        byteCount += segment.length;
+        destination.write(segment);
+      });
+      await sleepUntil(sentAtMs);
+    }
+
     source.on('data', data => {
-      const { kilobitsPerSecond, roundTripMs } = profile;
+      const readyAtMs = performance.now();
       for (let offset = 0; offset < data.length; offset += SEGMENT_BYTE_COUNT) {
         const segment = data.subarray(offset, offset + SEGMENT_BYTE_COUNT);
-        direction.busyUntilMs =
-          Math.max(direction.busyUntilMs, performance.now()) +
-          (segment.length * 8) / kilobitsPerSecond;
-        const arrivalMs = direction.busyUntilMs + roundTripMs / 2;
-        delivery = delivery.then(async () => {
-          if (destination.destroyed) return;
-          if (arrivalMs > performance.now()) await sleep(arrivalMs - performance.now());
-          byteCount += segment.length;
-          destination.write(segment);
-        });
+        transmission = transmission.then(() => transmitSegment(segment, readyAtMs));
       }
     });
-    source.on('close', () => void delivery.then(() => destination.destroySoon()));
+    source.on('close', async () => {
+      await transmission;
+      await delivery;
+      destination.destroySoon();
+    });
     source.on('error', () => destination.destroy());
   }
 

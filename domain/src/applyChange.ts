@@ -1,6 +1,6 @@
 import { applyAssetChange } from './assetChanges';
 import { buildRefusal, type Change, type ChangeResult, getRequiredPermission } from './changes';
-import type { FleetState, Refusal } from './fleetState';
+import type { FleetState, Outcome } from './fleetState';
 import { hasPermission } from './permissions';
 import { toTimestamp } from './time';
 import { applyTowChange } from './towChanges';
@@ -14,7 +14,7 @@ function replaceFutureTime(state: FleetState, change: Change, nowMs: number): Ch
   return { ...change, created_at: toTimestamp(state.lastSubstitutedTimeMs) };
 }
 
-function executeChange(state: FleetState, change: Change, member: Member): Refusal {
+function executeChange(state: FleetState, change: Change, member: Member): Outcome {
   if (!hasPermission(member.role, getRequiredPermission(change))) {
     return { code: 'forbidden', message: 'Your role does not allow this' };
   }
@@ -38,10 +38,10 @@ export function applyChange(
 ): ChangeResult {
   const storedResult = state.results.get(change.id);
   if (storedResult) return storedResult;
-  const refusal = executeChange(state, replaceFutureTime(state, change, nowMs), member);
-  const result = refusal
-    ? buildRefusal(change.id, refusal.code, refusal.message)
-    : { id: change.id, status: 200 };
+  const outcome = executeChange(state, replaceFutureTime(state, change, nowMs), member);
+  const result = outcome.code
+    ? buildRefusal(change.id, outcome.code, outcome.message)
+    : { id: change.id, status: 200, ...outcome };
   state.results.set(change.id, result);
   return result;
 }

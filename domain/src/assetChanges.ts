@@ -10,14 +10,16 @@ import {
   getMmsiError,
   MAX_ASSET_COUNT,
 } from './assets';
+import { mergeFieldEdit } from './fieldEdits';
 import {
+  APPLIED,
   ASSET_NOT_FOUND,
   type FleetState,
   ID_IN_USE,
+  type Outcome,
   putAsset,
   type Refusal,
   refuseDeletedAsset,
-  SUPERSEDED,
 } from './fleetState';
 import { formatCount } from './formatting';
 import { endVesselAssignments } from './towChanges';
@@ -41,7 +43,7 @@ export const assetChangeSchema = z.discriminatedUnion('op', [
 
 export type AssetChange<Op = string> = Extract<z.infer<typeof assetChangeSchema>, { op: Op }>;
 
-function findDuplicate(state: FleetState, asset: Asset): Refusal {
+function findDuplicate(state: FleetState, asset: Asset): Refusal | null {
   const numberOwner = state.assetsByNumber.get(asset.number);
   if (numberOwner && numberOwner.id !== asset.id) {
     return { code: 'duplicate_number', message: describeDuplicate('number', numberOwner) };
@@ -53,7 +55,7 @@ function findDuplicate(state: FleetState, asset: Asset): Refusal {
   return null;
 }
 
-function createAsset(state: FleetState, change: AssetChange<'create'>): Refusal {
+function createAsset(state: FleetState, change: AssetChange<'create'>): Outcome {
   if (state.usedIds.has(change.payload.id)) return ID_IN_USE;
   const asset = buildAsset(change.payload, change.created_at);
   const duplicate = findDuplicate(state, asset);
@@ -65,11 +67,10 @@ function createAsset(state: FleetState, change: AssetChange<'create'>): Refusal 
   putAsset(state, { ...asset, created_at: change.created_at, field_times: {} });
   state.usedIds.add(asset.id);
   state.assetCount += 1;
-  return null;
+  return APPLIED;
 }
 
-/** Last write wins for each field, so a rename never erases a note that was written offline. */
-function updateAsset(state: FleetState, change: AssetChange<'update'>): Refusal {
+function updateAsset(state: FleetState, change: AssetChange<'update'>): Outcome {
   const { payload, created_at: editedAt } = change;
   const asset = state.assets.get(payload.id);
   if (!asset) return ASSET_NOT_FOUND;
@@ -80,36 +81,25 @@ function updateAsset(state: FleetState, change: AssetChange<'update'>): Refusal 
   const mmsiError = getMmsiError({ ...asset, ...payload });
   if (mmsiError) return { code: 'invalid', message: `payload.mmsi: ${mmsiError}` };
 
-  const editedFields = EDITABLE_ASSET_FIELDS.filter(field => payload[field] !== undefined);
-  if (editedFields.length === 0) return { code: 'invalid', message: 'payload: No field to change' };
-  const winningFields = editedFields.filter(
-    field => editedAt >= (asset.field_times[field] ?? asset.created_at),
-  );
-  if (winningFields.length === 0) return SUPERSEDED;
-
-  const updated = { ...asset, field_times: { ...asset.field_times } };
-  for (const field of winningFields) {
-    Object.assign(updated, { [field]: payload[field] });
-    updated.field_times[field] = editedAt;
-  }
-  if (editedAt > updated.updated_at) updated.updated_at = editedAt;
+  const { updated, outcome } = mergeFieldEdit(asset, EDITABLE_ASSET_FIELDS, payload, editedAt);
+  if (outcome.code) return outcome;
   const duplicate = findDuplicate(state, updated);
   if (duplicate) return duplicate;
   putAsset(state, updated);
-  return null;
+  return outcome;
 }
 
-function deleteAsset(state: FleetState, change: AssetChange<'delete'>): Refusal {
+function deleteAsset(state: FleetState, change: AssetChange<'delete'>): Outcome {
   const asset = state.assets.get(change.payload.id);
   if (!asset) return ASSET_NOT_FOUND;
   if (asset.deleted_at) return refuseDeletedAsset(asset);
   putAsset(state, { ...asset, deleted_at: change.created_at });
   state.assetCount -= 1;
   endVesselAssignments(state, asset.id);
-  return null;
+  return APPLIED;
 }
 
-export function applyAssetChange(state: FleetState, change: AssetChange): Refusal {
+export function applyAssetChange(state: FleetState, change: AssetChange): Outcome {
   switch (change.op) {
     case 'create':
       return createAsset(state, change);

@@ -23,6 +23,8 @@ export interface ChangeResult {
   status: number;
   code?: ErrorCode;
   message?: string;
+  /** The fields of an accepted update that lost to a newer write. */
+  superseded_fields?: string[];
 }
 
 export interface ChangesReply {

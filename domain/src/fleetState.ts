@@ -1,14 +1,11 @@
 import type { ErrorCode } from './api';
 import type { Asset, EditableAssetField } from './assets';
 import type { ChangeResult } from './changes';
+import type { FieldTimes } from './fieldEdits';
 import type { Timestamp } from './time';
 import type { TowHistory } from './tows';
 
-export interface StoredAsset extends Asset {
-  created_at: Timestamp;
-  /** When each field was last written. A field without an entry dates from `created_at`. */
-  field_times: Partial<Record<EditableAssetField, Timestamp>>;
-}
+export type StoredAsset = Asset & FieldTimes<EditableAssetField>;
 
 /**
  * The records of one workspace that `applyChange` reads and mutates. It can be a subset: the
@@ -30,8 +27,14 @@ export interface FleetState {
   results: Map<string, ChangeResult>;
 }
 
-/** Null means that the change was applied. */
-export type Refusal = { code: ErrorCode; message: string } | null;
+export interface Refusal {
+  code: ErrorCode;
+  message: string;
+}
+
+export type Outcome = Refusal | { code?: never; superseded_fields?: string[] };
+
+export const APPLIED: Outcome = {};
 
 export const ASSET_NOT_FOUND: Refusal = {
   code: 'asset_not_found',

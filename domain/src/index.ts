@@ -6,6 +6,7 @@ export * from './changes';
 export * from './collections';
 export * from './csv';
 export * from './feedback';
+export * from './fieldEdits';
 export * from './fleetState';
 export * from './formatting';
 export * from './freshness';

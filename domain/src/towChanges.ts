@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import {
+  APPLIED,
   ASSET_NOT_FOUND,
   type FleetState,
   ID_IN_USE,
-  type Refusal,
+  type Outcome,
   refuseDeletedAsset,
 } from './fleetState';
 import { resolveAssignments, type TowHistory } from './tows';
@@ -41,7 +42,7 @@ export function endVesselAssignments(state: FleetState, vesselId: string): void 
   }
 }
 
-export function applyTowChange(state: FleetState, change: TowChange, userId: string): Refusal {
+export function applyTowChange(state: FleetState, change: TowChange, userId: string): Outcome {
   const movedAt = change.created_at;
   const barge = state.assets.get(change.payload.barge_id);
   const vessel = state.assets.get(change.payload.vessel_id);
@@ -56,11 +57,11 @@ export function applyTowChange(state: FleetState, change: TowChange, userId: str
   if (change.entity === 'tow_release') {
     const release = { vessel_id: vessel.id, released_at: movedAt, released_by: userId };
     putTowHistory(state, barge.id, { assignments, releases: [...releases, release] });
-    return null;
+    return APPLIED;
   }
   if (state.usedIds.has(change.payload.id)) return ID_IN_USE;
   state.usedIds.add(change.payload.id);
   const assignment = { ...change.payload, assigned_by: userId, assigned_at: movedAt };
   putTowHistory(state, barge.id, { assignments: [...assignments, assignment], releases });
-  return null;
+  return APPLIED;
 }

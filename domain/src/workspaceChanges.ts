@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type FleetState, type Refusal, SUPERSEDED } from './fleetState';
+import { APPLIED, type FleetState, type Outcome, SUPERSEDED } from './fleetState';
 import { changeEnvelopeSchema } from './validation';
 import { staleMinutesSchema } from './workspaces';
 
@@ -12,9 +12,9 @@ export const workspaceChangeSchema = changeEnvelopeSchema.extend({
 
 export type WorkspaceChange = z.infer<typeof workspaceChangeSchema>;
 
-export function applyWorkspaceChange(state: FleetState, change: WorkspaceChange): Refusal {
+export function applyWorkspaceChange(state: FleetState, change: WorkspaceChange): Outcome {
   if (change.created_at < (state.staleMinutesUpdatedAt ?? '')) return SUPERSEDED;
   state.staleMinutes = change.payload.stale_minutes;
   state.staleMinutesUpdatedAt = change.created_at;
-  return null;
+  return APPLIED;
 }

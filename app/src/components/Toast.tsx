@@ -6,11 +6,12 @@ import { selectIsFormOpen, toastDismissed } from '../data/overlays/slice';
 import { selectMember } from '../data/session/selectors';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { TAB_BAR_HEIGHT } from '../theme';
+import { AppText } from './AppText';
 
 /** Has no timeout, because a sync can discard a change while the user is not looking at the screen. */
 export function Toast(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const message = useAppSelector(state => state.overlays.toasts[0]);
+  const message = useAppSelector(state => state.overlays.toast?.message);
   const isFormOpen = useAppSelector(selectIsFormOpen);
   const isMember = useAppSelector(state => selectMember(state) !== null);
   if (!message || isFormOpen || !isMember) return null;
@@ -20,10 +21,12 @@ export function Toast(): ReactElement | null {
       visible
       duration={Infinity}
       action={{ label: 'OK' }}
-      onDismiss={() => dispatch(toastDismissed(message))}
+      onDismiss={() => dispatch(toastDismissed())}
       wrapperStyle={styles.wrapper}
     >
-      {message}
+      <AppText variant="small" color="surface" numberOfLines={2}>
+        {message}
+      </AppText>
     </Snackbar>
   );
 }

@@ -1,4 +1,4 @@
-import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware, isAnyOf, type Store } from '@reduxjs/toolkit';
 import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 
 import type { Services } from '../services/types';
@@ -6,14 +6,14 @@ import { REQUEST_TIMEOUT_MS } from './api/client';
 import { createCachePersistConfig } from './cache/persistence';
 import { cacheReducer } from './cache/slice';
 import { clockSlice } from './clock/slice';
-import { createToastPersistConfig } from './overlays/persistence';
 import { overlaysSlice } from './overlays/slice';
 import { QueueStorage } from './queue/QueueStorage';
 import { queueReducer } from './queue/slice';
-import { sessionSlice } from './session/slice';
+import { queueLoadFailed, sessionSlice, signedIn, signedOut } from './session/slice';
 import { restoreSession } from './session/thunks';
 import { cacheSaved, cacheSaveFailed, syncSlice } from './sync/slice';
 import { SyncRunner } from './sync/SyncRunner';
+import { runBackgroundSync } from './sync/thunks';
 import type { AppDispatch, RootState, ThunkContext } from './types';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -28,28 +28,25 @@ export function createStore(services: Services): AppStore {
     syncRunner: new SyncRunner(),
     startListening: listenerMiddleware.startListening,
     flushCache: () => persistor.flush(),
+    deleteStoredCache: () => persistor.purge(),
   };
-
-  function reportSaveFailure(): void {
-    store.dispatch(cacheSaveFailed());
-  }
 
   const cachePersistConfig = createCachePersistConfig(services.storage, {
     onSaved(savedCache) {
       store.dispatch(cacheSaved(savedCache));
     },
-    onSaveFailed: reportSaveFailure,
+    onSaveFailed() {
+      store.dispatch(cacheSaveFailed());
+    },
   });
   const persistedCacheReducer = persistReducer(cachePersistConfig, cacheReducer);
-  const toastPersistConfig = createToastPersistConfig(services.storage, reportSaveFailure);
-  const persistedOverlaysReducer = persistReducer(toastPersistConfig, overlaysSlice.reducer);
 
   const store = configureStore({
     reducer: {
       session: sessionSlice.reducer,
       cache: persistedCacheReducer,
       clock: clockSlice.reducer,
-      overlays: persistedOverlaysReducer,
+      overlays: overlaysSlice.reducer,
       queue: queueReducer,
       sync: syncSlice.reducer,
     },
@@ -62,5 +59,15 @@ export function createStore(services: Services): AppStore {
       }).prepend(listenerMiddleware.middleware),
   });
   const persistor: Persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
+  const sessionRestored = new Promise<void>(resolve => {
+    listenerMiddleware.startListening({
+      matcher: isAnyOf(signedIn, signedOut, queueLoadFailed),
+      effect: () => resolve(),
+    });
+  });
+  services.backgroundScheduler.registerTask(async () => {
+    await sessionRestored;
+    await store.dispatch(runBackgroundSync());
+  });
   return store;
 }

@@ -10,7 +10,7 @@ import type { CacheState } from './cache/slice';
 import type { ClockState } from './clock/slice';
 import type { OverlaysState } from './overlays/slice';
 import type { QueueStorage } from './queue/QueueStorage';
-import type { Queue } from './queue/types';
+import type { QueueState } from './queue/types';
 import type { SessionState } from './session/slice';
 import type { SyncState } from './sync/slice';
 import type { SyncRunner } from './sync/SyncRunner';
@@ -20,7 +20,7 @@ export interface RootState {
   cache: CacheState;
   clock: ClockState;
   overlays: OverlaysState;
-  queue: Queue;
+  queue: QueueState;
   sync: SyncState;
 }
 
@@ -32,6 +32,7 @@ export interface ThunkContext {
   startListening: ListenerMiddlewareInstance['startListening'];
   /** Resolves when the cache is stored, or when the failure is in the sync state. */
   flushCache: () => Promise<void>;
+  deleteStoredCache: () => Promise<void>;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;

@@ -84,7 +84,9 @@ function getTabOptions(
 export function TabNavigator(): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const attentionCount = useAppSelector(state => selectChangesNeedingAttention(state).length);
+  const attentionCount = useAppSelector(
+    state => selectChangesNeedingAttention(state).length + state.queue.notices.size,
+  );
   return (
     <Tabs.Navigator
       screenOptions={{

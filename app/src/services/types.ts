@@ -15,10 +15,18 @@ export interface KeyValueStorage {
   removeMany(keys: string[]): Promise<void>;
 }
 
-export interface TokenStore {
-  getToken(): Promise<string | null>;
-  setToken(token: string): Promise<void>;
-  clearToken(): Promise<void>;
+export type SecretName = 'session' | 'signed-out-sessions';
+
+/** The platform's keystore. */
+export interface SecretStore {
+  getSecret(name: SecretName): Promise<string | null>;
+  setSecret(name: SecretName, value: string): Promise<void>;
+  deleteSecret(name: SecretName): Promise<void>;
+}
+
+export interface BackgroundScheduler {
+  /** Asks the system to run `task` periodically in the background. Call it once, at start. */
+  registerTask(task: () => Promise<void>): void;
 }
 
 export interface Connectivity {
@@ -86,7 +94,8 @@ export interface Services {
   initialWindowMetrics: Metrics | null;
   MapView: ComponentType<MapViewProps>;
   storage: KeyValueStorage;
-  tokenStore: TokenStore;
+  secretStore: SecretStore;
+  backgroundScheduler: BackgroundScheduler;
   connectivity: Connectivity;
   lifecycle: AppLifecycle;
   location: LocationService;

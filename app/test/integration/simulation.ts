@@ -105,7 +105,7 @@ export async function runSimulation(serverUrl, seed) {
 
   async function recordEdit(phone) {
     await makeRandomEdit(phone, random);
-    for (const [id, { change }] of phone.state.queue) changes.set(id, change);
+    for (const [id, { change }] of phone.state.queue.changes) changes.set(id, change);
   }
 
   async function postRandomReport() {

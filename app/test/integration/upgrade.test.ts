@@ -15,6 +15,7 @@ import { getEntryLocation } from '../../src/data/fleet/entries';
 import { selectStaleMinutes, selectVesselPositions } from '../../src/data/fleet/selectors';
 import { selectUnsentChanges } from '../../src/data/queue/selectors';
 import { retryChanges } from '../../src/data/queue/thunks';
+import { listNotices } from '../support/phoneActions';
 
 /** Barge number, towing vessel and latitude, with the queue applied. */
 const EXPECTED_BARGES = [
@@ -106,8 +107,8 @@ describe('opening the storage of release 1.0.0 offline', () => {
     expect(selectNow(phone.state)).toBe(Date.now() + 7 * MINUTE_MS);
   });
 
-  it('keeps the unread toast', () => {
-    expect(phone.state.overlays.toasts[0]).toContain('“Add barge B-SECOND-PAGE” was discarded');
+  it('keeps the unread toast as a notice', () => {
+    expect(listNotices(phone)[0].reason).toContain('“Add barge B-SECOND-PAGE” was discarded');
   });
 });
 

@@ -126,11 +126,11 @@ it('leaves the tow at its last known position when its vessel is deleted offline
   );
 });
 
-it('shows "This asset was deleted" when a sync deletes the open asset', async () => {
+it('shows "This asset isn’t in the fleet" when a sync deletes the open asset', async () => {
   await openAsset('MV-ALTON');
   await api.admin.applyChanges([buildAssetDelete(vessel)]);
 
   device.setForeground(true);
 
-  expect(await screen.findByText('This asset was deleted')).toBeOnTheScreen();
+  expect(await screen.findByText('This asset isn’t in the fleet')).toBeOnTheScreen();
 });

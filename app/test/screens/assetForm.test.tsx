@@ -134,11 +134,11 @@ describe('editing an asset', () => {
     expect(api.workspace.fleet.assets.get(barge.id).name).toBe('Soy King');
   });
 
-  it('shows "BX-1234 was deleted" when a sync deletes the asset', async () => {
+  it('shows "BX-1234 is no longer in the fleet" when a sync deletes the asset', async () => {
     await api.admin.applyChanges([buildAssetDelete(barge)]);
 
     device.setForeground(true);
 
-    expect(await screen.findByText(/BX-1234 was deleted/)).toBeOnTheScreen();
+    expect(await screen.findByText(/BX-1234 is no longer in the fleet/)).toBeOnTheScreen();
   });
 });

@@ -73,20 +73,20 @@ it('shows a toast with the reason for a refused change', async () => {
   device.setOnline(true);
 
   expect(
-    await screen.findByText(`“${DESCRIPTION}” was discarded. CBC-212 was deleted.`),
+    await screen.findByText(`${DESCRIPTION}: discarded. CBC-212 was deleted.`),
   ).toBeOnTheScreen();
 });
 
 it('hides a toast on the sign-in screen', async () => {
   await api.admin.applyChanges([buildAssetDelete(barge)]);
   device.setOnline(true);
-  await screen.findByText(/was discarded/);
+  await screen.findByText(/discarded/);
 
   api.database.usersByToken.clear();
   device.setForeground(true);
   await screen.findByText(/Your session has ended/);
 
-  expect(screen.queryByText(/was discarded/)).toBeNull();
+  expect(screen.queryByText(/discarded/)).toBeNull();
 });
 
 describe('after a render error', () => {

@@ -6,11 +6,15 @@ export function editAsset(phone, asset, edit) {
 }
 
 export function listQueue(phone) {
-  return [...phone.state.queue.values()];
+  return [...phone.state.queue.changes.values()];
 }
 
 export function setRequestTimeout(phone, timeoutMs) {
   phone.dispatch((_dispatch, _getState, context) => {
     context.requestTimeoutMs = timeoutMs;
   });
+}
+
+export function listNotices(phone) {
+  return [...phone.state.queue.notices.values()];
 }

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-lib
 import { FakeDevice } from '@towboard/dev/standIns/FakeDevice';
 
 import { App } from '../../src/App';
+import { createStore } from '../../src/data/store';
 import { TestMap } from './TestMap';
 
 // The app talks to a real HTTP server here, so its state updates occur outside any `act` call.
@@ -11,9 +12,8 @@ beforeEach(() => {
 });
 
 export function renderApp(device, apiUrl, serviceOverrides) {
-  render(
-    <App services={{ ...device.createServices(apiUrl), MapView: TestMap, ...serviceOverrides }} />,
-  );
+  const services = { ...device.createServices(apiUrl), MapView: TestMap, ...serviceOverrides };
+  render(<App services={services} store={createStore(services)} />);
 }
 
 export async function pressControl(name, role = 'button') {

@@ -3,7 +3,7 @@ import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 
 import { createWorkspace, signIn, signOut } from '../../src/data/session/thunks';
 import { setUpFakeApi } from '../support/fakeApi';
-import { editAsset, listQueue } from '../support/phoneActions';
+import { editAsset, listNotices, listQueue } from '../support/phoneActions';
 
 const api = setUpFakeApi();
 let phone, barge, dispatcher;
@@ -55,8 +55,9 @@ it('ends the session on the server at sign-out', async () => {
   const { token } = phone.device;
 
   await phone.dispatch(signOut());
+  await phone.syncNow();
 
-  await expect.poll(() => api.database.usersByToken.has(token)).toBe(false);
+  expect(api.database.usersByToken.has(token)).toBe(false);
 });
 
 it('deletes the company data of a removed member at the next sync', async () => {
@@ -67,7 +68,7 @@ it('deletes the company data of a removed member at the next sync', async () => 
   expect(readAllStorage()).not.toContain(barge.id);
 });
 
-describe('an unread toast about a refused change', () => {
+describe('a notice about a refused change', () => {
   beforeEach(async () => {
     await api.admin.applyChanges([buildAssetDelete(barge)]);
     await phone.syncNow();
@@ -83,7 +84,7 @@ describe('an unread toast about a refused change', () => {
 
     await signInAs(dispatcher);
 
-    expect(phone.state.overlays.toasts).toEqual([expect.stringContaining(barge.number)]);
+    expect(listNotices(phone)).toMatchObject([{ title: expect.stringContaining(barge.number) }]);
   });
 
   it('is not kept for the next user', async () => {
@@ -91,7 +92,8 @@ describe('an unread toast about a refused change', () => {
 
     await signInAs(api.admin);
 
-    expect(phone.state.overlays.toasts).toEqual([]);
+    expect(listNotices(phone)).toEqual([]);
+    expect(phone.state.overlays.toast).toBeNull();
   });
 
   it('is deleted when its user is removed', async () => {

@@ -6,13 +6,14 @@ import {
 } from '@towboard/dev/testing/builders';
 import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 
+import { getRemainingBackoffMs } from '../../src/data/queue/attempts';
 import { selectWaitingChanges } from '../../src/data/queue/selectors';
 import { retryChanges } from '../../src/data/queue/thunks';
 import { runSync } from '../../src/data/sync/thunks';
 import { createAsset, deleteAsset } from '../../src/features/fleet/thunks';
 import { assignBarges } from '../../src/features/tows/thunks';
 import { setUpFakeApi } from '../support/fakeApi';
-import { editAsset, listQueue, setRequestTimeout } from '../support/phoneActions';
+import { editAsset, listNotices, listQueue, setRequestTimeout } from '../support/phoneActions';
 
 const api = setUpFakeApi();
 let phone, barge, vessel;
@@ -88,18 +89,18 @@ describe('a rename', () => {
     await phone.syncNow();
 
     expect(listQueue(phone)).toEqual([]);
-    expect(phone.state.overlays.toasts).toEqual([
-      '“Edit CBC-212” was discarded. CBC-212 was deleted.',
-    ]);
+    expect(phone.state.overlays.toast.message).toBe(
+      'Edit CBC-212: discarded. CBC-212 was deleted.',
+    );
   });
 
-  it('keeps the toast about its refusal through a restart', async () => {
+  it('keeps the notice about its refusal through a restart', async () => {
     await api.admin.applyChanges([buildAssetDelete(barge)]);
     await phone.syncNow();
 
     await phone.restartApp();
 
-    expect(phone.state.overlays.toasts).toEqual([expect.stringContaining('CBC-212')]);
+    expect(listNotices(phone)).toMatchObject([{ reason: 'CBC-212 was deleted.' }]);
   });
 
   it('reverts on a 403', async () => {
@@ -145,7 +146,8 @@ describe('a rename', () => {
     const backoffsMs = [];
     for (let attempt = 1; attempt <= 4; attempt += 1) {
       await syncWithFault({ kind: 'disconnect' });
-      backoffsMs.push(phone.state.sync.pushBackoff.untilMs - phone.state.sync.pushBackoff.fromMs);
+      const [item] = listQueue(phone);
+      backoffsMs.push(getRemainingBackoffMs(item, item.failedAtMs));
     }
 
     expect(backoffsMs).toEqual([5000, 10_000, 20_000, 40_000]);
@@ -208,16 +210,14 @@ it('applies a change once when its reply is lost', async () => {
   expect(listQueue(phone)).toEqual([]);
 });
 
-it('names the first refused changes in the toast, and counts the rest', async () => {
-  for (const name of 'ABCDEF') await editAsset(phone, barge, { name });
+it('counts the refused changes in the toast, and keeps a notice for each', async () => {
+  for (const name of 'ABCDEFG') await editAsset(phone, barge, { name });
   await api.admin.applyChanges([buildAssetDelete(barge)]);
 
   await phone.syncNow();
 
-  expect(phone.state.overlays.toasts[0].split('\n')).toEqual([
-    ...Array(4).fill(expect.stringContaining('CBC-212')),
-    'Also discarded: 2 other changes.',
-  ]);
+  expect(phone.state.overlays.toast.message).toMatch(/^7 changes didn’t take effect/);
+  expect(listNotices(phone)).toMatchObject(Array(7).fill({ reason: 'CBC-212 was deleted.' }));
 });
 
 it('halves the push batch after a timeout', async () => {
@@ -288,7 +288,7 @@ describe('when an earlier queued change needs attention', () => {
       await phone.syncNow();
 
       expect(listQueue(phone)).toEqual([]);
-      expect(phone.state.overlays.toasts).toEqual([]);
+      expect(listNotices(phone)).toEqual([]);
     });
   });
 });

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-import type { PickedFile, Services, Unsubscribe } from '@towboard/app/services/types';
+import type { PickedFile, SecretName, Services, Unsubscribe } from '@towboard/app/services/types';
 import type { Coordinate } from '@towboard/domain';
 
 import { MemoryStorage } from './MemoryStorage';
@@ -12,7 +12,9 @@ export function createPickedFile(content: string | Buffer, name = 'fleet.csv'): 
 /** An in-memory phone for tests and benchmarks. Its fields set and record what the services do. */
 export class FakeDevice {
   storage = new MemoryStorage();
-  token: string | null = null;
+  secrets = new Map<SecretName, string>();
+  /** The task that the app registered. A test calls it in place of the system. */
+  runBackgroundTask: (() => Promise<void>) | null = null;
   clockErrorMs = 0;
   /** Who signs in at the identity provider. Null cancels the sign-in. */
   userId: string | null;
@@ -29,6 +31,10 @@ export class FakeDevice {
     this.userId = userId;
   }
 
+  get token(): string | null {
+    return this.secrets.get('session') ?? null;
+  }
+
   setOnline(isOnline: boolean): void {
     this.isOnline = isOnline;
     this.events.emit('connectivity', isOnline);
@@ -41,6 +47,8 @@ export class FakeDevice {
   /** Each call is a new start of the app. Like a killed process, the last one can write no more. */
   createServices(apiUrl: string): Services {
     this.storage = new MemoryStorage(this.storage.items);
+    const secrets = new Map(this.secrets);
+    this.secrets = secrets;
     return {
       apiUrl,
       initialWindowMetrics: {
@@ -50,13 +58,14 @@ export class FakeDevice {
       MapView: () => null,
       storage: this.storage,
       getDeviceTime: () => Date.now() + this.clockErrorMs,
-      tokenStore: {
-        getToken: async () => this.token,
-        setToken: async token => {
-          this.token = token;
-        },
-        clearToken: async () => {
-          this.token = null;
+      secretStore: {
+        getSecret: async name => secrets.get(name) ?? null,
+        setSecret: async (name, value) => void secrets.set(name, value),
+        deleteSecret: async name => void secrets.delete(name),
+      },
+      backgroundScheduler: {
+        registerTask: task => {
+          this.runBackgroundTask = task;
         },
       },
       connectivity: {

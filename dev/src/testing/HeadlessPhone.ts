@@ -1,8 +1,11 @@
 import type { FleetEntry } from '@towboard/app/data/fleet/entries';
 import { selectEntriesById } from '@towboard/app/data/fleet/selectors';
+import { mapChanges } from '@towboard/app/data/queue/operations';
+import { selectUnsentChanges } from '@towboard/app/data/queue/selectors';
+import { updateQueue } from '@towboard/app/data/queue/thunks';
 import { signIn } from '@towboard/app/data/session/thunks';
 import { type AppStore, createStore } from '@towboard/app/data/store';
-import { connectivityChanged, pushBackoffStarted } from '@towboard/app/data/sync/slice';
+import { connectivityChanged } from '@towboard/app/data/sync/slice';
 import { runSync } from '@towboard/app/data/sync/thunks';
 import type { AppThunk, RootState } from '@towboard/app/data/types';
 
@@ -37,9 +40,13 @@ export class HeadlessPhone {
   }
 
   /** Runs one sync, as if any backoff had elapsed. */
-  syncNow(): Promise<void> {
-    this.store.dispatch(pushBackoffStarted(null));
-    return this.dispatch(runSync());
+  async syncNow(): Promise<void> {
+    if (selectUnsentChanges(this.state).some(item => item.failedAtMs)) {
+      await this.dispatch(
+        updateQueue(queue => mapChanges(queue, ({ failedAtMs, ...item }) => item)),
+      );
+    }
+    await this.dispatch(runSync());
   }
 
   waitForState(isExpected: (state: RootState) => boolean): Promise<void> {

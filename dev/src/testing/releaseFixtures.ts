@@ -90,10 +90,8 @@ export function createFixtureAdmin(apiUrl: string): TestClient {
 /** The current app, started offline on the storage and keychain of release 1.0.0. */
 export async function startUpgradedPhone(apiUrl: string): Promise<HeadlessPhone> {
   const phone = new HeadlessPhone(apiUrl, ADMIN_USER_ID);
-  // A start with empty storage clears the keychain, so it must end before `token` is set.
-  await phone.waitForStart();
   phone.device.storage = new MemoryStorage(new Map(Object.entries(PHONE_FIXTURE.storage)));
-  phone.device.token = PHONE_FIXTURE.token;
+  phone.device.secrets = new Map([['session', PHONE_FIXTURE.token]]);
   await phone.restartApp();
   phone.setOnline(false);
   return phone;

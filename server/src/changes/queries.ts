@@ -1,6 +1,6 @@
 import type { Change, ChangeResult } from '@towboard/domain';
 
-import { type Database, queryRows } from '../database';
+import { type Database, listColumns, queryRows } from '../database';
 import type { WorkspaceTransaction } from '../workspaces/queries';
 
 export async function loadResults(
@@ -36,9 +36,16 @@ export async function saveResults(
   { database, workspaceId }: WorkspaceTransaction,
   results: ChangeResult[],
 ): Promise<void> {
+  const columns = listColumns<ChangeResult>({
+    id: true,
+    status: true,
+    code: true,
+    message: true,
+    superseded_fields: true,
+  }).join();
   await database.query(
-    `INSERT INTO change_results (workspace_id, id, status, code, message)
-     SELECT $1, id, status, code, message FROM json_populate_recordset(NULL::change_results, $2)`,
+    `INSERT INTO change_results (workspace_id, ${columns})
+     SELECT $1, ${columns} FROM json_populate_recordset(NULL::change_results, $2)`,
     [workspaceId, JSON.stringify(results)],
   );
 }

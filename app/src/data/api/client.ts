@@ -1,5 +1,3 @@
-import axios, { type AxiosRequestConfig } from 'axios';
-
 import {
   type Account,
   type AuthConfig,
@@ -7,6 +5,7 @@ import {
   type ChangesReply,
   type Feedback,
   type Invite,
+  type Member,
   type MembershipReply,
   type ModuleRequest,
   type ModuleWithdrawal,
@@ -18,7 +17,8 @@ import {
   WORKSPACE_HEADER,
 } from '@towboard/domain';
 
-import { RequestError, toRequestError } from './errors';
+import { hasErrorCode, RequestError } from './errors';
+import { type HttpRequest, sendWithTimeout } from './timeout';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -55,12 +55,12 @@ export class ApiClient {
     return this.sendRequest({ method: 'POST', url: '/auth/session', data }, 'token');
   }
 
-  getAccount(): Promise<Account> {
-    return this.sendRequest({ url: '/auth/session' }, 'user');
+  getAccount(signal?: AbortSignal): Promise<Account> {
+    return this.sendRequest({ url: '/auth/session', signal }, 'user');
   }
 
-  deleteSession(): Promise<void> {
-    return this.sendRequest({ method: 'DELETE', url: '/auth/session' });
+  deleteSession(signal: AbortSignal): Promise<void> {
+    return this.sendRequest({ method: 'DELETE', url: '/auth/session', signal });
   }
 
   createWorkspace(name: string): Promise<MembershipReply> {
@@ -71,8 +71,23 @@ export class ApiClient {
     return this.sendRequest({ method: 'POST', url: '/invites', data: { role } }, 'expires_at');
   }
 
+  listInvites(): Promise<{ invites: Invite[] }> {
+    return this.sendRequest({ url: '/invites' }, 'invites');
+  }
+
+  deleteInvite(code: string): Promise<void> {
+    return this.sendRequest({ method: 'DELETE', url: `/invites/${code}` });
+  }
+
   redeemInvite(code: string): Promise<MembershipReply> {
     return this.sendRequest({ method: 'POST', url: '/invites/redeem', data: { code } }, 'member');
+  }
+
+  updateMemberRole(memberId: string, role: Role): Promise<Member> {
+    return this.sendRequest(
+      { method: 'PATCH', url: `/members/${memberId}`, data: { role } },
+      'role',
+    );
   }
 
   deleteMember(memberId: string): Promise<void> {
@@ -118,20 +133,20 @@ export class ApiClient {
    * where no field is expected.
    */
   private async sendRequest<Reply>(
-    request: AxiosRequestConfig,
+    request: HttpRequest,
     expectedField?: NoInfer<keyof Reply>,
   ): Promise<Reply> {
     const headers = {
       Authorization: this.session && `Bearer ${this.session.token}`,
       [WORKSPACE_HEADER]: this.session?.workspaceId,
     };
-    const { status, data } = await axios
-      .request<Reply>({ ...request, baseURL: this.apiUrl, timeout: this.timeoutMs, headers })
-      .catch(async (cause: unknown) => {
-        const error = toRequestError(cause);
-        if (error.code === 'unauthenticated') await this.session?.onUnauthenticated();
-        throw error;
-      });
+    const { status, data } = await sendWithTimeout<Reply>(
+      { ...request, baseURL: this.apiUrl, headers },
+      this.timeoutMs,
+    ).catch(async (error: unknown) => {
+      if (hasErrorCode(error, 'unauthenticated')) await this.session?.onUnauthenticated();
+      throw error;
+    });
     const isApiReply = expectedField ? data?.[expectedField] !== undefined : status === 204;
     if (!isApiReply) {
       throw new RequestError('unreachable', `The reply to ${request.url} is not the API's`);

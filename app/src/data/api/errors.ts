@@ -1,44 +1,31 @@
 import { isAxiosError, isCancel } from 'axios';
 
-import type { ErrorCode, ErrorReply } from '@towboard/domain';
+import { ERROR_STATUSES, type ErrorCode, type ErrorReply } from '@towboard/domain';
 
 /** `unreachable` covers a network error and any reply that is not the API's. */
 export type RequestErrorKind = 'cancelled' | 'timeout' | 'unreachable' | 'api';
 
 export class RequestError extends Error {
   readonly kind: RequestErrorKind;
-  /** `code` and `status` are set when `kind` is `api`. */
+  /** Set when `kind` is `api`. */
   readonly code?: ErrorCode;
-  readonly status?: number;
 
-  constructor(
-    kind: RequestErrorKind,
-    message: string,
-    reply?: { code: ErrorCode; status: number },
-  ) {
+  constructor(kind: RequestErrorKind, message: string, code?: ErrorCode) {
     super(message);
     this.kind = kind;
-    this.code = reply?.code;
-    this.status = reply?.status;
+    this.code = code;
   }
 }
 
 export function toRequestError(error: unknown): RequestError {
   if (isCancel(error)) return new RequestError('cancelled', 'The request was cancelled');
-  if (!isAxiosError<Partial<ErrorReply> | null>(error)) {
+  const response = isAxiosError<Partial<ErrorReply> | null>(error) ? error.response : undefined;
+  const reply = response?.data?.error;
+  // A gateway's own JSON error has an unknown `code`, or another status for it.
+  if (!reply || ERROR_STATUSES[reply.code] !== response.status) {
     return new RequestError('unreachable', String(error));
   }
-  if (error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT') {
-    return new RequestError('timeout', error.message);
-  }
-  const reply = error.response?.data?.error;
-  if (!error.response || typeof reply?.code !== 'string') {
-    return new RequestError('unreachable', error.message);
-  }
-  return new RequestError('api', reply.message, {
-    code: reply.code,
-    status: error.response.status,
-  });
+  return new RequestError('api', reply.message, reply.code);
 }
 
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {

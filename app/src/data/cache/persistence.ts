@@ -1,6 +1,7 @@
 import type { PersistConfig } from 'redux-persist';
 
 import type { KeyValueStorage } from '../../services/types';
+import { StorageReadError } from '../storage/items';
 import { TableStore } from '../storage/TableStore';
 import { CACHE_MIGRATIONS } from './migrations';
 import type { CacheState } from './slice';
@@ -25,12 +26,15 @@ export function createCachePersistConfig(
 ): CachePersistConfig {
   const tableStore = new TableStore<CacheState>(storage, 'cache', CACHE_MIGRATIONS);
 
+  let hasReadFailed = false;
+
   async function getItem(): Promise<CacheState | null> {
     try {
       return await tableStore.loadState();
-    } catch {
-      // The initial state has `since` 0, so an unreadable cache is downloaded again.
-      await tableStore.removeState();
+    } catch (error) {
+      // The initial state has `since` 0, so the cache is downloaded again.
+      hasReadFailed = error instanceof StorageReadError;
+      if (!hasReadFailed) await tableStore.removeState();
       return null;
     }
   }
@@ -38,6 +42,9 @@ export function createCachePersistConfig(
   async function setItem(_key: string, state: CacheState): Promise<void> {
     // redux-persist goes on mutating `state` during the write.
     const { since } = state;
+    // A stored cache that may be intact is only replaced by a complete one.
+    if (hasReadFailed && since === 0) return;
+    hasReadFailed = false;
     await tableStore.saveState(state).then(
       () => listener.onSaved({ since, byteCount: tableStore.getByteCount() }),
       () => listener.onSaveFailed(),

@@ -32,13 +32,18 @@ export function selectVesselPositions(state: RootState): CacheTables['vesselPosi
   return state.cache.tables.vesselPositions;
 }
 
-export const selectStaleMinutes = createAppSelector(
+/** Undefined until the workspace has been downloaded. */
+export const selectKnownStaleMinutes = createAppSelector(
   [state => state.cache.workspace, selectQueuedChanges],
   (workspace, changes) => {
     const queuedEdit = changes.filter(change => change.entity === 'workspace').at(-1);
-    return (queuedEdit?.payload ?? workspace)?.stale_minutes ?? DEFAULT_STALE_MINUTES;
+    return (queuedEdit?.payload ?? workspace)?.stale_minutes;
   },
 );
+
+export function selectStaleMinutes(state: RootState): number {
+  return selectKnownStaleMinutes(state) ?? DEFAULT_STALE_MINUTES;
+}
 
 const selectAssetChanges = createListSelector([selectQueuedChanges], changes =>
   changes.filter(change => change.entity === 'asset'),

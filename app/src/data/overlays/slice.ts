@@ -3,23 +3,27 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { cacheCleared } from '../cache/slice';
 import type { RootState } from '../types';
 
+export interface ToastContent {
+  message: string;
+}
+
 export interface OverlaysState {
-  /** The first one is on screen. */
-  toasts: string[];
+  /** The newest toast replaces an earlier one. Whatever was lost also has a `Notice`. */
+  toast: ToastContent | null;
   openFormCount: number;
 }
 
-const initialState: OverlaysState = { toasts: [], openFormCount: 0 };
+const initialState: OverlaysState = { toast: null, openFormCount: 0 };
 
 export const overlaysSlice = createSlice({
   name: 'overlays',
   initialState,
   reducers: {
-    toastQueued(state, { payload: message }: PayloadAction<string>) {
-      if (!state.toasts.includes(message)) state.toasts.push(message);
+    toastShown(state, { payload: toast }: PayloadAction<ToastContent>) {
+      state.toast = toast;
     },
-    toastDismissed(state, { payload: message }: PayloadAction<string>) {
-      state.toasts = state.toasts.filter(toast => toast !== message);
+    toastDismissed(state) {
+      state.toast = null;
     },
     formOpened(state) {
       state.openFormCount += 1;
@@ -31,12 +35,12 @@ export const overlaysSlice = createSlice({
   extraReducers: builder => {
     // Toasts name assets, so they belong to the cache's owner and are deleted with the cache.
     builder.addCase(cacheCleared, state => {
-      state.toasts = [];
+      state.toast = null;
     });
   },
 });
 
-export const { formClosed, formOpened, toastDismissed, toastQueued } = overlaysSlice.actions;
+export const { formClosed, formOpened, toastDismissed, toastShown } = overlaysSlice.actions;
 
 /** Toasts and the sync overlay wait while a form or a sheet is open. */
 export function selectIsFormOpen(state: RootState): boolean {

@@ -1,83 +1,63 @@
-import { type ChangesReply, SECOND_MS } from '@towboard/domain';
+import type { ChangeResult, ChangesReply } from '@towboard/domain';
 
 import { RequestError } from '../api/errors';
-import { describeError } from '../errorMessages';
-import type { Batch, PendingChange, Queue, QueuedChange } from './types';
+import { type Attempt, recordFailedAttempt } from './attempts';
+import { mapChanges, markWaiting, removeChanges } from './operations';
+import { omitFields, removeOverwrittenFields } from './overwrittenFields';
+import type { Batch, PendingChange, Queue } from './types';
 
-const MAX_ATTEMPT_COUNT = 5;
-const FIRST_BACKOFF_MS = 5 * SECOND_MS;
-const REFUSAL_STATUSES = [403, 409];
-const INVALID_STATUSES = [400, 404, 413, 422];
-
-export function isRefusalStatus(status: number): boolean {
-  return REFUSAL_STATUSES.includes(status);
+export function isRefusal({ status }: ChangeResult): boolean {
+  return status === 403 || status === 409;
 }
 
-/** Adds `changes` as waiting. A change that is already queued keeps its index, with 0 attempts. */
-export function markWaiting(queue: Queue, changes: readonly QueuedChange[]): Queue {
-  const updatedQueue = new Map(queue);
-  for (const change of changes) {
-    updatedQueue.set(change.id, { change, status: 'waiting', attempts: 0, last_error: null });
-  }
-  return updatedQueue;
-}
-
-export function removeChanges(queue: Queue, shouldRemove: (item: PendingChange) => boolean): Queue {
-  const remaining = [...queue.values()].filter(item => !shouldRemove(item));
-  if (remaining.length === queue.size) return queue;
-  return new Map(remaining.map(item => [item.change.id, item]));
-}
-
-/** Applies `updateItem` to the batch's items that are still queued. Null removes the item. */
-function updateBatch(
+/** The API refuses a change only in its result, so an error for a whole request discards nothing. */
+export function applyFailure(
   queue: Queue,
   batch: Batch,
-  updateItem: (item: PendingChange, index: number) => PendingChange | null,
+  attempt: Attempt,
+  error: RequestError,
 ): Queue {
-  const updatedQueue = new Map(queue);
-  batch.forEach(({ id }, index) => {
-    const item = queue.get(id);
-    const updatedItem = item && updateItem(item, index);
-    if (updatedItem) updatedQueue.set(id, updatedItem);
-    else updatedQueue.delete(id);
+  const ids = new Set(batch.map(change => change.id));
+  return mapChanges(queue, item =>
+    ids.has(item.change.id) ? recordFailedAttempt(item, attempt, error) : item,
+  );
+}
+
+export function applyReply(
+  queue: Queue,
+  batch: Batch,
+  attempt: Attempt,
+  reply: ChangesReply,
+): Queue {
+  const results = new Map(batch.map((change, index) => [change.id, reply.results[index]]));
+  const updatedQueue = mapChanges(queue, item => {
+    if (!results.has(item.change.id)) return item;
+    const result = results.get(item.change.id);
+    if (result?.status === 200) {
+      const acceptedItem: PendingChange = {
+        ...item,
+        status: 'accepted',
+        acceptedVersion: reply.version,
+      };
+      return omitFields(acceptedItem, result.superseded_fields ?? []);
+    }
+    if (result && isRefusal(result)) return null;
+    const error = new RequestError(
+      'api',
+      result?.message ?? 'No result',
+      result?.code ?? 'internal',
+    );
+    return recordFailedAttempt(item, attempt, error);
   });
-  return updatedQueue;
-}
-
-function countFailedAttempt(item: PendingChange, error: RequestError): PendingChange {
-  const attempts = item.attempts + 1;
-  const needsAttention =
-    attempts >= MAX_ATTEMPT_COUNT || INVALID_STATUSES.includes(error.status ?? 0);
-  return {
-    ...item,
-    attempts,
-    last_error: describeError(error),
-    status: needsAttention ? 'needs_attention' : 'waiting',
-  };
-}
-
-export function applyFailure(queue: Queue, batch: Batch, error: RequestError): Queue {
-  return updateBatch(queue, batch, item => countFailedAttempt(item, error));
-}
-
-export function applyReply(queue: Queue, batch: Batch, { version, results }: ChangesReply): Queue {
-  return updateBatch(queue, batch, (item, index) => {
-    const { status = 500, code = 'internal', message = 'No result' } = results[index] ?? {};
-    if (status === 200) return { ...item, status: 'accepted', acceptedVersion: version };
-    if (isRefusalStatus(status)) return null;
-    return countFailedAttempt(item, new RequestError('api', message, { code, status }));
-  });
-}
-
-/** How long to wait after `batch` failed. 0 when none of it will be sent again automatically. */
-export function getBackoffMs(queue: Queue, batch: Batch): number {
-  const nextItem = batch.map(({ id }) => queue.get(id)).find(item => item?.status === 'waiting');
-  return nextItem ? FIRST_BACKOFF_MS * 2 ** (nextItem.attempts - 1) : 0;
+  return removeOverwrittenFields(updatedQueue);
 }
 
 /** An accepted change stays applied until the stored cache contains it. */
 export function removeSyncedChanges(queue: Queue, savedSince: number): Queue {
-  return removeChanges(queue, item => (item.acceptedVersion ?? Infinity) <= savedSince);
+  return removeChanges(
+    queue,
+    ({ acceptedVersion }) => acceptedVersion !== undefined && acceptedVersion <= savedSince,
+  );
 }
 
 export function resendAcceptedChanges(queue: Queue): Queue {

@@ -1,7 +1,7 @@
 import { createAppSelector, createListSelector } from '../createSelector';
 import { getSubjectKey } from './types';
 
-const selectPendingChanges = createAppSelector([state => state.queue], queue => [
+const selectPendingChanges = createAppSelector([state => state.queue.changes], queue => [
   ...queue.values(),
 ]);
 
@@ -26,3 +26,7 @@ export const selectUnsentSubjectKeys = createAppSelector(
   [selectUnsentChanges],
   items => new Set(items.map(item => getSubjectKey(item.change))),
 );
+
+export const selectNotices = createAppSelector([state => state.queue.notices], notices => [
+  ...notices.values(),
+]);

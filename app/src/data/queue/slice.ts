@@ -1,13 +1,13 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { Queue } from './types';
+import type { QueueState } from './types';
 
-export const EMPTY_QUEUE: Queue = new Map();
+export const EMPTY_QUEUE_STATE: QueueState = { changes: new Map(), notices: new Map() };
 
-/** Publishes a queue that is already in storage. Edits go through `updateQueue`. */
-export const queueReplaced = createAction<Queue>('queue/replaced');
+/** Publishes the state that `QueueStorage` holds for the cache's owner. */
+export const queueReplaced = createAction<QueueState>('queue/replaced');
 
 /** A plain reducer, because an import can queue 50,000 changes. */
-export function queueReducer(state = EMPTY_QUEUE, action: UnknownAction): Queue {
+export function queueReducer(state = EMPTY_QUEUE_STATE, action: UnknownAction): QueueState {
   return queueReplaced.match(action) ? action.payload : state;
 }

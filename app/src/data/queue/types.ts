@@ -35,12 +35,31 @@ export interface PendingChange {
   status: 'waiting' | 'needs_attention' | 'accepted';
   attempts: number;
   last_error: string | null;
+  /** The device time of the last counted attempt's failure, when its backoff started. */
+  failedAtMs?: number;
+  /** The API rejected the change as malformed, so only the user retries it. */
+  isInvalid?: boolean;
   /** The workspace version that contains the change, once the server has accepted it. */
   acceptedVersion?: number;
 }
 
 /** Pending changes by change id, oldest first. */
 export type Queue = ReadonlyMap<string, PendingChange>;
+
+/** Tells the user about a change that did not take full effect. It is kept until dismissed. */
+export interface Notice {
+  id: string;
+  /** See `getSubjectKey`. */
+  subjectKey?: string;
+  title: string;
+  reason: string;
+}
+
+/** One owner's changes and notices. They are stored together, so a discard never loses its notice. */
+export type QueueState = {
+  changes: Queue;
+  notices: ReadonlyMap<string, Notice>;
+};
 
 /** The changes of one request. */
 export type Batch = [QueuedChange, ...QueuedChange[]];

@@ -6,8 +6,10 @@ import { type Session, signedOut } from './slice';
 
 /** The one handler of a 401. The cache and the queue are kept for the same user's next sign-in. */
 function expireSession({ token }: Session): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState, { services, syncRunner }) => {
     if (getState().session.token !== token) return;
+    // Not awaited, because the request that got the 401 may be part of the run.
+    void syncRunner.abortRun();
     dispatch(signedOut('Your session has ended. Sign in again; your unsent changes are safe.'));
     await clearSession(services);
   };

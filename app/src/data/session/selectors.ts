@@ -1,8 +1,13 @@
-import { hasPermission, type Member, type Permission } from '@towboard/domain';
+import { type Account, hasPermission, type Member, type Permission } from '@towboard/domain';
 
 import { createAppSelector } from '../createSelector';
 import type { RootState } from '../types';
 import type { Session } from './slice';
+
+/** Identifies the user and the workspace that a cache and a queue belong to. */
+export function getOwnerKey({ member }: Account): string | null {
+  return member && `${member.workspace_id}/${encodeURIComponent(member.user_id)}`;
+}
 
 export const selectSession = createAppSelector(
   [state => state.session],

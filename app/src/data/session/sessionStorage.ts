@@ -1,7 +1,7 @@
 import type { Account } from '@towboard/domain';
 
 import type { Services } from '../../services/types';
-import { readItem, writeItems } from '../storage/items';
+import { readItem, retryRead, writeItems } from '../storage/items';
 import type { Session } from './slice';
 
 const ACCOUNT_KEY = 'account';
@@ -12,22 +12,22 @@ export function saveAccount({ storage }: Services, account: Account): Promise<vo
 
 /** Clears the token first, so that a crash never pairs it with another user's account and queue. */
 export async function saveSession(services: Services, { account, token }: Session): Promise<void> {
-  await services.tokenStore.clearToken();
+  await services.secretStore.deleteSecret('session');
   await saveAccount(services, account);
-  await services.tokenStore.setToken(token);
+  await services.secretStore.setSecret('session', token);
 }
 
-export async function loadSession({ storage, tokenStore }: Services): Promise<Session | null> {
+export async function loadSession({ storage, secretStore }: Services): Promise<Session | null> {
   const accountText = await readItem(storage, ACCOUNT_KEY);
   if (accountText === null) {
     // An iOS keychain entry outlives a reinstall.
-    await tokenStore.clearToken();
+    await secretStore.deleteSecret('session');
     return null;
   }
-  const token = await tokenStore.getToken();
+  const token = await retryRead(() => secretStore.getSecret('session'));
   return token === null ? null : { account: JSON.parse(accountText), token };
 }
 
-export async function clearSession({ storage, tokenStore }: Services): Promise<void> {
-  await Promise.all([tokenStore.clearToken(), storage.removeMany([ACCOUNT_KEY])]);
+export async function clearSession({ storage, secretStore }: Services): Promise<void> {
+  await Promise.all([secretStore.deleteSecret('session'), storage.removeMany([ACCOUNT_KEY])]);
 }

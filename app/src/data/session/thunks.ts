@@ -2,28 +2,29 @@ import { v4 as generateRandomUuid } from 'uuid';
 
 import type { Account, MembershipReply } from '@towboard/domain';
 
-import { formatQuantity } from '../../formatting';
 import type { ApiClient } from '../api/client';
 import { hasErrorCode } from '../api/errors';
 import { cacheCleared, isBeforeFirstPage } from '../cache/slice';
-import { selectUnsentChanges } from '../queue/selectors';
-import { queueReplaced } from '../queue/slice';
+import { toastShown } from '../overlays/slice';
+import { migrateStoredToasts } from '../queue/migrations';
+import { EMPTY_QUEUE_STATE, queueReplaced } from '../queue/slice';
+import { syncRequested } from '../sync/slice';
 import type { AppThunk } from '../types';
 import { createApiClient } from './apiAccess';
-import { selectSession } from './selectors';
+import { describeRemoval, takeSignInNotice } from './removalNotice';
+import { getOwnerKey, selectSession } from './selectors';
 import { clearSession, loadSession, saveAccount, saveSession } from './sessionStorage';
+import { addSignedOutSession } from './signedOutSessions';
 import { membershipEnded, queueLoadFailed, type Session, signedIn, signedOut } from './slice';
-
-function getOwnerKey({ member }: Account): string | null {
-  return member && `${member.workspace_id}/${encodeURIComponent(member.user_id)}`;
-}
 
 /** Switches the cache and the queue to the account of `session`, and then shows its screens. */
 export function openSession(session: Session, assetCount = 0): AppThunk<Promise<void>> {
   return async (dispatch, getState, { queueStorage }) => {
     const ownerKey = getOwnerKey(session.account);
     if (getState().cache.ownerKey !== ownerKey) dispatch(cacheCleared({ ownerKey }));
-    const queue = await queueStorage.openQueue(ownerKey).catch(() => null);
+    const queue = ownerKey
+      ? await queueStorage.getState(ownerKey).catch(() => null)
+      : EMPTY_QUEUE_STATE;
     if (!queue) {
       dispatch(queueLoadFailed(session));
       return;
@@ -43,10 +44,11 @@ function deleteAccountQueue(account: Account): AppThunk<Promise<void>> {
 
 /** Deletes the cache, and closes the queue without deleting it. */
 function closeAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { queueStorage, flushCache }) => {
+  return async (dispatch, _getState, { flushCache, deleteStoredCache }) => {
     dispatch(cacheCleared({ ownerKey: null }));
-    dispatch(queueReplaced(await queueStorage.openQueue(null)));
+    dispatch(queueReplaced(EMPTY_QUEUE_STATE));
     await flushCache();
+    await deleteStoredCache();
   };
 }
 
@@ -59,6 +61,8 @@ export function discardUnreadableQueue(session: Session): AppThunk<Promise<void>
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
+    // After a failure the toasts stay in storage, for the next start.
+    await Promise.allSettled([dispatch(migrateStoredToasts())]);
     const session = await loadSession(services).catch(() => null);
     if (session) await dispatch(openSession(session));
     else dispatch(signedOut(null));
@@ -87,6 +91,8 @@ export function signIn(): AppThunk<Promise<void>> {
     const session = { token: reply.token, account: { user: reply.user, member: reply.member } };
     await saveSession(services, session);
     await dispatch(openSession(session, reply.asset_count));
+    const message = await takeSignInNotice(services, session.account);
+    if (message) dispatch(reply.member ? toastShown({ message }) : membershipEnded(message));
   };
 }
 
@@ -117,29 +123,26 @@ export function joinWorkspace(inviteCode: string): AppThunk<Promise<void>> {
 }
 
 /** Deletes the cache and the queue of a user who is no longer a member. */
-export function leaveWorkspace(): AppThunk<Promise<void>> {
+export function clearMembership(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const { account } = getState().session;
     if (!account) return;
-    const unsentCount = selectUnsentChanges(getState()).length;
-    const loss =
-      unsentCount > 0 ? ` ${formatQuantity(unsentCount, 'change')} could not be sent.` : '';
-    dispatch(membershipEnded(`You’re no longer a member of your workspace.${loss}`));
+    dispatch(membershipEnded(describeRemoval(getState().queue)));
     await dispatch(closeAccount());
     await dispatch(deleteAccountQueue(account));
     await saveAccount(services, { ...account, member: null });
   };
 }
 
-/** Works offline. Unsent changes stay in storage until the same user signs in again. */
+/** Works offline. `deliverSignedOutQueues` sends the unsent changes, and then ends the session. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services, syncRunner }) => {
-    const api = dispatch(createApiClient(selectSession(getState())));
+    const session = selectSession(getState());
+    if (session) await addSignedOutSession(services, session);
     await clearSession(services);
     dispatch(signedOut(null));
     await syncRunner.abortRun();
-    // If this request fails, the session expires on the server, and nobody holds its token.
-    api.deleteSession().catch(() => undefined);
     await dispatch(closeAccount());
+    dispatch(syncRequested());
   };
 }

@@ -4,7 +4,7 @@ import { flattenLists } from '@towboard/domain';
 
 import type { KeyValueStorage } from '../../services/types';
 import { type Chunk, type Table, updateChunks } from './chunks';
-import { readItem, writeItems } from './items';
+import { readItem, retryRead, writeItems } from './items';
 
 interface Manifest {
   formatVersion: number;
@@ -124,7 +124,7 @@ export class TableStore<State extends StoredState> {
     const keys = Array.from({ length: chunkCount }, (_, index) =>
       this.getChunkKey(tableName, index),
     );
-    const items = await this.storage.getMany(keys);
+    const items = await retryRead(() => this.storage.getMany(keys));
     const chunks = keys.map((key): Chunk => {
       const text = items[key];
       if (!text) throw new Error(`Storage item ${key} is missing`);

@@ -11,7 +11,7 @@ import { correctClockOffset } from '../clock/offset';
 import { clockTicked } from '../clock/slice';
 import { callApi } from '../session/apiAccess';
 import type { AppThunk, RootState } from '../types';
-import { halveSize, scalePageSize } from './requestSizes';
+import { getSizeAfterTimeout, scalePageSize } from './requestSizes';
 import { selectIsFleetPartial } from './selectors';
 import { longDownloadDetected } from './slice';
 
@@ -43,7 +43,9 @@ export function pullPage(signal: AbortSignal): AppThunk<Promise<SyncPage>> {
     const page = await dispatch(callApi(api => api.getSyncPage(request, signal))).catch(
       (error: unknown) => {
         if (error instanceof RequestError && error.kind === 'timeout') {
-          dispatch(requestSizesChanged({ pageSize: halveSize(cache.requestSizes.pageSize) }));
+          dispatch(
+            requestSizesChanged({ pageSize: getSizeAfterTimeout(cache.requestSizes.pageSize) }),
+          );
         }
         throw error;
       },

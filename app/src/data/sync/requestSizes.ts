@@ -14,6 +14,7 @@ export const INITIAL_REQUEST_SIZES: RequestSizes = {
 /** Long enough to amortize the round trip, and short enough that a lost page costs little. */
 const TARGET_REQUEST_MS = 6000;
 const MAX_GROWTH_FACTOR = 8;
+const MAX_SIZE_AFTER_TIMEOUT = 25;
 
 function scaleSize(size: number, durationMs: number, maxSize: number): number {
   const factor = clampNumber(TARGET_REQUEST_MS / durationMs, 0.5, MAX_GROWTH_FACTOR);
@@ -29,6 +30,7 @@ export function scalePushBatchSize(batchSize: number, durationMs: number): numbe
   return scaleSize(batchSize, durationMs, MAX_CHANGES_PER_REQUEST);
 }
 
-export function halveSize(size: number): number {
-  return Math.ceil(size / 2);
+/** A timeout does not show how slow the link is, so the next request fits the slowest usable one. */
+export function getSizeAfterTimeout(size: number): number {
+  return Math.min(Math.ceil(size / 2), MAX_SIZE_AFTER_TIMEOUT);
 }

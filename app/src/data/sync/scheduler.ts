@@ -3,10 +3,10 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { SECOND_MS } from '@towboard/domain';
 
 import type { Unsubscribe } from '../../services/types';
-import { getNextBatch } from '../queue/batching';
+import { getNextPushDelayMs } from '../queue/batching';
+import { selectMember } from '../session/selectors';
 import { signedIn } from '../session/slice';
 import type { AppThunk, RootState } from '../types';
-import { getRemainingBackoffMs } from './push';
 import { connectivityChanged, syncEnded, syncRequested } from './slice';
 import { runSync } from './thunks';
 
@@ -15,11 +15,12 @@ const MIN_RETRY_DELAY_MS = SECOND_MS;
 
 function getNextSyncDelayMs(state: RootState, deviceTimeMs: number): number {
   const { consecutiveFailureCount } = state.sync;
+  const pushDelayMs = selectMember(state) && getNextPushDelayMs(state.queue.changes, deviceTimeMs);
   let delayMs = REFRESH_INTERVAL_MS;
   if (consecutiveFailureCount > 0) {
     delayMs = MIN_RETRY_DELAY_MS * 2 ** (consecutiveFailureCount - 1);
-  } else if (getNextBatch(state.queue, 1)) {
-    delayMs = Math.max(getRemainingBackoffMs(state, deviceTimeMs), MIN_RETRY_DELAY_MS);
+  } else if (pushDelayMs !== null) {
+    delayMs = Math.max(pushDelayMs, MIN_RETRY_DELAY_MS);
   }
   return Math.min(delayMs, REFRESH_INTERVAL_MS);
 }

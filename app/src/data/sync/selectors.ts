@@ -8,6 +8,11 @@ export function selectIsOffline({ sync }: RootState): boolean {
   return sync.isDeviceOnline === false || sync.failure?.isConnectionFailure === true;
 }
 
+/** A background task tries regardless, because `isDeviceOnline` is not updated while suspended. */
+export function selectCanSync({ sync }: RootState): boolean {
+  return sync.isDeviceOnline === true || sync.isBackgroundTaskRunning;
+}
+
 /** Whether the cache lacks part of the fleet, or part of an update to it. */
 export function selectIsFleetPartial({ cache }: RootState): boolean {
   return cache.since === 0 || cache.partialPull !== null;
@@ -26,5 +31,6 @@ export function selectSyncSummary(state: RootState): string {
   if (selectChangesNeedingAttention(state).length > 0) return 'Needs attention';
   if (waitingCount > 0) return `${formatCount(waitingCount)} waiting`;
   if (selectSyncProblem(state)) return 'Not syncing';
+  if (state.queue.notices.size > 0) return `${formatCount(state.queue.notices.size)} to review`;
   return selectIsFleetPartial(state) ? 'Incomplete' : 'Up to date';
 }

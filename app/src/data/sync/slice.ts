@@ -24,8 +24,9 @@ export interface SyncState {
   isDownloadPaused: boolean;
   failure: SyncFailure | null;
   consecutiveFailureCount: number;
-  /** No push starts between these device times. */
-  pushBackoff: { fromMs: number; untilMs: number } | null;
+  /** Set by a reconnect and by a manual sync. See `PushOptions.isForced`. */
+  isNextPushForced: boolean;
+  isBackgroundTaskRunning: boolean;
   /** Null during a routine refresh, which never shows its progress. */
   progress: SyncProgress | null;
   isOverlayHidden: boolean;
@@ -37,7 +38,6 @@ const IDLE_STATE = {
   isDownloadPaused: false,
   failure: null,
   consecutiveFailureCount: 0,
-  pushBackoff: null,
   progress: null,
   isOverlayHidden: false,
 };
@@ -46,6 +46,8 @@ const initialState: SyncState = {
   ...IDLE_STATE,
   isDeviceOnline: null,
   isSyncing: false,
+  isNextPushForced: false,
+  isBackgroundTaskRunning: false,
   savedCache: { since: 0, byteCount: 0 },
   hasCacheSaveFailed: false,
 };
@@ -58,11 +60,11 @@ export const syncSlice = createSlice({
   initialState,
   reducers: {
     connectivityChanged(state, { payload: isOnline }: PayloadAction<boolean>) {
-      if (isOnline && !state.isDeviceOnline) state.pushBackoff = null;
+      if (isOnline && !state.isDeviceOnline) state.isNextPushForced = true;
       state.isDeviceOnline = isOnline;
     },
     manualSyncRequested(state, { payload: progress }: PayloadAction<SyncProgress>) {
-      return { ...state, ...IDLE_STATE, progress };
+      return { ...state, ...IDLE_STATE, progress, isNextPushForced: true };
     },
     longDownloadDetected(state, { payload: progress }: PayloadAction<SyncProgress>) {
       // A finished pull may still be on screen at 100%, and the bar must not move backwards.
@@ -70,6 +72,11 @@ export const syncSlice = createSlice({
     },
     syncStarted(state) {
       state.isSyncing = true;
+      state.isNextPushForced = false;
+    },
+    syncSucceeded(state) {
+      state.failure = null;
+      state.consecutiveFailureCount = 0;
     },
     syncFailed(state, { payload: failure }: PayloadAction<SyncFailure>) {
       state.failure = failure;
@@ -78,8 +85,9 @@ export const syncSlice = createSlice({
     syncEnded(state) {
       state.isSyncing = false;
     },
-    pushBackoffStarted(state, { payload }: PayloadAction<SyncState['pushBackoff']>) {
-      state.pushBackoff = payload;
+    backgroundTaskToggled(state, { payload: isRunning }: PayloadAction<boolean>) {
+      state.isBackgroundTaskRunning = isRunning;
+      if (isRunning) state.isNextPushForced = true;
     },
     progressDismissed(state) {
       state.progress = null;
@@ -88,11 +96,6 @@ export const syncSlice = createSlice({
     downloadCancelled(state, { payload }: PayloadAction<{ isFleetPartial: boolean }>) {
       state.isDownloadPaused = payload.isFleetPartial;
       state.progress = null;
-      // `pageReceived` normally resets the failure, and is not dispatched during a pause.
-      if (state.isDownloadPaused) {
-        state.failure = null;
-        state.consecutiveFailureCount = 0;
-      }
     },
     overlayHidden(state) {
       state.isOverlayHidden = true;
@@ -129,6 +132,7 @@ export const syncSlice = createSlice({
 });
 
 export const {
+  backgroundTaskToggled,
   cacheSaved,
   cacheSaveFailed,
   connectivityChanged,
@@ -137,8 +141,9 @@ export const {
   manualSyncRequested,
   overlayHidden,
   progressDismissed,
-  pushBackoffStarted,
+
   syncEnded,
   syncFailed,
   syncStarted,
+  syncSucceeded,
 } = syncSlice.actions;

@@ -1,52 +1,76 @@
 import { hasErrorCode, isConnectionError, RequestError } from '../api/errors';
 import { cacheCleared, fullSyncRequired } from '../cache/slice';
 import { describeError } from '../errorMessages';
-import { toastQueued } from '../overlays/slice';
+import { toastShown } from '../overlays/slice';
 import { removeSyncedChanges, resendAcceptedChanges } from '../queue/delivery';
-import { updateQueue } from '../queue/thunks';
-import { selectMember } from '../session/selectors';
-import { leaveWorkspace } from '../session/thunks';
+import { selectChangesNeedingAttention } from '../queue/selectors';
+import { recordDelivery } from '../queue/thunks';
+import { createApiClient } from '../session/apiAccess';
+import { getOwnerKey, selectMember, selectSession } from '../session/selectors';
+import { clearMembership } from '../session/thunks';
 import type { AppThunk } from '../types';
 import { pullPage } from './pull';
-import { pushQueue } from './push';
-import { selectIsFleetPartial } from './selectors';
+import { type PushOptions, pushQueue } from './push';
+import { selectCanSync, selectIsFleetPartial } from './selectors';
+import { deliverSignedOutQueues } from './signedOutQueues';
 import {
+  backgroundTaskToggled,
   downloadCancelled,
   manualSyncRequested,
   syncEnded,
   syncFailed,
   syncRequested,
   syncStarted,
+  syncSucceeded,
 } from './slice';
 
+/** Stands in for the pull during a pause, so that a removed member's phone is still cleared. */
+async function checkMembership({ api, ownerKey, signal }: PushOptions): Promise<void> {
+  if (getOwnerKey(await api.getAccount(signal)) !== ownerKey) {
+    throw new RequestError(
+      'api',
+      'The account is not in the workspace of ownerKey',
+      'not_a_member',
+    );
+  }
+}
+
 /** Pushes before every page, so that an edit does not wait for a long download. */
-function pushAndPull(signal: AbortSignal): AppThunk<Promise<void>> {
+function pushAndPull(options: PushOptions): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    await dispatch(pushQueue(options));
+    if (getState().sync.isDownloadPaused) return checkMembership(options);
     // A resumed pull ends at the version of its first page, so a new pull follows it at once.
     let remainingPullCount = getState().cache.partialPull ? 2 : 1;
     while (remainingPullCount > 0) {
-      await dispatch(pushQueue(signal));
-      if (getState().sync.isDownloadPaused) return;
-      const page = await dispatch(pullPage(signal));
-      if (page.cursor !== null) continue;
-      await dispatch(
-        updateQueue(queue => removeSyncedChanges(queue, getState().sync.savedCache.since)),
-      );
-      remainingPullCount -= 1;
+      const page = await dispatch(pullPage(options.signal));
+      if (page.cursor === null) remainingPullCount -= 1;
+      if (remainingPullCount > 0) await dispatch(pushQueue({ ...options, isForced: false }));
     }
+    const { since } = getState().sync.savedCache;
+    await dispatch(recordDelivery(options.ownerKey, queue => removeSyncedChanges(queue, since)));
   };
 }
 
-function synchronizeFleet(signal: AbortSignal): AppThunk<Promise<void>> {
-  return async dispatch => {
+function synchronizeFleet(signal: AbortSignal, isForced: boolean): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { ownerKey } = getState().cache;
+    if (!ownerKey || !selectMember(getState())) return;
+    const api = dispatch(createApiClient(selectSession(getState())));
+    const options = { api, ownerKey, signal, isForced };
     try {
-      await dispatch(pushAndPull(signal));
+      await dispatch(pushAndPull(options));
     } catch (error) {
       if (!hasErrorCode(error, 'resync_required')) throw error;
       // The server was restored from a backup, which may lack changes that it had accepted.
-      await dispatch(updateQueue(resendAcceptedChanges));
+      await dispatch(recordDelivery(ownerKey, resendAcceptedChanges));
       dispatch(fullSyncRequired());
-      await dispatch(pushAndPull(signal));
+      await dispatch(pushAndPull(options));
+    }
+    dispatch(syncSucceeded());
+    // The pull has shown that the server answers, so changes that ran out of attempts get another.
+    if (selectChangesNeedingAttention(getState()).some(item => !item.isInvalid)) {
+      await dispatch(pushQueue({ ...options, isForced: true }));
     }
   };
 }
@@ -54,7 +78,7 @@ function synchronizeFleet(signal: AbortSignal): AppThunk<Promise<void>> {
 function handleSyncError(error: unknown): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     if (hasErrorCode(error, 'unauthenticated')) return;
-    if (hasErrorCode(error, 'not_a_member')) return dispatch(leaveWorkspace());
+    if (hasErrorCode(error, 'not_a_member')) return dispatch(clearMembership());
     if (error instanceof RequestError && error.kind === 'cancelled') return;
     const isConnectionFailure = isConnectionError(error);
     dispatch(syncFailed({ message: describeError(error), isConnectionFailure }));
@@ -66,16 +90,28 @@ function handleSyncError(error: unknown): AppThunk<Promise<void>> {
 export function runSync(): AppThunk<Promise<void>> {
   return (dispatch, getState, { syncRunner }) =>
     syncRunner.requestRun(async signal => {
-      if (!selectMember(getState()) || !getState().sync.isDeviceOnline) return;
+      if (!selectCanSync(getState()) || getState().session.status === 'restoring') return;
+      const { isNextPushForced } = getState().sync;
       dispatch(syncStarted());
-      await dispatch(synchronizeFleet(signal))
+      await dispatch(deliverSignedOutQueues(signal));
+      await dispatch(synchronizeFleet(signal, isNextPushForced))
         .catch((error: unknown) => dispatch(handleSyncError(error)))
-        .catch((storageError: unknown) => dispatch(toastQueued(describeError(storageError))));
+        .catch((storageError: unknown) =>
+          dispatch(toastShown({ message: describeError(storageError) })),
+        );
       dispatch(syncEnded());
     });
 }
 
-/** A sync that the user asked for: it ends a pause or a backoff, and shows its progress. */
+export function runBackgroundSync(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    dispatch(backgroundTaskToggled(true));
+    await dispatch(runSync());
+    dispatch(backgroundTaskToggled(false));
+  };
+}
+
+/** A sync that the user asked for: it ends a pause, forces the push, and shows its progress. */
 export function runManualSync(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const { cache, sync } = getState();

@@ -11,7 +11,7 @@ export interface OpenModuleRequest extends ModuleInterest {
 
 /** The workspace's open requests, with the queue applied on top. */
 export const selectModuleRequests = createAppSelector(
-  [state => state.cache.moduleInterests, state => state.queue],
+  [state => state.cache.moduleInterests, state => state.queue.changes],
   (interests, queue) => {
     const requests = new Map<ModuleId, OpenModuleRequest>();
     for (const interest of interests) {

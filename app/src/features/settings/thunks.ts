@@ -1,6 +1,6 @@
 import type { Feedback } from '@towboard/domain';
 
-import { toastQueued } from '../../data/overlays/slice';
+import { toastShown } from '../../data/overlays/slice';
 import { enqueueChanges } from '../../data/queue/thunks';
 import type { AppThunk } from '../../data/types';
 
@@ -20,6 +20,6 @@ export function sendFeedback(payload: Feedback): AppThunk<Promise<void>> {
     await dispatch(
       enqueueChanges([{ entity: 'feedback', op: 'create', payload, description: 'Send feedback' }]),
     );
-    dispatch(toastQueued('Thank you. Your feedback goes out with the next sync.'));
+    dispatch(toastShown({ message: 'Thank you for your feedback.' }));
   };
 }

@@ -1,5 +1,5 @@
 import { selectNow } from '../../data/clock/slice';
-import { selectWaitingChanges } from '../../data/queue/selectors';
+import { selectChangesNeedingAttention, selectUnsentChanges } from '../../data/queue/selectors';
 import {
   selectIsFleetPartial,
   selectIsOffline,
@@ -15,7 +15,7 @@ export interface BannerContent {
   kind: 'paused' | 'offline' | 'failed' | 'working';
   title: string;
   detail: string;
-  actionLabel?: 'Resume' | 'Retry';
+  actionLabel?: 'Resume' | 'Retry' | 'Review';
 }
 
 function joinLines(lines: (string | false | null)[]): string {
@@ -25,7 +25,9 @@ function joinLines(lines: (string | false | null)[]): string {
 /** The one thing that the user should know about sync, or null when all is well. */
 export function selectBannerContent(state: RootState): BannerContent | null {
   const { partialPull, lastSyncedAt } = state.cache;
-  const waitingCount = selectWaitingChanges(state).length;
+  const waitingCount = selectUnsentChanges(state).length;
+  const attentionCount = selectChangesNeedingAttention(state).length;
+  const noticeCount = state.queue.notices.size;
   const waiting = waitingCount > 0 && `${formatQuantity(waitingCount, 'change')} waiting`;
   const fraction = partialPull && formatFraction(partialPull);
   const problem = selectSyncProblem(state);
@@ -47,11 +49,19 @@ export function selectBannerContent(state: RootState): BannerContent | null {
   }
   if (problem) {
     const title = fraction ? `Stopped at ${fraction}` : 'Sync failed';
-    return { kind: 'failed', title, detail: problem, actionLabel: 'Retry' };
+    return { kind: 'failed', title, detail: joinLines([problem, waiting]), actionLabel: 'Retry' };
   }
   if (state.sync.hasCacheSaveFailed) {
     const detail = 'Free up some storage, or the fleet won’t be here offline.';
     return { kind: 'failed', title: 'Can’t save to this phone', detail, actionLabel: 'Retry' };
+  }
+  if (attentionCount > 0) {
+    return {
+      kind: 'failed',
+      title: 'Needs attention',
+      detail: joinLines([waiting]),
+      actionLabel: 'Review',
+    };
   }
   if (selectIsFleetPartial(state)) {
     return {
@@ -60,7 +70,12 @@ export function selectBannerContent(state: RootState): BannerContent | null {
       detail: 'The fleet isn’t complete yet',
     };
   }
-  if (waitingCount >= MIN_ANNOUNCED_PUSH_COUNT) {
+  if (noticeCount > 0) {
+    const detail = `${formatQuantity(noticeCount, 'change')} didn’t take effect`;
+    return { kind: 'failed', title: 'Not as you recorded', detail, actionLabel: 'Review' };
+  }
+  const hasFailedAttempt = selectUnsentChanges(state).some(item => item.last_error);
+  if (waitingCount >= MIN_ANNOUNCED_PUSH_COUNT || hasFailedAttempt) {
     return {
       kind: 'working',
       title: `Sending ${formatQuantity(waitingCount, 'change')}`,

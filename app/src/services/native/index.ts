@@ -2,15 +2,16 @@ import Config from 'react-native-config';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import type { Services } from '../types';
+import { backgroundScheduler } from './backgroundScheduler';
 import { createConnectivity } from './connectivity';
 import { createFilePicker } from './filePicker';
 import { lifecycle } from './lifecycle';
 import { createLocationService } from './location';
 import { NativeMapView } from './NativeMapView';
+import { secretStore } from './secretStore';
 import { sharing } from './sharing';
 import { signInBrowser } from './signInBrowser';
 import { createStorage } from './storage';
-import { tokenStore } from './tokenStore';
 
 export function createNativeServices(): Services {
   const apiUrl = (Config.API_URL ?? '').trim().replace(/\/+$/, '');
@@ -19,7 +20,8 @@ export function createNativeServices(): Services {
     initialWindowMetrics,
     MapView: NativeMapView,
     storage: createStorage(),
-    tokenStore,
+    secretStore,
+    backgroundScheduler,
     connectivity: createConnectivity(apiUrl),
     lifecycle,
     location: createLocationService(),

@@ -89,7 +89,7 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>): ReactE
   return (
     <ScreenLayout header={header}>
       <SyncBanner />
-      {entry ? <AssetDetails entry={entry} /> : <DeletedAssetMessage />}
+      {entry ? <AssetDetails entry={entry} /> : <DeletedAssetMessage assetId={assetId} />}
     </ScreenLayout>
   );
 }

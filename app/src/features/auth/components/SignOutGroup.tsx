@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 
 function describeSignOut(unsentCount: number): string {
   if (unsentCount === 0) return 'You’ll need a signal to sign in again.';
-  return `This phone has ${formatQuantity(unsentCount, 'unsent change')}. Nothing more is sent until you sign in here again.`;
+  return `This phone has ${formatQuantity(unsentCount, 'unsent change')}. It goes on sending under your name when it has a signal, whoever signs in next.`;
 }
 
 export function SignOutGroup(): ReactElement {

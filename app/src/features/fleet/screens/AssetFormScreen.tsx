@@ -95,7 +95,9 @@ export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>): ReactEleme
       onSaved={original ? undefined : openNewAsset}
     >
       {wasDeleted && (
-        <ErrorText message={`${original.number} was deleted, so it can’t be edited.`} />
+        <ErrorText
+          message={`${original.number} is no longer in the fleet, so it can’t be edited.`}
+        />
       )}
       {!original && (
         <ListGroup>

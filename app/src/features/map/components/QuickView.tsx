@@ -53,7 +53,7 @@ export function QuickView({ assetId, onOpenAsset, onClose }: Props): ReactElemen
           <Button label="Open details" onPress={() => onOpenAsset(entry.asset)} />
         </>
       ) : (
-        <DeletedAssetMessage />
+        <DeletedAssetMessage assetId={assetId} />
       )}
     </ContentSheet>
   );

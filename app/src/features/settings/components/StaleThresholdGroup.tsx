@@ -6,7 +6,7 @@ import { LOST_AFTER_HOURS, MAX_STALE_MINUTES, MIN_STALE_MINUTES } from '@towboar
 
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
-import { selectStaleMinutes } from '../../../data/fleet/selectors';
+import { selectKnownStaleMinutes } from '../../../data/fleet/selectors';
 import { usePalette } from '../../../hooks/usePalette';
 import { usePermission } from '../../../hooks/usePermission';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -20,7 +20,7 @@ export function StaleThresholdGroup(): ReactElement {
   const dispatch = useAppDispatch();
   const palette = usePalette();
   const canEdit = usePermission('editWorkspace');
-  const staleMinutes = useAppSelector(selectStaleMinutes);
+  const staleMinutes = useAppSelector(selectKnownStaleMinutes);
   const [draggedMinutes, setDraggedMinutes] = useState<number | null>(null);
   const { errorMessage, runTask } = useTask();
 
@@ -41,9 +41,13 @@ export function StaleThresholdGroup(): ReactElement {
       <ListRow
         tile={{ icon: 'clock-outline', tint: 'indigo' }}
         label="Stale after"
-        value={`${draggedMinutes ?? staleMinutes} min`}
+        value={
+          staleMinutes === undefined
+            ? 'Not downloaded yet'
+            : `${draggedMinutes ?? staleMinutes} min`
+        }
       />
-      {canEdit && (
+      {canEdit && staleMinutes !== undefined && (
         <Slider
           accessibilityLabel="Stale threshold in minutes"
           minimumValue={MIN_STALE_MINUTES}

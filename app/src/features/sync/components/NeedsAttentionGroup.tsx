@@ -11,14 +11,21 @@ import { ListBlock } from '../../../components/ListGroup';
 import { PagedListGroup } from '../../../components/PagedListGroup';
 import { selectChangesNeedingAttention } from '../../../data/queue/selectors';
 import { discardChange, retryChanges } from '../../../data/queue/thunks';
-import type { QueuedChange } from '../../../data/queue/types';
+import type { PendingChange, QueuedChange } from '../../../data/queue/types';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTask } from '../../../hooks/useTask';
+
+function describeDiscard({ change, isInvalid }: PendingChange): string {
+  const removal = `“${change.description}” is removed from this phone, and not sent again.`;
+  return isInvalid
+    ? removal
+    : `${removal} It may already have reached the server; if so, it stays in effect.`;
+}
 
 export function NeedsAttentionGroup(): ReactElement | null {
   const dispatch = useAppDispatch();
   const items = useAppSelector(selectChangesNeedingAttention);
-  const [changeToDiscard, setChangeToDiscard] = useState<QueuedChange | null>(null);
+  const [itemToDiscard, setItemToDiscard] = useState<PendingChange | null>(null);
   const { errorMessage, runTask } = useTask();
   if (items.length === 0) return null;
 
@@ -31,20 +38,21 @@ export function NeedsAttentionGroup(): ReactElement | null {
       <ErrorText message={errorMessage} />
       <PagedListGroup
         header={`Needs attention (${formatCount(items.length)})`}
-        footer="These changes show only on this phone until they are sent."
+        footer="The server hasn’t confirmed these changes."
         items={items}
-        renderItem={({ change, last_error: lastError }) => (
+        renderItem={({ change, ...delivery }) => (
           <ListBlock key={change.id}>
             <AppText variant="strong">{change.description}</AppText>
             <AppText variant="small" color="error">
-              {lastError}
+              {delivery.last_error}
+              {!delivery.isInvalid && ' Towboard keeps trying.'}
             </AppText>
             <ButtonRow>
               <Button
                 label="Discard"
                 accessibilityLabel={`Discard: ${change.description}`}
                 variant="destructive"
-                onPress={() => setChangeToDiscard(change)}
+                onPress={() => setItemToDiscard({ change, ...delivery })}
               />
               <Button
                 label="Retry"
@@ -59,14 +67,14 @@ export function NeedsAttentionGroup(): ReactElement | null {
       {items.length > 1 && (
         <Button label="Retry all" onPress={() => startRetry(items.map(item => item.change))} />
       )}
-      {changeToDiscard && (
+      {itemToDiscard && (
         <ConfirmDialog
           title="Discard this change?"
-          message={`“${changeToDiscard.description}” won’t be sent.`}
+          message={describeDiscard(itemToDiscard)}
           confirmLabel="Discard change"
           isDestructive
-          onConfirm={() => dispatch(discardChange(changeToDiscard.id))}
-          onClose={() => setChangeToDiscard(null)}
+          onConfirm={() => dispatch(discardChange(itemToDiscard.change.id))}
+          onClose={() => setItemToDiscard(null)}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { useRoute } from '@react-navigation/native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -9,6 +10,7 @@ import { HEADER_MAX_FONT_SCALE } from '../../../components/ScreenHeader';
 import { runManualSync } from '../../../data/sync/thunks';
 import { usePalette } from '../../../hooks/usePalette';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useAppNavigation } from '../../../navigation/hooks';
 import { CORNER_RADIUS, FLOATING_SHADOW } from '../../../theme';
 import { type BannerContent, selectBannerContent } from '../bannerContent';
 
@@ -23,7 +25,15 @@ export function SyncBanner({ isFloating }: { isFloating?: boolean }): ReactEleme
   const dispatch = useAppDispatch();
   const palette = usePalette();
   const content = useAppSelector(selectBannerContent, shallowEqual);
-  if (!content) return null;
+  const navigation = useAppNavigation();
+  const isSyncScreen = useRoute().name === 'Sync';
+  const isReview = content?.actionLabel === 'Review';
+  if (!content || (isReview && isSyncScreen)) return null;
+
+  function handleAction(): void {
+    if (isReview) navigation.navigate('SettingsTab', { screen: 'Sync', initial: false, pop: true });
+    else void dispatch(runManualSync());
+  }
   return (
     <View
       style={[
@@ -46,7 +56,7 @@ export function SyncBanner({ isFloating }: { isFloating?: boolean }): ReactEleme
           label={content.actionLabel}
           variant="plain"
           maxFontScale={HEADER_MAX_FONT_SCALE}
-          onPress={() => dispatch(runManualSync())}
+          onPress={handleAction}
         />
       )}
     </View>

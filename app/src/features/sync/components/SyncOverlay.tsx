@@ -9,10 +9,11 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { ErrorText } from '../../../components/ErrorText';
 import { FloatingCard } from '../../../components/FloatingCard';
 import { selectIsFormOpen } from '../../../data/overlays/slice';
+import { selectUnsentChanges } from '../../../data/queue/selectors';
 import { selectSyncProblem } from '../../../data/sync/selectors';
 import { overlayHidden, type SyncProgress } from '../../../data/sync/slice';
 import { cancelDownload, runManualSync } from '../../../data/sync/thunks';
-import { formatFraction } from '../../../formatting';
+import { formatFraction, formatQuantity } from '../../../formatting';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { usePalette } from '../../../hooks/usePalette';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -24,8 +25,10 @@ function describeProgress({ fetched, total }: SyncProgress): string {
   return total === 0 ? 'Nothing new' : formatFraction({ fetched, total });
 }
 
-function getTitle(isComplete: boolean, problem: string | null): string {
-  if (isComplete) return 'Up to date';
+function getTitle(isComplete: boolean, problem: string | null, unsentCount: number): string {
+  if (isComplete) {
+    return unsentCount > 0 ? `${formatQuantity(unsentCount, 'change')} not sent yet` : 'Up to date';
+  }
   return problem ? 'Sync interrupted' : 'Syncing your fleet';
 }
 
@@ -33,6 +36,7 @@ function ProgressDialog({ progress }: { progress: SyncProgress }): ReactElement 
   const dispatch = useAppDispatch();
   const palette = usePalette();
   const problem = useAppSelector(selectSyncProblem);
+  const unsentCount = useAppSelector(state => selectUnsentChanges(state).length);
   const { fetched, total, isComplete } = progress;
   const percent = isComplete ? 100 : getProgressPercent(fetched, total ?? 0);
   useBackButton(() => dispatch(overlayHidden()));
@@ -45,7 +49,7 @@ function ProgressDialog({ progress }: { progress: SyncProgress }): ReactElement 
       <FloatingCard style={styles.card}>
         <ScrollView contentContainerStyle={styles.content}>
           <AppText variant="title" role="heading">
-            {getTitle(isComplete, problem)}
+            {getTitle(isComplete, problem, unsentCount)}
           </AppText>
           <View style={styles.figures}>
             <AppText variant="largeTitle" color="primary">{`${percent}%`}</AppText>

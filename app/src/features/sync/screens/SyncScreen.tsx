@@ -14,6 +14,7 @@ import { runManualSync } from '../../../data/sync/thunks';
 import { capitalizeText, formatQuantity, formatTime, joinDetails } from '../../../formatting';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { NeedsAttentionGroup } from '../components/NeedsAttentionGroup';
+import { NoticeGroup } from '../components/NoticeGroup';
 import { SyncBanner } from '../components/SyncBanner';
 
 export function SyncScreen(): ReactElement {
@@ -27,7 +28,7 @@ export function SyncScreen(): ReactElement {
   return (
     <ScreenLayout header={<StackHeader title="Sync" />}>
       <SyncBanner />
-      <ListGroup footer="Towboard syncs by itself while it’s open. Changes are kept on this phone until they are sent.">
+      <ListGroup footer="Towboard syncs by itself while it’s open, and in the background when the phone allows. Changes are kept on this phone until they are sent.">
         <ListRow label="Status" value={summary} />
         <ListRow
           label="Last sync"
@@ -42,6 +43,7 @@ export function SyncScreen(): ReactElement {
         />
       </ListGroup>
       <NeedsAttentionGroup />
+      <NoticeGroup />
       <PagedListGroup
         header={`Waiting to be sent (${formatCount(waitingChanges.length)})`}
         items={waitingChanges}

@@ -1,6 +1,6 @@
 import { setGenericPassword } from 'react-native-keychain';
 
-import { tokenStore } from '../../src/services/native/tokenStore';
+import { secretStore } from '../../src/services/native/secretStore';
 
 jest.mock('react-native-keychain', () => {
   const entries = new Map();
@@ -17,21 +17,21 @@ jest.mock('react-native-keychain', () => {
 });
 
 it('returns the stored token', async () => {
-  await tokenStore.setToken('token-1');
+  await secretStore.setSecret('session', 'token-1');
 
-  expect(await tokenStore.getToken()).toBe('token-1');
+  expect(await secretStore.getSecret('session')).toBe('token-1');
 });
 
 it('returns null after the token is cleared', async () => {
-  await tokenStore.setToken('token-1');
+  await secretStore.setSecret('session', 'token-1');
 
-  await tokenStore.clearToken();
+  await secretStore.deleteSecret('session');
 
-  expect(await tokenStore.getToken()).toBeNull();
+  expect(await secretStore.getSecret('session')).toBeNull();
 });
 
 it('restricts the token to this device', async () => {
-  await tokenStore.setToken('token-1');
+  await secretStore.setSecret('session', 'token-1');
 
   expect(setGenericPassword.mock.lastCall[2].accessible).toMatch(/ThisDeviceOnly$/);
 });
@@ -39,5 +39,5 @@ it('restricts the token to this device', async () => {
 it('rejects when the keychain stores nothing', async () => {
   setGenericPassword.mockResolvedValueOnce(false);
 
-  await expect(tokenStore.setToken('token-1')).rejects.toThrow('did not store');
+  await expect(secretStore.setSecret('session', 'token-1')).rejects.toThrow('did not store');
 });

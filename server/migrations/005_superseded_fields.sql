@@ -1,0 +1,3 @@
+-- Up Migration
+
+ALTER TABLE change_results ADD COLUMN superseded_fields text[];
