@@ -22,7 +22,22 @@ it('returns the stored token', async () => {
   expect(await secretStore.getSecret('session')).toBe('token-1');
 });
 
-it('returns null after the token is cleared', async () => {
+it('reads the keychain item of release 1.0.0', async () => {
+  await setGenericPassword('session', 'token-1.0.0', { service: 'com.towboard.app.session' });
+
+  expect(await secretStore.getSecret('session')).toBe('token-1.0.0');
+});
+
+it('keeps the signed-out sessions when the session is deleted', async () => {
+  await secretStore.setSecret('signed-out-sessions', 'token-1');
+  await secretStore.setSecret('session', 'token-2');
+
+  await secretStore.deleteSecret('session');
+
+  expect(await secretStore.getSecret('signed-out-sessions')).toBe('token-1');
+});
+
+it('returns null after the token is deleted', async () => {
   await secretStore.setSecret('session', 'token-1');
 
   await secretStore.deleteSecret('session');
@@ -30,10 +45,12 @@ it('returns null after the token is cleared', async () => {
   expect(await secretStore.getSecret('session')).toBeNull();
 });
 
-it('restricts the token to this device', async () => {
+it('keeps the token readable while locked, on this device only', async () => {
   await secretStore.setSecret('session', 'token-1');
 
-  expect(setGenericPassword.mock.lastCall[2].accessible).toMatch(/ThisDeviceOnly$/);
+  expect(setGenericPassword.mock.lastCall[2].accessible).toBe(
+    'AccessibleAfterFirstUnlockThisDeviceOnly',
+  );
 });
 
 it('rejects when the keychain stores nothing', async () => {
