@@ -6,12 +6,15 @@ import { createTextSchema, idSchema } from './validation';
 /**
  * The platform's modules. The app's page, the server's validation and the vendor's report all read
  * this list. `icon` is a Material Design icon name, and `tint` a tile colour of the app's theme.
+ * `description` explains the work in a barge company, never a feature of the desktop product.
  */
 export const MODULE_CATALOG = [
   {
     id: 'barge_management',
     name: 'Barge management',
     summary: 'Day-to-day barge operations',
+    description:
+      'Barge management is knowing which barges are loaded, empty or being cleaned, and where each is due next. Dispatchers and fleet managers use that to match barges to cargo and to the boats that will move them.',
     availability: 'desktop',
     icon: 'view-grid',
     tint: 'blue',
@@ -20,6 +23,8 @@ export const MODULE_CATALOG = [
     id: 'billing',
     name: 'Billing',
     summary: 'Charging customers for work',
+    description:
+      'Billing turns towing, shifting and days in the fleet into invoices, with demurrage when a customer holds a barge too long. The accounts office does it from the boats’ logs and each customer’s rates.',
     availability: 'desktop',
     icon: 'receipt-text',
     tint: 'teal',
@@ -27,7 +32,9 @@ export const MODULE_CATALOG = [
   {
     id: 'compliance',
     name: 'Compliance',
-    summary: 'Rules and regulations',
+    summary: 'Inspections, drills and certificates',
+    description:
+      'Compliance is showing that boats and crews meet Coast Guard and environmental rules, such as Subchapter M for towing vessels. Captains log drills and checks on board, and a safety manager ashore keeps certificates and audits current.',
     availability: 'desktop',
     icon: 'shield-check',
     tint: 'indigo',
@@ -35,7 +42,9 @@ export const MODULE_CATALOG = [
   {
     id: 'creator',
     name: 'Creator',
-    summary: 'Creating in the desktop product',
+    summary: 'Ask the vendor what it covers',
+    description:
+      'This is the vendor’s own name, not a job on the river. Request contact, and the vendor will explain what Creator does.',
     availability: 'desktop',
     icon: 'pencil-ruler',
     tint: 'purple',
@@ -44,6 +53,8 @@ export const MODULE_CATALOG = [
     id: 'crewing',
     name: 'Crewing',
     summary: 'The people who work the boats',
+    description:
+      'Crewing is putting a full, qualified crew on every boat for every hitch. A crew coordinator or port captain plans rotations and crew changes, and watches for licenses and medicals that are running out.',
     availability: 'desktop',
     icon: 'account-hard-hat',
     tint: 'blue',
@@ -51,7 +62,9 @@ export const MODULE_CATALOG = [
   {
     id: 'data_judge',
     name: 'Data judge',
-    summary: 'Assessing company data',
+    summary: 'Ask the vendor what it covers',
+    description:
+      'This is the vendor’s own name, not a job on the river. Request contact, and the vendor will explain what Data judge does.',
     availability: 'desktop',
     icon: 'scale-balance',
     tint: 'slate',
@@ -60,6 +73,8 @@ export const MODULE_CATALOG = [
     id: 'maintenance',
     name: 'Maintenance',
     summary: 'Upkeep and repairs',
+    description:
+      'Maintenance keeps engines, winches and hulls fit for work, from oil changes to dry dock. Engineers and deckhands do the routine jobs on board, and a port engineer plans repairs, parts and shipyard time.',
     availability: 'desktop',
     icon: 'wrench',
     tint: 'teal',
@@ -68,6 +83,8 @@ export const MODULE_CATALOG = [
     id: 'stevedoring',
     name: 'Stevedoring',
     summary: 'Loading and unloading cargo',
+    description:
+      'Stevedoring is moving cargo such as grain, coal or steel between a barge and a dock or ship. Crane operators and dock crews do it under a terminal foreman, who watches the tonnage and the barge’s draft.',
     availability: 'desktop',
     icon: 'crane',
     tint: 'indigo',
@@ -75,7 +92,9 @@ export const MODULE_CATALOG = [
   {
     id: 'surveys',
     name: 'Surveys',
-    summary: 'Marine survey work',
+    summary: 'Checking barge condition and cargo weight',
+    description:
+      'A survey records a barge’s condition when it goes on or off charter or is damaged, or works out its cargo’s weight from its draft. A marine surveyor does it, and owners, customers and insurers rely on the report.',
     availability: 'desktop',
     icon: 'clipboard-text',
     tint: 'purple',
@@ -84,6 +103,8 @@ export const MODULE_CATALOG = [
     id: 'ais_tracking',
     name: 'AIS tracking',
     summary: 'Where every barge and vessel is',
+    description:
+      'Towboats broadcast their positions by AIS radio, but most barges carry no transmitter. Crews record each pickup and drop here, so dispatchers see a barge travel with its boat and stay where it was left.',
     availability: 'app',
     icon: 'radar',
     tint: 'navy',
@@ -113,7 +134,18 @@ export function listModules(availability: PlatformModule['availability']): Platf
 /** The longest valid email address. */
 const MAX_CONTACT_LENGTH = 254;
 const MIN_PHONE_DIGIT_COUNT = 7;
-const PHONE_NUMBER = /^\+?[\d\s().-]+((x|ext\.?)\s*\d+)?$/i;
+const PHONE_NUMBER = /^\(?\+?[\d ()./-]+([,;]? ?(x|ext[.=]?|#) ?\d+)?$/i;
+
+/** Removes what address books and web pages add to a copied phone number or email address. */
+export function normalizeContact(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Format}/gu, '')
+    .replace(/[\p{Dash_Punctuation}\u2212]/gu, '-')
+    .replace(/^\s*(tel|mailto):(\/\/)?/i, '')
+    .replace(/(\s|%20)+/g, ' ')
+    .trim();
+}
 
 function isEmailOrPhoneNumber(text: string): boolean {
   const digitCount = text.replace(/\D/g, '').length;
@@ -132,13 +164,18 @@ export const moduleInterestSchema = z.object({
 /** The form also catches a mistyped contact, while the user can still correct it. */
 export const moduleRequestFormSchema = z.object({
   moduleIds: z.array(moduleIdSchema).min(1, 'Choose at least one module'),
-  contactInfo: createTextSchema(MAX_CONTACT_LENGTH).refine(
-    text => text === '' || isEmailOrPhoneNumber(text),
-    'Enter an email address or a phone number, or leave this empty',
-  ),
+  contactInfo: z
+    .string()
+    .transform(normalizeContact)
+    .pipe(
+      createTextSchema(MAX_CONTACT_LENGTH).refine(
+        text => text === '' || isEmailOrPhoneNumber(text),
+        'Enter an email address or a phone number, or leave this empty',
+      ),
+    ),
 });
 
-/** With `id`, only that request is withdrawn, so a replay cannot withdraw a newer one. */
+/** With `id`, it applies only while that request is open, so a replay cannot close a newer one. */
 export const moduleWithdrawalSchema = z.object({
   module: moduleIdSchema,
   id: idSchema.optional(),

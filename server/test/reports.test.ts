@@ -13,12 +13,17 @@ async function createCompany(name) {
   return user.createWorkspace(name);
 }
 
-function requestModule(user, module, contactInfo) {
+function requestModule(user, module, contactInfo, id = randomUUID()) {
   return user.fetchReply('POST /module-interest', {
-    id: randomUUID(),
+    id,
     module,
     contact_info: contactInfo,
   });
+}
+
+async function listStoredContacts() {
+  const { rows } = await server.pool.query('SELECT contact_info FROM module_interests');
+  return rows.map(row => row.contact_info);
 }
 
 async function readReportLines(commandName) {
@@ -54,15 +59,38 @@ it('keeps the contact detail of a second request when the first has none', async
   ]);
 });
 
-it('deletes the contact detail of a withdrawn request', async () => {
+it('prints each distinct contact of a request once', async () => {
   const company = await createCompany('Upper River');
-  await requestModule(company, 'billing', 'office@example.com');
 
-  await company.fetchReply('DELETE /module-interest/billing');
+  for (const contact of ['office@example.com', 'boat@example.com', 'office@example.com', '']) {
+    await requestModule(company, 'billing', contact);
+  }
 
-  expect((await server.pool.query('SELECT contact_info FROM module_interests')).rows).toEqual([
-    { contact_info: null },
+  expect((await readReportLines('module-requests')).slice(1)).toEqual([
+    'Upper River,Billing,office@example.com,TIME',
+    'Upper River,Billing,boat@example.com,TIME',
   ]);
+});
+
+it('deletes every contact of a withdrawn request', async () => {
+  const company = await createCompany('Upper River');
+  const id = randomUUID();
+  await requestModule(company, 'billing', 'office@example.com');
+  await requestModule(company, 'billing', 'boat@example.com', id);
+
+  await company.fetchReply(`DELETE /module-interest/billing?id=${id}`);
+
+  expect(await listStoredContacts()).toEqual([null, null]);
+});
+
+it('stores no contact of a request that arrives after its withdrawal', async () => {
+  const company = await createCompany('Upper River');
+  const id = randomUUID();
+  await company.fetchReply(`DELETE /module-interest/billing?id=${id}`);
+
+  await requestModule(company, 'billing', 'office@example.com', id);
+
+  expect(await listStoredContacts()).toEqual([null]);
 });
 
 it('prints replayed feedback once', async () => {

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAssignment, buildBarges, buildVessel } from '@towboard/dev/testing/builders';
-import { MODULE_CATALOG } from '@towboard/domain';
+import { getModule, MODULE_CATALOG } from '@towboard/domain';
 
 import { setUpFakeApi } from '../support/fakeApi';
 import {
@@ -11,6 +13,7 @@ import {
   restartApp,
   signInAndSync,
   typeText,
+  waitUntilAbsent,
 } from '../support/screenActions';
 
 const CONTACT_LABEL = 'Email or phone';
@@ -36,6 +39,25 @@ it('lists every module of the catalog', () => {
   for (const { name, summary } of MODULE_CATALOG) {
     expect(screen.getByRole('button', { name })).toHaveTextContent(summary, { exact: false });
   }
+});
+
+it('describes the work on the page of a module', async () => {
+  await pressControl('Stevedoring');
+
+  expect(screen.getByText(getModule('stevedoring').description)).toBeOnTheScreen();
+});
+
+it('states no threshold after an offline cache clear', async () => {
+  device.setOnline(false);
+  await pressControl('Back');
+  await pressControl('Clear and download again');
+  await pressControl('Clear');
+  await screen.findByText('0 assets', { includeHiddenElements: true });
+
+  await pressControl('Other modules');
+  await pressControl('AIS tracking');
+
+  expect(screen.getByText('Time limit not downloaded yet')).toBeOnTheScreen();
 });
 
 it('marks AIS tracking alone as included', () => {
@@ -162,6 +184,16 @@ describe('a request about Billing', () => {
       expect(JSON.stringify(api.faults.requests)).not.toContain(CONTACT);
     });
 
+    it('withdraws the earlier request of a colleague with it', async () => {
+      await api.admin.fetchReply('POST /module-interest', { id: randomUUID(), module: 'billing' });
+      device.setOnline(true);
+      await screen.findByText('Requested');
+
+      await withdrawRequest();
+
+      await waitFor(() => expect(api.workspace.moduleInterests).toEqual([]));
+    });
+
     it('deletes its contact detail from storage on withdrawal', async () => {
       await withdrawRequest();
 
@@ -176,6 +208,32 @@ describe('a request about Billing', () => {
     await withdrawRequest();
 
     await waitFor(() => expect(api.workspace.moduleInterests).toEqual([]));
+  });
+
+  describe('that is withdrawn offline', () => {
+    beforeEach(async () => {
+      await pressControl('Send');
+      await screen.findByText('Requested');
+      device.setOnline(false);
+      await withdrawRequest();
+    });
+
+    it('shows the withdrawal as waiting until the server confirms it', async () => {
+      expect(screen.getByText('Withdrawal waiting to send')).toBeOnTheScreen();
+
+      device.setOnline(true);
+      await waitUntilAbsent('Withdrawal waiting to send');
+
+      expect(api.workspace.moduleInterests).toEqual([]);
+    });
+
+    it('shows that a failed withdrawal needs attention', async () => {
+      api.faults.setFault('DELETE /module-interest/billing', { kind: 'refuse', code: 'invalid' });
+
+      device.setOnline(true);
+
+      expect(await screen.findByText('Withdrawal needs attention')).toBeOnTheScreen();
+    });
   });
 
   it('is shown, with its time, to a second member after a sync', async () => {

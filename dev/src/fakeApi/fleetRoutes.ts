@@ -7,7 +7,6 @@ import {
   moduleInterestSchema,
   moduleWithdrawalSchema,
   syncQuerySchema,
-  toTimestamp,
 } from '@towboard/domain';
 import type { IngestCounts } from '@towboard/server/ais/ingest';
 import type { ParseResult } from '@towboard/server/ais/nmea';
@@ -72,25 +71,14 @@ export function createFleetRouter(database: FakeDatabase): Router {
 
   router.post('/module-interest', (request, response) => {
     const { workspace } = database.requireMember(request);
-    const interest = {
-      ...moduleInterestSchema.parse(request.body),
-      created_at: toTimestamp(Date.now()),
-    };
-    const isRepeat =
-      workspace.moduleRequestIds.has(interest.id) ||
-      workspace.moduleInterests.some(other => other.module === interest.module);
-    if (!isRepeat) workspace.moduleInterests.push(interest);
-    workspace.moduleRequestIds.add(interest.id);
+    workspace.addModuleRequest(moduleInterestSchema.parse(request.body));
     response.json({ version: workspace.incrementRecordsVersion() });
   });
 
   router.delete('/module-interest/:module', (request, response) => {
     const { workspace } = database.requireMember(request);
     const withdrawal = moduleWithdrawalSchema.parse({ ...request.query, ...request.params });
-    workspace.moduleInterests = workspace.moduleInterests.filter(
-      interest =>
-        interest.module !== withdrawal.module || interest.id !== (withdrawal.id ?? interest.id),
-    );
+    workspace.withdrawModuleRequests(withdrawal);
     response.json({ version: workspace.incrementRecordsVersion() });
   });
 

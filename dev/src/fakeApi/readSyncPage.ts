@@ -109,7 +109,7 @@ export function readSyncPage(
   const records = {
     workspace: workspace.getRecord(),
     members: workspace.members,
-    module_interests: workspace.moduleInterests.map(({ contact_info, ...interest }) => interest),
+    module_interests: workspace.listModuleInterests(),
   };
 
   return {

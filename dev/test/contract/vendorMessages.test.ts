@@ -49,6 +49,40 @@ describeContract(backend => {
     expect(await listInterests()).toHaveLength(1);
   });
 
+  it('ignores a request that arrives after its withdrawal', async () => {
+    const lateRequest = { ...request, id: randomUUID(), module: 'surveys' };
+    await admin.fetchReply(`DELETE /module-interest/surveys?id=${lateRequest.id}`);
+
+    await admin.fetchReply('POST /module-interest', lateRequest);
+
+    expect(await listInterests()).toMatchObject([{ module: 'billing' }]);
+  });
+
+  describe('a withdrawal with the id of a second request', () => {
+    let colleague, withdrawalRoute;
+
+    beforeEach(async () => {
+      const id = randomUUID();
+      colleague = await admin.addMember('crew');
+      withdrawalRoute = `DELETE /module-interest/billing?id=${id}`;
+      await colleague.fetchReply('POST /module-interest', { ...request, id });
+      await colleague.fetchReply(withdrawalRoute);
+    });
+
+    it('closes the request of the company', async () => {
+      expect(await listInterests()).toEqual([]);
+    });
+
+    it('does not close a newer request on a replay', async () => {
+      const id = randomUUID();
+      await admin.fetchReply('POST /module-interest', { ...request, id });
+
+      await colleague.fetchReply(withdrawalRoute);
+
+      expect(await listInterests()).toMatchObject([{ id }]);
+    });
+  });
+
   it.each([
     ['module', { module: 'catering' }],
     ['contact_info', { contact_info: 'a'.repeat(255) }],

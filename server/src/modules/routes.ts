@@ -7,7 +7,7 @@ import { requireMember } from '../auth/guards';
 import { runTransaction } from '../database';
 import { parseJsonBody } from '../http/bodyParsers';
 import { incrementRecordsVersion } from '../workspaces/queries';
-import { closeModuleInterest, insertModuleInterest } from './queries';
+import { closeModuleInterests, insertModuleInterest } from './queries';
 
 export function createModulesRouter(pool: Pool): Router {
   const router = Router();
@@ -28,7 +28,7 @@ export function createModulesRouter(pool: Pool): Router {
     const withdrawal = moduleWithdrawalSchema.parse({ ...request.query, ...request.params });
     const reply = await runTransaction<VersionReply>(pool, async database => {
       const version = await incrementRecordsVersion(database, member.workspace_id);
-      await closeModuleInterest(database, member.workspace_id, withdrawal);
+      await closeModuleInterests(database, member.workspace_id, withdrawal);
       return { version };
     });
     response.json(reply);

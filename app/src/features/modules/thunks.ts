@@ -27,12 +27,12 @@ export function requestModules(
  * then, because the request may have reached the server without its reply reaching the phone.
  */
 export function withdrawModuleRequest(request: OpenModuleRequest): AppThunk<Promise<void>> {
-  const draft: ChangeDraft = {
+  const drafts = request.ids.map<ChangeDraft>(id => ({
     entity: 'module_interest',
     op: 'delete',
-    payload: { id: request.id, module: request.module },
+    payload: { id, module: request.module },
     description: `Withdraw the request about ${getModule(request.module).name}`,
     providedKeys: [getModuleKey(request.module)],
-  };
-  return enqueueChanges([draft], request.changeId);
+  }));
+  return enqueueChanges(drafts, request.changeId);
 }

@@ -13,7 +13,7 @@ import { withdrawModuleRequest } from '../thunks';
 const EXPLANATIONS: Record<OpenModuleRequest['status'], string> = {
   accepted: 'The vendor has your company’s request.',
   waiting: 'It’s on this phone, and goes out when there’s a signal.',
-  needs_attention: 'It couldn’t be sent. Retry it on the Sync screen.',
+  needs_attention: 'It may not have reached the vendor. Retry it on the Sync screen.',
 };
 
 export function OpenRequestGroup({ request }: { request: OpenModuleRequest }): ReactElement {
@@ -42,7 +42,7 @@ export function OpenRequestGroup({ request }: { request: OpenModuleRequest }): R
       {isConfirming && (
         <ConfirmDialog
           title="Withdraw this request?"
-          message="It’s withdrawn for your whole company, and its contact detail is deleted."
+          message="Once this is sent, the request is withdrawn for your whole company, and every contact given with it is deleted."
           confirmLabel="Withdraw"
           isDestructive
           onConfirm={() => dispatch(withdrawModuleRequest(request))}

@@ -7,7 +7,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import {
   type PositionStatus,
-  selectStaleMinutes,
+  selectKnownStaleMinutes,
   selectStatusCounts,
   selectTypeCounts,
 } from '../../../data/fleet/selectors';
@@ -20,7 +20,7 @@ export function TrackingFigures(): ReactElement {
   const navigation = useAppNavigation();
   const typeCounts = useAppSelector(selectTypeCounts);
   const statusCounts = useAppSelector(selectStatusCounts);
-  const staleMinutes = useAppSelector(selectStaleMinutes);
+  const staleMinutes = useAppSelector(selectKnownStaleMinutes);
 
   function renderStatus(status: PositionStatus, detail: string): ReactElement {
     return (
@@ -50,7 +50,10 @@ export function TrackingFigures(): ReactElement {
         />
       </ListGroup>
       <ListGroup header="Positions">
-        {renderStatus('fresh', `Up to ${staleMinutes} min old`)}
+        {renderStatus(
+          'fresh',
+          staleMinutes ? `Up to ${staleMinutes} min old` : 'Time limit not downloaded yet',
+        )}
         {renderStatus('stale', `Up to ${LOST_AFTER_HOURS} hours old`)}
         {renderStatus('lost', `More than ${LOST_AFTER_HOURS} hours old`)}
         {renderStatus('unknown', 'Not on the map yet')}

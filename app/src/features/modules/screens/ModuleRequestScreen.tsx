@@ -1,9 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
-import { getFieldErrors, type ModuleId, moduleRequestFormSchema } from '@towboard/domain';
+import {
+  getFieldErrors,
+  type ModuleId,
+  moduleRequestFormSchema,
+  normalizeContact,
+} from '@towboard/domain';
 
+import { ErrorText } from '../../../components/ErrorText';
 import { FormLayout } from '../../../components/FormLayout';
-import { ListGroup } from '../../../components/ListGroup';
+import { ListBlock, ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { TextField } from '../../../components/TextField';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
@@ -15,6 +21,7 @@ import { requestModules } from '../thunks';
 export function ModuleRequestScreen({ route }: ScreenProps<'ModuleRequest'>): ReactElement {
   const dispatch = useAppDispatch();
   const companyName = useAppSelector(state => state.cache.workspace?.name);
+  const userEmail = useAppSelector(state => state.session.account?.user.email);
   // The list is fixed when the form opens, so that a sync does not move its rows.
   const [requestableModules] = useState(useAppSelector(selectRequestableModules));
   const initialIds = route.params ? [route.params.moduleId] : [];
@@ -47,7 +54,36 @@ export function ModuleRequestScreen({ route }: ScreenProps<'ModuleRequest'>): Re
       submission={submission}
       hasUnsavedChanges={contactInfo !== '' || moduleIds.length > initialIds.length}
     >
-      <ListGroup header="Modules" errorMessage={errors.moduleIds}>
+      <ListGroup>
+        <TextField
+          label="Email or phone"
+          placeholder="Optional"
+          value={contactInfo}
+          onChangeText={setContactInfo}
+          onSubmitEditing={submission.submitForm}
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          errorMessage={errors.contactInfo}
+        />
+        {userEmail && contactInfo !== userEmail && (
+          <ListRow
+            label="Use my email"
+            labelVariant="strong"
+            labelColor="primary"
+            detail={userEmail}
+            onPress={() => setContactInfo(userEmail)}
+          />
+        )}
+      </ListGroup>
+      <ListGroup header="Modules">
+        {/* The group's footer is outside the viewport of a small screen. */}
+        {errors.moduleIds && (
+          <ListBlock>
+            <ErrorText message={errors.moduleIds} />
+          </ListBlock>
+        )}
         {listedModules.map(platformModule => (
           <ListRow
             key={platformModule.id}
@@ -66,24 +102,10 @@ export function ModuleRequestScreen({ route }: ScreenProps<'ModuleRequest'>): Re
           />
         )}
       </ListGroup>
-      <ListGroup>
-        <TextField
-          label="Email or phone"
-          placeholder="Optional"
-          value={contactInfo}
-          onChangeText={setContactInfo}
-          onSubmitEditing={submission.submitForm}
-          keyboardType="email-address"
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          errorMessage={errors.contactInfo}
-        />
-      </ListGroup>
       <ListGroup header="The vendor will receive" footer="Nothing else about you is sent.">
         <ListRow label="Company" value={companyName ?? 'Your company’s name'} />
         <ListRow label="Modules" value={selectedNames.join(', ') || 'None chosen'} />
-        <ListRow label="Contact" value={contactInfo.trim() || 'None'} />
+        <ListRow label="Contact" value={normalizeContact(contactInfo) || 'None'} />
       </ListGroup>
     </FormLayout>
   );

@@ -15,13 +15,16 @@ import { SyncBanner } from '../../sync/components/SyncBanner';
 import { ModuleStatusLabel } from '../components/ModuleStatusLabel';
 import { OpenRequestGroup } from '../components/OpenRequestGroup';
 import { TrackingFigures } from '../components/TrackingFigures';
-import { selectModuleRequests } from '../selectors';
+import { WithdrawalGroup } from '../components/WithdrawalGroup';
+import { selectModuleRequests, selectWithdrawalStatuses } from '../selectors';
 
 function DesktopModuleDetails({ moduleId }: { moduleId: ModuleId }): ReactElement {
   const navigation = useAppNavigation();
   const request = useAppSelector(state => selectModuleRequests(state).get(moduleId));
+  const withdrawalStatus = useAppSelector(state => selectWithdrawalStatuses(state).get(moduleId));
   return (
     <>
+      {withdrawalStatus && <WithdrawalGroup status={withdrawalStatus} />}
       {request ? (
         <OpenRequestGroup request={request} />
       ) : (
@@ -52,7 +55,11 @@ export function ModuleScreen({ route }: ScreenProps<'Module'>): ReactElement {
     <ScreenLayout header={<StackHeader title="Module" />}>
       <SyncBanner />
       <ListGroup>
-        <Hero tile={platformModule} title={platformModule.name} message={platformModule.summary}>
+        <Hero
+          tile={platformModule}
+          title={platformModule.name}
+          message={platformModule.description}
+        >
           <ModuleStatusLabel platformModule={platformModule} />
         </Hero>
       </ListGroup>
