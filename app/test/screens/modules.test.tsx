@@ -88,6 +88,24 @@ it('shows a validation error when no module is selected', async () => {
   expect(screen.getByText('Choose at least one module')).toBeOnTheScreen();
 });
 
+it('fills in the email address of the user with one tap', async () => {
+  screen.unmount();
+  const authorization = {
+    code: JSON.stringify({ sub: api.admin.userId, email: CONTACT }),
+    codeVerifier: 'verifier',
+    redirectUri: 'com.towboard.app:/oauth/callback',
+  };
+  await signInAndSync(api.admin, undefined, {
+    signInBrowser: { requestAuthorization: async () => authorization },
+  });
+  await openModules();
+  await pressControl('Ask about several modules');
+
+  await pressControl('Use my email');
+
+  expect(screen.getByLabelText(CONTACT_LABEL)).toHaveDisplayValue(CONTACT);
+});
+
 describe('a request about Billing', () => {
   beforeEach(async () => {
     await pressControl('Billing');
