@@ -22,11 +22,11 @@ export interface StoredInvite extends Invite {
 
 export const newInviteSchema = z.object({ role: z.enum(ROLES) });
 
-export const inviteRedemptionSchema = z.object({
-  code: createTextSchema(40)
-    .min(1, 'Enter the invite code')
-    .transform(code => code.replace(/[\s-]/g, '').toUpperCase()),
-});
+export const inviteCodeSchema = createTextSchema(40)
+  .min(1, 'Enter the invite code')
+  .transform(code => code.replace(/[\s-]/g, '').toUpperCase());
+
+export const inviteRedemptionSchema = z.object({ code: inviteCodeSchema });
 
 /** `getRandomInteger` returns an integer from 0 up to, and excluding, its argument. */
 export function generateInvite(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Role } from './permissions';
+import { type Role, ROLES } from './permissions';
 import type { Timestamp } from './time';
 import { createTextSchema } from './validation';
 
@@ -35,8 +35,19 @@ export const newWorkspaceSchema = z.object({
   name: createTextSchema(80).min(2, 'Use at least 2 characters'),
 });
 
+export const memberUpdateSchema = z.object({ role: z.enum(ROLES) });
+
 export const staleMinutesSchema = z.int().min(MIN_STALE_MINUTES).max(MAX_STALE_MINUTES);
 
 export function isLastAdmin(member: Member, members: readonly Member[]): boolean {
   return member.role === 'admin' && members.filter(({ role }) => role === 'admin').length === 1;
+}
+
+/** The last admin may leave only when no member and no asset would be left without an admin. */
+export function canLeaveWorkspace(
+  member: Member,
+  members: readonly Member[],
+  assetCount: number,
+): boolean {
+  return !isLastAdmin(member, members) || (members.length === 1 && assetCount === 0);
 }

@@ -15,12 +15,23 @@ function redeemCode(user, code) {
   return user.sendRequest('POST /invites/redeem', { code });
 }
 
-it('refuses an expired invite', async () => {
+async function createExpiredInvite() {
   const code = await admin.createInviteCode('crew');
   await server.pool.query(
     "UPDATE invites SET expires_at = now() - interval '1 second' WHERE code = $1",
     [code],
   );
+  return code;
+}
+
+it('does not list an expired invite', async () => {
+  await createExpiredInvite();
+
+  expect(await admin.fetchReply('GET /invites')).toEqual({ invites: [] });
+});
+
+it('refuses an expired invite', async () => {
+  const code = await createExpiredInvite();
 
   expect(await redeemCode(newcomer, code)).toMatchObject({
     status: 409,

@@ -16,11 +16,12 @@ import { createAdmin, TestClient } from '@towboard/dev/testing/TestClient';
 import { setUpServer } from './support';
 
 const server = setUpServer();
-let owner, colleague, barge, vessel, assignment;
+let owner, colleague, barge, vessel, assignment, inviteCode;
 
 beforeEach(async () => {
   owner = await createAdmin(server.url);
   colleague = await owner.addMember('crew');
+  inviteCode = await owner.createInviteCode('crew');
   [barge, vessel] = await owner.createAssets([buildBarge(), buildVessel()]);
   assignment = buildAssignment(barge, vessel);
   await owner.applyChanges([assignment]);
@@ -61,6 +62,10 @@ const MEMBER_ENDPOINTS = {
   'POST /changes': user => user.sendRequest('POST /changes', { changes: buildEveryChange() }),
   'POST /invites': user =>
     user.sendRequest('POST /invites', { role: 'admin', workspace_id: owner.member.workspace_id }),
+  'GET /invites': user => user.sendRequest('GET /invites'),
+  'DELETE /invites/:code': user => user.sendRequest(`DELETE /invites/${inviteCode}`),
+  'PATCH /members/:id': user =>
+    user.sendRequest(`PATCH /members/${colleague.member.id}`, { role: 'admin' }),
   'DELETE /members/:id': user => user.sendRequest(`DELETE /members/${colleague.member.id}`),
   'POST /feedback': user => user.sendRequest('POST /feedback', { id: randomUUID(), body: 'Text' }),
   'POST /module-interest': user =>
@@ -108,6 +113,7 @@ describe.each([
       const privateValues = [
         owner.member.workspace_id,
         colleague.userId,
+        inviteCode,
         barge.id,
         barge.number,
         vessel.id,

@@ -4,6 +4,7 @@ import type { Request } from 'express';
 
 import {
   type Account,
+  hasPermission,
   type Member,
   type MembershipReply,
   type Permission,
@@ -68,12 +69,21 @@ export class FakeDatabase {
     return { workspace: workspace.getRecord(), member, asset_count: workspace.fleet.assetCount };
   }
 
-  /** Also deletes the member's unused invites, with which they could otherwise join again. */
+  updateMemberRole(workspace: FakeWorkspace, member: Member, role: Role): void {
+    member.role = role;
+    workspace.incrementRecordsVersion();
+    if (!hasPermission(role, 'manageMembers')) this.deleteUnusedInvitesByCreator(member);
+  }
+
   removeMember(workspace: FakeWorkspace, member: Member): void {
     workspace.members = workspace.members.filter(other => other !== member);
     workspace.incrementRecordsVersion();
+    this.deleteUnusedInvitesByCreator(member);
+  }
+
+  private deleteUnusedInvitesByCreator(creator: Member): void {
     for (const [code, invite] of this.invites) {
-      if (invite.created_by === member.user_id && !invite.used_by) this.invites.delete(code);
+      if (invite.created_by === creator.user_id && !invite.used_by) this.invites.delete(code);
     }
   }
 }

@@ -4,15 +4,17 @@ import { Router } from 'express';
 
 import {
   generateInvite,
+  inviteCodeSchema,
   inviteRedemptionSchema,
   isInviteExpired,
-  isLastAdmin,
+  memberUpdateSchema,
   newInviteSchema,
   newWorkspaceSchema,
   signInRequestSchema,
 } from '@towboard/domain';
 import { generateToken, getBearerToken } from '@towboard/server/auth/tokens';
 import { ApiError } from '@towboard/server/http/errors';
+import { authorizeRemoval, authorizeRoleChange } from '@towboard/server/members/authorization';
 
 import type { FakeDatabase } from './FakeDatabase';
 import { FakeWorkspace } from './FakeWorkspace';
@@ -93,13 +95,37 @@ export function createAccountRouter(database: FakeDatabase): Router {
     );
   });
 
-  router.delete('/members/:id', (request, response) => {
+  router.get('/invites', (request, response) => {
     const { workspace } = database.requireMember(request, 'manageMembers');
-    const member = workspace.members.find(({ id }) => id === request.params.id);
-    if (!member) throw new ApiError('not_found', 'The workspace has no member with that id');
-    if (isLastAdmin(member, workspace.members)) {
-      throw new ApiError('last_admin', 'The last admin cannot be removed');
+    const invites = [...database.invites.values()]
+      .filter(invite => invite.workspace_id === workspace.id)
+      .filter(invite => !invite.used_by && !isInviteExpired(invite, Date.now()))
+      .map(({ code, role, expires_at }) => ({ code, role, expires_at }))
+      .reverse();
+    response.json({ invites });
+  });
+
+  router.delete('/invites/:code', (request, response) => {
+    const { workspace } = database.requireMember(request, 'manageMembers');
+    const invite = database.invites.get(inviteCodeSchema.parse(request.params.code));
+    if (invite?.workspace_id !== workspace.id || invite.used_by) {
+      throw new ApiError('invite_not_found', 'No unused invite has that code');
     }
+    database.invites.delete(invite.code);
+    response.status(204).end();
+  });
+
+  router.patch('/members/:id', (request, response) => {
+    const { workspace } = database.requireMember(request, 'manageMembers');
+    const { role } = memberUpdateSchema.parse(request.body);
+    const member = authorizeRoleChange(request, workspace.members, role);
+    database.updateMemberRole(workspace, member, role);
+    response.json(member);
+  });
+
+  router.delete('/members/:id', (request, response) => {
+    const { workspace, member: caller } = database.requireMember(request);
+    const member = authorizeRemoval(request, caller, workspace.members, workspace.fleet.assetCount);
     database.removeMember(workspace, member);
     response.status(204).end();
   });

@@ -136,10 +136,88 @@ describeContract(backend => {
     expect(await crew.sendRequest('GET /sync')).toMatchObject(buildErrorReply(403, 'not_a_member'));
   });
 
-  it('refuses to remove the last admin', async () => {
+  it.each([
+    ['another member', () => admin.addMember('crew')],
+    ['an asset', () => admin.createAssets(buildBarges(1))],
+  ])('refuses to remove the last admin of a workspace with %s', async (_content, addContent) => {
+    await addContent();
+
     expect(await admin.sendRequest(`DELETE /members/${admin.member.id}`)).toMatchObject(
       buildErrorReply(409, 'last_admin'),
     );
+  });
+
+  it('lets the only member of an empty workspace leave', async () => {
+    await admin.fetchReply(`DELETE /members/${admin.member.id}`);
+
+    expect((await admin.fetchReply('GET /auth/session')).member).toBeNull();
+  });
+
+  it('returns and syncs a changed role', async () => {
+    const { member } = await admin.addMember('crew');
+    const since = (await admin.getPage()).next_since;
+
+    const reply = await admin.fetchReply(`PATCH /members/${member.id}`, { role: 'dispatcher' });
+
+    expect(reply).toEqual({ ...member, role: 'dispatcher' });
+    expect((await admin.getPage({ since })).members).toContainEqual(reply);
+  });
+
+  it.each([
+    ['crew', 409, 'last_admin'],
+    ['captain', 422, 'invalid'],
+  ])('refuses to give the last admin the role %s', async (role, status, code) => {
+    expect(await admin.sendRequest(`PATCH /members/${admin.member.id}`, { role })).toMatchObject(
+      buildErrorReply(status, code),
+    );
+  });
+
+  it('cancels the unused invites of a demoted admin', async () => {
+    const secondAdmin = await admin.addMember('admin');
+    await secondAdmin.createInviteCode('admin');
+    const code = await admin.createInviteCode('crew');
+
+    await admin.fetchReply(`PATCH /members/${secondAdmin.member.id}`, { role: 'crew' });
+
+    expect(await admin.fetchReply('GET /invites')).toMatchObject({ invites: [{ code }] });
+  });
+
+  it('lists only unused invites', async () => {
+    await admin.addMember('crew');
+    const invite = await admin.fetchReply('POST /invites', { role: 'crew' });
+
+    expect(await admin.fetchReply('GET /invites')).toEqual({ invites: [invite] });
+  });
+
+  it('refuses a revoked invite code', async () => {
+    const code = await admin.createInviteCode('crew');
+
+    await admin.fetchReply(`DELETE /invites/${code}`);
+
+    expect((await newcomer.sendRequest('POST /invites/redeem', { code })).status).toBe(404);
+  });
+
+  it('refuses to revoke a used invite', async () => {
+    const code = await admin.createInviteCode('crew');
+    await newcomer.fetchReply('POST /invites/redeem', { code });
+
+    expect(await admin.sendRequest(`DELETE /invites/${code}`)).toMatchObject(
+      buildErrorReply(404, 'invite_not_found'),
+    );
+  });
+
+  it('keeps one of two admins who demote each other simultaneously', async () => {
+    const secondAdmin = await admin.addMember('admin');
+
+    await Promise.all([
+      admin.sendRequest(`PATCH /members/${secondAdmin.member.id}`, { role: 'crew' }),
+      secondAdmin.sendRequest(`PATCH /members/${admin.member.id}`, { role: 'crew' }),
+    ]);
+
+    expect((await admin.getPage()).members.map(({ role }) => role).sort()).toEqual([
+      'admin',
+      'crew',
+    ]);
   });
 
   it('keeps one of two admins who remove each other simultaneously', async () => {

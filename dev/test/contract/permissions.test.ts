@@ -54,6 +54,18 @@ describeContract(backend => {
     ['deleting an asset', ADMINS, user => user.postChange(buildAssetDelete(barge))],
     ['setting the threshold', ADMINS, user => user.postChange(buildThresholdUpdate(30))],
     ['inviting a member', ADMINS, user => user.sendRequest('POST /invites', { role: 'crew' })],
+    ['listing invites', ADMINS, user => user.sendRequest('GET /invites')],
+    [
+      'revoking an invite',
+      ADMINS,
+      async user => user.sendRequest(`DELETE /invites/${await admin.createInviteCode('crew')}`),
+    ],
+    [
+      'changing a role',
+      ADMINS,
+      user => user.sendRequest(`PATCH /members/${user.member.id}`, { role: 'dispatcher' }),
+    ],
+    ['leaving', EVERYONE, user => user.sendRequest(`DELETE /members/${user.member.id}`)],
     [
       'removing a member',
       ADMINS,

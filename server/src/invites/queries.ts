@@ -38,3 +38,36 @@ export async function claimInvite(
   );
   return rowCount === 1;
 }
+
+export function listOpenInvites(database: Database, workspaceId: string): Promise<Invite[]> {
+  return queryRows(
+    database,
+    `SELECT code, role, expires_at FROM invites
+     WHERE workspace_id = $1 AND used_by IS NULL AND expires_at > now()
+     ORDER BY expires_at DESC, code`,
+    [workspaceId],
+  );
+}
+
+/** Returns false when the workspace has no unused invite with `code`. */
+export async function deleteUnusedInvite(
+  database: Database,
+  workspaceId: string,
+  code: string,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    'DELETE FROM invites WHERE workspace_id = $1 AND code = $2 AND used_by IS NULL',
+    [workspaceId, code],
+  );
+  return rowCount === 1;
+}
+
+/** Stops a removed or demoted admin from regaining the role with an invite of their own. */
+export async function deleteUnusedInvitesByCreator(
+  database: Database,
+  creator: Member,
+): Promise<void> {
+  await database.query('DELETE FROM invites WHERE created_by = $1 AND used_by IS NULL', [
+    creator.user_id,
+  ]);
+}

@@ -5,6 +5,7 @@ import type { Pool } from 'pg';
 
 import {
   generateInvite,
+  inviteCodeSchema,
   inviteRedemptionSchema,
   isInviteExpired,
   type MembershipReply,
@@ -19,7 +20,13 @@ import { ApiError } from '../http/errors';
 import { createFailureLimiter } from '../http/failureLimiter';
 import { addMember } from '../members/queries';
 import { getAssetCount, getWorkspace, incrementRecordsVersion } from '../workspaces/queries';
-import { claimInvite, findInvite, insertInvite } from './queries';
+import {
+  claimInvite,
+  deleteUnusedInvite,
+  findInvite,
+  insertInvite,
+  listOpenInvites,
+} from './queries';
 
 async function redeemInvite(
   database: Database,
@@ -57,6 +64,19 @@ export function createInvitesRouter(pool: Pool): Router {
     const invite = generateInvite(role, Date.now(), randomInt);
     await insertInvite(pool, invite, admin);
     response.json(invite);
+  });
+
+  router.get('/invites', async (request, response) => {
+    const admin = await requireMember(pool, request, 'manageMembers');
+    response.json({ invites: await listOpenInvites(pool, admin.workspace_id) });
+  });
+
+  router.delete('/invites/:code', async (request, response) => {
+    const admin = await requireMember(pool, request, 'manageMembers');
+    const code = inviteCodeSchema.parse(request.params.code);
+    const isDeleted = await deleteUnusedInvite(pool, admin.workspace_id, code);
+    if (!isDeleted) throw new ApiError('invite_not_found', 'No unused invite has that code');
+    response.status(204).end();
   });
 
   router.post('/invites/redeem', parseJsonBody, async (request, response) => {

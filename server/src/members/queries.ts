@@ -1,7 +1,8 @@
-import type { Member, Role, User } from '@towboard/domain';
+import { hasPermission, type Member, type Role, type User } from '@towboard/domain';
 
 import { type Database, queryRows } from '../database';
 import { ApiError } from '../http/errors';
+import { deleteUnusedInvitesByCreator } from '../invites/queries';
 
 export function listMembers(database: Database, workspaceId: string): Promise<Member[]> {
   return queryRows(
@@ -28,10 +29,17 @@ export async function addMember(
   return { ...member, name: user.name, email: user.email };
 }
 
-/** Also deletes the member's unused invites, with which they could otherwise join again. */
+export async function updateMemberRole(
+  database: Database,
+  member: Member,
+  role: Role,
+): Promise<Member> {
+  await database.query('UPDATE members SET role = $2 WHERE id = $1', [member.id, role]);
+  if (!hasPermission(role, 'manageMembers')) await deleteUnusedInvitesByCreator(database, member);
+  return { ...member, role };
+}
+
 export async function deleteMember(database: Database, member: Member): Promise<void> {
   await database.query('DELETE FROM members WHERE id = $1', [member.id]);
-  await database.query('DELETE FROM invites WHERE created_by = $1 AND used_by IS NULL', [
-    member.user_id,
-  ]);
+  await deleteUnusedInvitesByCreator(database, member);
 }
