@@ -44,6 +44,7 @@ test('in a new workspace, a towed barge inherits the vessel position and stays v
     const popup = page.waitForEvent('popup');
     await pressControl('Sign in with your company');
     await (await popup).getByRole('button', { name: 'Test Admin' }).click();
+    await pressControl('Set up a new company', 'radio');
     await submitField('Company name', 'River Towing');
     await expect(phone.getByText(/^No assets yet/)).toBeVisible();
   });

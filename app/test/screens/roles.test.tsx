@@ -72,7 +72,7 @@ describe('with a fleet', () => {
     [
       'Members',
       () => openTab('Settings').then(() => pressControl('Members')),
-      { 'Invite crew': ADMINS, Remove: ADMINS },
+      { 'Invite crew': ADMINS, 'Leave workspace': EVERYONE },
     ],
   ])('%s', (_screenName, openScreen, rolesByAction) => {
     it.each(EVERYONE)('offers the actions of the role %s', async role => {

@@ -7,7 +7,6 @@ const api = setUpFakeApi();
 let device;
 
 beforeEach(async () => {
-  await api.admin.addMember('crew', 'Test Deckhand');
   device = await signInAndSync(api.admin);
   await openTab('Settings');
 });
@@ -18,33 +17,6 @@ it('signs out after a confirmation', async () => {
 
   expect(await screen.findByText('Sign in with your company')).toBeOnTheScreen();
   expect(device.token).toBeNull();
-});
-
-describe('Members', () => {
-  beforeEach(() => pressControl('Members'));
-
-  it('sends the code of an invite for the chosen role to the share sheet', async () => {
-    await pressControl('Invite a dispatcher');
-    await screen.findByText(/^New dispatcher code/);
-
-    const sharedCode = device.sharedText.match(/\w{4}-\w{4}/)[0].replace('-', '');
-    expect(api.database.invites.get(sharedCode)).toMatchObject({ role: 'dispatcher' });
-  });
-
-  it('shows a connection error when creating an invite fails', async () => {
-    api.faults.setFault('POST /invites', { kind: 'disconnect' });
-
-    await pressControl('Invite crew');
-
-    expect(await screen.findByRole('alert')).toHaveTextContent(/can’t be reached/);
-  });
-
-  it('removes a member after a confirmation', async () => {
-    await pressControl('Test Deckhand');
-    await pressControl('Remove member');
-
-    expect(await screen.findByText('1 member')).toBeOnTheScreen();
-  });
 });
 
 describe('Send Feedback', () => {

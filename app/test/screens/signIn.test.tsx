@@ -28,6 +28,7 @@ async function joinWithCode(code) {
 
 it('shows the admin of a new workspace an empty Fleet List with an Add button', async () => {
   await signInNewUser();
+  await pressControl('Set up a new company', 'radio');
   await typeText('Company name', 'Upper River Towing');
   await pressEnter('Company name');
 
@@ -39,8 +40,16 @@ it('shows the admin of a new workspace an empty Fleet List with an Add button', 
   expect(screen.getByRole('button', { name: 'Add' })).toBeOnTheScreen();
 });
 
+it('preselects neither set-up choice', async () => {
+  await signInNewUser();
+
+  expect(await screen.findAllByRole('radio', { checked: false })).toHaveLength(2);
+  expect(screen.queryByLabelText('Company name')).toBeNull();
+});
+
 it('refuses a company name of one character', async () => {
   await signInNewUser();
+  await pressControl('Set up a new company', 'radio');
   await typeText('Company name', 'A');
 
   await pressControl('Create workspace');
@@ -88,6 +97,7 @@ it('returns to sign-in when the session has ended', async () => {
 
 it('returns to sign-in when the session ends during workspace set-up', async () => {
   await signInNewUser();
+  await pressControl('Set up a new company', 'radio');
   await typeText('Company name', 'Upper River Towing');
   api.database.usersByToken.clear();
 

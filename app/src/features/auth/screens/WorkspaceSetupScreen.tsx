@@ -74,7 +74,7 @@ function JoinWorkspaceForm(): ReactElement {
 
 export function WorkspaceSetupScreen(): ReactElement {
   const notice = useAppSelector(state => state.session.notice);
-  const [isJoining, setIsJoining] = useState(false);
+  const [choice, setChoice] = useState<'create' | 'join' | null>(null);
   return (
     <ScreenLayout header={<LargeTitleHeader title="Your workspace" />}>
       <AppText color={notice ? 'text' : 'secondaryText'}>
@@ -83,16 +83,17 @@ export function WorkspaceSetupScreen(): ReactElement {
       <ListGroup>
         <ListRow
           label="Set up a new company"
-          selection={{ role: 'radio', isChecked: !isJoining }}
-          onPress={() => setIsJoining(false)}
+          selection={{ role: 'radio', isChecked: choice === 'create' }}
+          onPress={() => setChoice('create')}
         />
         <ListRow
           label="Join with an invite code"
-          selection={{ role: 'radio', isChecked: isJoining }}
-          onPress={() => setIsJoining(true)}
+          selection={{ role: 'radio', isChecked: choice === 'join' }}
+          onPress={() => setChoice('join')}
         />
       </ListGroup>
-      {isJoining ? <JoinWorkspaceForm /> : <CreateWorkspaceForm />}
+      {choice === 'create' && <CreateWorkspaceForm />}
+      {choice === 'join' && <JoinWorkspaceForm />}
       <SignOutGroup />
     </ScreenLayout>
   );

@@ -7,14 +7,13 @@ import { ListRow } from '../../../components/ListRow';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTask } from '../../../hooks/useTask';
+import { formatInviteCode } from '../formatting';
+import { useOpenInvites } from '../hooks/useOpenInvites';
 import { ROLE_DESCRIPTIONS } from '../roles';
-import { createInvite } from '../thunks';
+import { createInvite, revokeInvite } from '../thunks';
+import { OpenInvitesGroup } from './OpenInvitesGroup';
 
 const VALIDITY = `A code works once, for ${INVITE_LIFETIME_DAYS} days.`;
-
-function formatInviteCode({ code }: Invite): string {
-  return `${code.slice(0, 4)}-${code.slice(4)}`;
-}
 
 export function InviteGroup(): ReactElement {
   const dispatch = useAppDispatch();
@@ -22,6 +21,7 @@ export function InviteGroup(): ReactElement {
   const companyName = useAppSelector(state => state.cache.workspace?.name ?? 'us');
   const [lastInvite, setLastInvite] = useState<Invite | null>(null);
   const { isRunning, errorMessage, runTask } = useTask();
+  const { state, reloadInvites } = useOpenInvites();
 
   function shareInvite(invite: Invite): Promise<void> {
     return sharing.shareText(
@@ -33,36 +33,46 @@ export function InviteGroup(): ReactElement {
     setLastInvite(null);
     const invite = await dispatch(createInvite(role));
     setLastInvite(invite);
+    reloadInvites();
     await shareInvite(invite);
   }
 
+  async function revokeAndReload({ code }: Invite): Promise<void> {
+    await dispatch(revokeInvite(code));
+    if (code === lastInvite?.code) setLastInvite(null);
+    reloadInvites();
+  }
+
   return (
-    <ListGroup
-      header="Invite"
-      errorMessage={errorMessage}
-      footer={`${VALIDITY} Inviting needs a signal.`}
-    >
-      {ROLES.map(role => {
-        const { tile, inviteLabel, summary } = ROLE_DESCRIPTIONS[role];
-        return (
+    <>
+      <ListGroup
+        header="Invite"
+        errorMessage={errorMessage}
+        footer={`${VALIDITY} Inviting needs a signal.`}
+      >
+        {ROLES.map(role => {
+          const { tile, inviteLabel, summary } = ROLE_DESCRIPTIONS[role];
+          return (
+            <ListRow
+              key={role}
+              tile={tile}
+              label={inviteLabel}
+              detail={summary}
+              onPress={() => runTask(() => inviteMember(role))}
+            />
+          );
+        })}
+        {isRunning && !lastInvite && <ListRow label="Getting a code…" labelColor="secondaryText" />}
+        {lastInvite && (
           <ListRow
-            key={role}
-            tile={tile}
-            label={inviteLabel}
-            detail={summary}
-            onPress={() => runTask(() => inviteMember(role))}
+            label={formatInviteCode(lastInvite)}
+            labelVariant="largeNumber"
+            detail={`New ${lastInvite.role} code. Tap to share it again.`}
+            onPress={() => runTask(() => shareInvite(lastInvite))}
           />
-        );
-      })}
-      {isRunning && !lastInvite && <ListRow label="Getting a code…" labelColor="secondaryText" />}
-      {lastInvite && (
-        <ListRow
-          label={formatInviteCode(lastInvite)}
-          labelVariant="largeNumber"
-          detail={`New ${lastInvite.role} code. Tap to share it again.`}
-          onPress={() => runTask(() => shareInvite(lastInvite))}
-        />
-      )}
-    </ListGroup>
+        )}
+      </ListGroup>
+      <OpenInvitesGroup state={state} onRetry={reloadInvites} onRevoke={revokeAndReload} />
+    </>
   );
 }

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { isLastAdmin, type Member } from '@towboard/domain';
 
-import { AppText } from '../../../components/AppText';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ListRow } from '../../../components/ListRow';
 import { PagedListGroup } from '../../../components/PagedListGroup';
@@ -13,6 +12,8 @@ import { usePermission } from '../../../hooks/usePermission';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { InviteGroup } from '../components/InviteGroup';
+import { LeaveWorkspaceGroup } from '../components/LeaveWorkspaceGroup';
+import { MemberSheet } from '../components/MemberSheet';
 import { ROLE_DESCRIPTIONS } from '../roles';
 import { removeMember } from '../thunks';
 
@@ -21,24 +22,24 @@ export function MembersScreen(): ReactElement {
   const canManage = usePermission('manageMembers');
   const ownUserId = useAppSelector(state => state.session.account?.user.id);
   const members = [...useAppSelector(state => state.cache.tables.members).values()];
+  const [selectedMember, setSelectedMember] = useState<Member | null>(null);
   const [memberToRemove, setMemberToRemove] = useState<Member | null>(null);
 
+  function confirmRemoval(): void {
+    setMemberToRemove(selectedMember);
+    setSelectedMember(null);
+  }
+
   function renderMember(member: Member): ReactElement {
-    const canRemove = canManage && !isLastAdmin(member, members);
+    const isEditable = canManage && !isLastAdmin(member, members);
     return (
       <ListRow
         key={member.id}
         tile={ROLE_DESCRIPTIONS[member.role].tile}
         label={formatPersonName(member) + (member.user_id === ownUserId ? ' (you)' : '')}
         detail={joinDetails([capitalizeText(member.role), member.name && member.email])}
-        accessory={
-          canRemove && (
-            <AppText variant="smallStrong" color="error">
-              Remove
-            </AppText>
-          )
-        }
-        onPress={canRemove ? () => setMemberToRemove(member) : undefined}
+        hasChevron={isEditable}
+        onPress={isEditable ? () => setSelectedMember(member) : undefined}
       />
     );
   }
@@ -51,12 +52,20 @@ export function MembersScreen(): ReactElement {
         header={formatQuantity(members.length, 'member')}
         footer={
           canManage
-            ? 'To change a role, remove the member and invite them again.'
+            ? 'Tap a member to change their role or remove them.'
             : 'Only admins can invite or remove members.'
         }
         items={members}
         renderItem={renderMember}
       />
+      <LeaveWorkspaceGroup />
+      {selectedMember && (
+        <MemberSheet
+          member={selectedMember}
+          onRemove={selectedMember.user_id === ownUserId ? undefined : confirmRemoval}
+          onClose={() => setSelectedMember(null)}
+        />
+      )}
       {memberToRemove && (
         <ConfirmDialog
           title={`Remove ${formatPersonName(memberToRemove)}?`}
