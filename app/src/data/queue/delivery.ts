@@ -17,9 +17,12 @@ export function applyFailure(
   attempt: Attempt,
   error: RequestError,
 ): Queue {
+  // No route that the queue uses answers `forbidden`, so that reply is a gateway's.
+  const failure =
+    error.code === 'forbidden' ? new RequestError('unreachable', error.message) : error;
   const ids = new Set(batch.map(change => change.id));
   return mapChanges(queue, item =>
-    ids.has(item.change.id) ? recordFailedAttempt(item, attempt, error) : item,
+    ids.has(item.change.id) ? recordFailedAttempt(item, attempt, failure) : item,
   );
 }
 

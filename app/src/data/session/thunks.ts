@@ -64,8 +64,10 @@ export function restoreSession(): AppThunk<Promise<void>> {
     // After a failure the toasts stay in storage, for the next start.
     await Promise.allSettled([dispatch(migrateStoredToasts())]);
     const session = await loadSession(services).catch(() => null);
-    if (session) await dispatch(openSession(session));
-    else dispatch(signedOut(null));
+    if (session) return dispatch(openSession(session));
+    dispatch(signedOut(null));
+    // A signed-out session may still have changes to send.
+    dispatch(syncRequested());
   };
 }
 

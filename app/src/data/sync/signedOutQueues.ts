@@ -57,8 +57,9 @@ function deliverAndEndSession(session: Session, signal: AbortSignal): AppThunk<P
 export function deliverSignedOutQueues(signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     const sessions = await listSignedOutSessions(services).catch(() => []);
-    await Promise.allSettled(
-      sessions.map(session => dispatch(deliverAndEndSession(session, signal))),
-    );
+    // In sequence, because two sessions of one user share a queue.
+    for (const session of sessions) {
+      await Promise.allSettled([dispatch(deliverAndEndSession(session, signal))]);
+    }
   };
 }
