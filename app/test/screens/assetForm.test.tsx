@@ -60,6 +60,17 @@ describe('adding an asset', () => {
     await waitFor(() => expect(api.workspace.fleet.assetsByNumber.has('CBC-1')).toBe(true));
   });
 
+  it('gives the reason when the server refuses the open asset', async () => {
+    await api.admin.createAssets([buildBarge({ number: 'CBC-1', name: 'Wheat Queen' })]);
+    await typeText('Number', 'CBC-1');
+
+    await pressControl('Save');
+    await pressControl('OK');
+
+    expect(await screen.findByText('This asset isn’t in the fleet')).toBeOnTheScreen();
+    expect(screen.getByText(/discarded. Number already used by Wheat Queen/)).toBeOnTheScreen();
+  });
+
   it('saves once when Enter fires twice', async () => {
     api.faults.requests.length = 0;
     await typeText('Number', 'CBC-1');

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildAssetDelete, buildBarge, buildVessel } from '@towboard/dev/testing/builders';
+import { MINUTE_MS } from '@towboard/domain';
 
 import { setUpFakeApi } from '../support/fakeApi';
 import {
@@ -75,6 +76,41 @@ it('shows a toast with the reason for a refused change', async () => {
   expect(
     await screen.findByText(`${DESCRIPTION}: discarded. CBC-212 was deleted.`),
   ).toBeOnTheScreen();
+});
+
+it('lists a refused change with its reason until it is dismissed', async () => {
+  await api.admin.applyChanges([buildAssetDelete(barge)]);
+  await pressControl('Sync');
+  device.setOnline(true);
+  await screen.findByText('CBC-212 was deleted.');
+
+  await pressControl(`Dismiss: ${DESCRIPTION}: discarded`);
+
+  await waitUntilAbsent('CBC-212 was deleted.');
+});
+
+it('shows no threshold after an offline cache clear', async () => {
+  await pressControl('Clear and download again');
+  await pressControl('Clear');
+
+  expect(
+    await screen.findByText('Not downloaded yet', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
+
+it('warns before a discard that a change without a reply may have arrived', async () => {
+  await pressControl('Sync');
+  api.faults.setFault('POST /changes', { kind: 'lose_reply' });
+  device.setOnline(true);
+  await waitFor(() => {
+    device.clockErrorMs += MINUTE_MS;
+    device.setForeground(true);
+    expect(screen.getByText('Needs attention (2)')).toBeOnTheScreen();
+  });
+
+  await pressControl(`Discard: ${DESCRIPTION}`);
+
+  expect(screen.getByText(/may already have reached the server/)).toBeOnTheScreen();
 });
 
 it('hides a toast on the sign-in screen', async () => {

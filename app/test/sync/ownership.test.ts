@@ -1,9 +1,10 @@
 import { buildAssetDelete, buildBarge } from '@towboard/dev/testing/builders';
 import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 
-import { createWorkspace, signIn, signOut } from '../../src/data/session/thunks';
+import { createWorkspace, signOut } from '../../src/data/session/thunks';
+import { downloadCancelled } from '../../src/data/sync/slice';
 import { setUpFakeApi } from '../support/fakeApi';
-import { editAsset, listNotices, listQueue } from '../support/phoneActions';
+import { editAsset, listNotices, listQueue, signInAs } from '../support/phoneActions';
 
 const api = setUpFakeApi();
 let phone, barge, dispatcher;
@@ -15,11 +16,6 @@ beforeEach(async () => {
   await editAsset(phone, barge, { name: 'New' });
 });
 
-async function signInAs(user) {
-  phone.device.userId = user.userId;
-  await phone.dispatch(signIn());
-}
-
 function readAllStorage() {
   return [...phone.device.storage.items.values()].join();
 }
@@ -28,7 +24,7 @@ it('shows the next user neither the cache nor the queue of an expired session', 
   api.database.usersByToken.delete(phone.device.token);
   await phone.syncNow();
 
-  await signInAs(api.admin);
+  await signInAs(phone, api.admin);
 
   expect(phone.getEntry(barge)).toBeUndefined();
   expect(listQueue(phone)).toEqual([]);
@@ -36,10 +32,10 @@ it('shows the next user neither the cache nor the queue of an expired session', 
 
 it('sends unsent changes when their author returns to a shared phone', async () => {
   await phone.dispatch(signOut());
-  await signInAs(api.admin);
+  await signInAs(phone, api.admin);
   await phone.dispatch(signOut());
 
-  await signInAs(dispatcher);
+  await signInAs(phone, dispatcher);
   await phone.syncNow();
 
   expect(api.workspace.fleet.assets.get(barge.id).name).toBe('New');
@@ -68,6 +64,16 @@ it('deletes the company data of a removed member at the next sync', async () => 
   expect(readAllStorage()).not.toContain(barge.id);
 });
 
+it('deletes the company data of a removed member while the download is paused', async () => {
+  await phone.syncNow();
+  phone.store.dispatch(downloadCancelled({ isFleetPartial: true }));
+  await api.admin.fetchReply(`DELETE /members/${dispatcher.member.id}`);
+
+  await phone.syncNow();
+
+  expect(readAllStorage()).not.toContain(barge.id);
+});
+
 describe('a notice about a refused change', () => {
   beforeEach(async () => {
     await api.admin.applyChanges([buildAssetDelete(barge)]);
@@ -82,7 +88,7 @@ describe('a notice about a refused change', () => {
   it('is kept for its user through an expired session', async () => {
     await expireToken();
 
-    await signInAs(dispatcher);
+    await signInAs(phone, dispatcher);
 
     expect(listNotices(phone)).toMatchObject([{ title: expect.stringContaining(barge.number) }]);
   });
@@ -90,7 +96,7 @@ describe('a notice about a refused change', () => {
   it('is not kept for the next user', async () => {
     await expireToken();
 
-    await signInAs(api.admin);
+    await signInAs(phone, api.admin);
 
     expect(listNotices(phone)).toEqual([]);
     expect(phone.state.overlays.toast).toBeNull();

@@ -251,6 +251,16 @@ describe('when an earlier queued change needs attention', () => {
     expect(api.workspace.fleet.assets.get(barge.id).name).toBe('New');
   });
 
+  it('shows a newer, accepted edit of the same field', async () => {
+    await editAsset(phone, barge, { name: 'Older', notes: 'Unsent' });
+    await failQueuedChange();
+
+    await editAsset(phone, barge, { name: 'Newer' });
+    await phone.syncNow();
+
+    expect(phone.getEntry(barge).asset).toMatchObject({ name: 'Newer', notes: 'Unsent' });
+  });
+
   describe.each([
     [
       'names the asset that it creates',

@@ -1,3 +1,4 @@
+import { MemoryStorage } from '@towboard/dev/standIns/MemoryStorage';
 import { buildAssignment, buildBarge, buildVessel } from '@towboard/dev/testing/builders';
 import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 
@@ -87,4 +88,45 @@ it('stops at an unreadable queue instead of overwriting it', async () => {
 
   expect(phone.state.session.status).toBe('queue_unreadable');
   expect(phone.device.storage.items.get(queueKey)).toBe('[[');
+});
+
+it('pushes and pulls with full storage and a waiting change', async () => {
+  await editAsset(phone, barge, { name: 'New' });
+  const [newBarge] = await api.admin.createAssets([buildBarge()]);
+  phone.device.storage.isFull = true;
+
+  await phone.syncNow();
+
+  expect(api.workspace.fleet.assets.get(barge.id).name).toBe('New');
+  expect(phone.getEntry(newBarge)).toBeDefined();
+});
+
+describe('when reading the storage fails at start', () => {
+  const readError = new Error('The database is locked');
+  let getMany;
+
+  beforeEach(() => {
+    getMany = vi.spyOn(MemoryStorage.prototype, 'getMany');
+  });
+
+  afterEach(() => getMany.mockRestore());
+
+  it('shows the cache after one failure', async () => {
+    getMany.mockRejectedValueOnce(readError);
+
+    await phone.restartApp();
+
+    expect(phone.getEntry(barge)).toBeDefined();
+  });
+
+  it('keeps the cache and the queue for the next start after persistent failures', async () => {
+    await editAsset(phone, barge, { name: 'New' });
+    getMany.mockRejectedValue(readError);
+    await phone.restartApp();
+
+    getMany.mockRestore();
+    await phone.restartApp();
+
+    expect(phone.getEntry(barge).asset.name).toBe('New');
+  });
 });

@@ -9,6 +9,10 @@ export type Fault =
   | { kind: 'delay'; durationMs: number }
   /** Holds the request until `releaseRequests` is called. */
   | { kind: 'hold' }
+  /** Leaves the connection open, and never handles the request. */
+  | { kind: 'never_reply' }
+  /** Answers in place of the API, as a proxy or a firewall does. */
+  | { kind: 'gateway_error'; status: number; body: object }
   | { kind: 'refuse'; code: ErrorCode }
   /** Closes the connection before the request is handled. */
   | { kind: 'disconnect' }
@@ -50,6 +54,11 @@ export class FaultInjector {
       switch (fault.kind) {
         case 'refuse':
           throw new ApiError(fault.code, 'Refused by the fake API');
+        case 'never_reply':
+          return;
+        case 'gateway_error':
+          response.status(fault.status).json(fault.body);
+          return;
         case 'disconnect':
           request.socket.destroy();
           return;

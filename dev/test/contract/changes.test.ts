@@ -42,6 +42,30 @@ describeContract(backend => {
     });
   });
 
+  describe('an edit of two fields, one of which has a newer edit', () => {
+    let change;
+
+    beforeEach(async () => {
+      change = buildAssetUpdate(barge, { name: 'Older', notes: 'Older' }, getTimeAgo(10));
+      await admin.applyChanges([buildAssetUpdate(barge, { notes: 'Newer' })]);
+    });
+
+    it('applies the other field, and lists the lost one in superseded_fields', async () => {
+      const result = await admin.postChange(change);
+
+      expect(result).toEqual({ id: change.id, status: 200, superseded_fields: ['notes'] });
+      expect(await findAsset(barge)).toMatchObject({ name: 'Older', notes: 'Newer' });
+    });
+
+    it('gets the same superseded_fields on a replay', async () => {
+      await admin.postChange(change);
+
+      const result = await admin.postChange(change);
+
+      expect(result).toEqual({ id: change.id, status: 200, superseded_fields: ['notes'] });
+    });
+  });
+
   it('refuses a duplicate MMSI', async () => {
     const result = await admin.postChange(buildAssetCreate(buildVessel({ mmsi: vessel.mmsi })));
 
