@@ -13,22 +13,32 @@ import { SeededRandom } from '@towboard/dev/testing/SeededRandom';
 import { createAdmin } from '@towboard/dev/testing/TestClient';
 import { HOUR_MS } from '@towboard/domain';
 
+import { REQUEST_TIMEOUT_MS } from '../../src/data/api/client';
 import { requestSizesChanged } from '../../src/data/cache/slice';
 import { selectEntries } from '../../src/data/fleet/selectors';
-import { selectChangesNeedingAttention } from '../../src/data/queue/selectors';
-import { retryChanges } from '../../src/data/queue/thunks';
-import { cancelDownload, runManualSync } from '../../src/data/sync/thunks';
+import { signOut } from '../../src/data/session/thunks';
+import { cancelDownload, runManualSync, runSync } from '../../src/data/sync/thunks';
 import { createAsset, deleteAsset } from '../../src/features/fleet/thunks';
 import { setStaleMinutes } from '../../src/features/settings/thunks';
 import { assignBarges, dropBarges } from '../../src/features/tows/thunks';
-import { editAsset } from '../support/phoneActions';
+import { editAsset, runAutomaticSyncs, setRequestTimeout, signInAs } from '../support/phoneActions';
 
 const STEP_COUNT = 70;
+/** Enough failed syncs to use up the attempts of a change. */
+const FAILED_SYNC_COUNT = 5;
+const SHORT_TIMEOUT_MS = 5;
 
-/** Forwards requests, and calls `interceptReply` before each reply. A true result drops the reply. */
+/**
+ * Forwards requests, and calls `interceptReply` before each reply. A true result drops the reply.
+ * While `isServerDown` is set, it answers 502 instead.
+ */
 async function startProxy(targetUrl) {
-  const proxy = { interceptReply: null };
+  const proxy = { interceptReply: null, isServerDown: false };
   const server = createServer((request, response) => {
+    if (proxy.isServerDown) {
+      response.writeHead(502).end();
+      return;
+    }
     const { method, headers } = request;
     const upstream = forwardRequest(targetUrl + request.url, { method, headers }, async reply => {
       const body = Buffer.concat(await reply.toArray());
@@ -85,7 +95,46 @@ async function interruptPull(phone, interrupt) {
   await sync;
 }
 
-/** Runs random edits and faults on three phones, then syncs each of them without faults. */
+async function syncDuringOutage({ phone, proxy }) {
+  proxy.isServerDown = true;
+  await runAutomaticSyncs(phone, FAILED_SYNC_COUNT);
+  proxy.isServerDown = false;
+}
+
+/** The server may handle each request, but no reply arrives. */
+async function syncWithTimeouts({ phone, proxy }) {
+  proxy.interceptReply = () => new Promise(() => undefined);
+  setRequestTimeout(phone, SHORT_TIMEOUT_MS);
+  await runAutomaticSyncs(phone, FAILED_SYNC_COUNT);
+  setRequestTimeout(phone, REQUEST_TIMEOUT_MS);
+  proxy.interceptReply = null;
+}
+
+async function flapLink({ phone, proxy }) {
+  proxy.interceptReply = () => true;
+  for (let index = 0; index < FAILED_SYNC_COUNT; index += 1) {
+    phone.setOnline(false);
+    phone.setOnline(true);
+    await phone.dispatch(runSync());
+  }
+  proxy.interceptReply = null;
+}
+
+async function switchUser(phone, user) {
+  await phone.dispatch(signOut());
+  await signInAs(phone, user);
+}
+
+function loadQueueState(phone, ownerKey) {
+  return phone.dispatch((_dispatch, _getState, { queueStorage }) =>
+    queueStorage.getState(ownerKey),
+  );
+}
+
+/**
+ * Runs random edits and faults on three phones with two users each, and then only automatic syncs.
+ * Each of the resulting `authors` has one user's recorded `changes` and final `queue`.
+ */
 export async function runSimulation(serverUrl, seed) {
   const random = new SeededRandom(seed);
   const admin = await createAdmin(serverUrl);
@@ -98,14 +147,28 @@ export async function runSimulation(serverUrl, seed) {
   const clients = [];
   for (const user of [admin, await admin.addMember('admin'), await admin.addMember('dispatcher')]) {
     const proxy = await startProxy(serverUrl);
-    clients.push({ proxy, phone: await startPhone({ apiUrl: proxy.url, userId: user.userId }) });
+    const users = [user, await admin.addMember('dispatcher')];
+    clients.push({
+      proxy,
+      users,
+      phone: await startPhone({ apiUrl: proxy.url, userId: user.userId }),
+    });
   }
   const phones = clients.map(client => client.phone);
-  const changes = new Map();
+  const authorsByOwnerKey = new Map();
 
   async function recordEdit(phone) {
     await makeRandomEdit(phone, random);
-    for (const [id, { change }] of phone.state.queue.changes) changes.set(id, change);
+    const { cache, queue, session } = phone.state;
+    const author = authorsByOwnerKey.get(cache.ownerKey) ?? {
+      phone,
+      userId: session.account.member.user_id,
+      changes: new Map(),
+    };
+    authorsByOwnerKey.set(cache.ownerKey, author);
+    for (const [id, { change }] of queue.changes) {
+      if (!author.changes.has(id)) author.changes.set(id, change);
+    }
   }
 
   async function postRandomReport() {
@@ -127,11 +190,16 @@ export async function runSimulation(serverUrl, seed) {
     const { phone } = client;
     const otherPhone = random.pickItem(phones.filter(other => other !== phone));
     const steps = [
-      ...Array(12).fill(() => recordEdit(phone)),
+      ...Array(15).fill(() => recordEdit(phone)),
       postRandomReport,
       () => phone.setOnline(!phone.state.sync.isDeviceOnline),
       () => Object.assign(phone.device, { clockErrorMs: random.pickInteger(-48, 48) * HOUR_MS }),
       () => phone.syncNow(),
+      () => flapLink(client),
+      () => syncWithTimeouts(client),
+      () => syncDuringOutage(client),
+      () => switchUser(phone, random.pickItem(client.users)),
+      () => syncWithEvent(client, 'POST', () => switchUser(phone, random.pickItem(client.users))),
       () => syncWithEvent(client, 'POST', async () => true),
       () => syncWithEvent(client, 'GET', async () => true),
       () => syncWithEvent(client, 'GET', () => writeFromPhone(otherPhone)),
@@ -143,12 +211,18 @@ export async function runSimulation(serverUrl, seed) {
   }
 
   for (const phone of [...phones, ...phones]) {
+    // A download that the user paused resumes at the next start of the app.
+    if (phone.state.sync.isDownloadPaused) await phone.restartApp();
     phone.setOnline(true);
-    await phone.dispatch(
-      retryChanges(selectChangesNeedingAttention(phone.state).map(item => item.change)),
-    );
-    await phone.dispatch(runManualSync());
+    await runAutomaticSyncs(phone, 1);
   }
   await Promise.all(clients.map(client => client.proxy.stop()));
-  return { admin, phones, changes: [...changes.values()] };
+  const authors = await Promise.all(
+    [...authorsByOwnerKey].map(async ([ownerKey, { phone, userId, changes }]) => ({
+      userId,
+      changes: [...changes.values()],
+      queue: await loadQueueState(phone, ownerKey),
+    })),
+  );
+  return { admin, phones, authors };
 }
