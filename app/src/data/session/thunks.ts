@@ -11,7 +11,7 @@ import { EMPTY_QUEUE_STATE, queueReplaced } from '../queue/slice';
 import { syncRequested } from '../sync/slice';
 import type { AppThunk } from '../types';
 import { createApiClient } from './apiAccess';
-import { describeRemoval, takeSignInNotice } from './removalNotice';
+import { takeSignInNotice } from './removalNotice';
 import { getOwnerKey, selectSession } from './selectors';
 import { clearSession, loadSession, saveAccount, saveSession } from './sessionStorage';
 import { addSignedOutSession } from './signedOutSessions';
@@ -125,11 +125,11 @@ export function joinWorkspace(inviteCode: string): AppThunk<Promise<void>> {
 }
 
 /** Deletes the cache and the queue of a user who is no longer a member. */
-export function clearMembership(): AppThunk<Promise<void>> {
+export function clearMembership(notice: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const { account } = getState().session;
     if (!account) return;
-    dispatch(membershipEnded(describeRemoval(getState().queue)));
+    dispatch(membershipEnded(notice));
     await dispatch(closeAccount());
     await dispatch(deleteAccountQueue(account));
     await saveAccount(services, { ...account, member: null });

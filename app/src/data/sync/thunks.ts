@@ -6,6 +6,7 @@ import { removeSyncedChanges, resendAcceptedChanges } from '../queue/delivery';
 import { selectChangesNeedingAttention } from '../queue/selectors';
 import { recordDelivery } from '../queue/thunks';
 import { createApiClient } from '../session/apiAccess';
+import { describeRemoval } from '../session/removalNotice';
 import { getOwnerKey, selectMember, selectSession } from '../session/selectors';
 import { clearMembership } from '../session/thunks';
 import type { AppThunk } from '../types';
@@ -76,9 +77,11 @@ function synchronizeFleet(signal: AbortSignal, isForced: boolean): AppThunk<Prom
 }
 
 function handleSyncError(error: unknown): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
     if (hasErrorCode(error, 'unauthenticated')) return;
-    if (hasErrorCode(error, 'not_a_member')) return dispatch(clearMembership());
+    if (hasErrorCode(error, 'not_a_member')) {
+      return dispatch(clearMembership(describeRemoval(getState().queue)));
+    }
     if (error instanceof RequestError && error.kind === 'cancelled') return;
     const isConnectionFailure = isConnectionError(error);
     dispatch(syncFailed({ message: describeError(error), isConnectionFailure }));
@@ -106,8 +109,7 @@ export function runSync(): AppThunk<Promise<void>> {
 export function runBackgroundSync(): AppThunk<Promise<void>> {
   return async dispatch => {
     dispatch(backgroundTaskToggled(true));
-    await dispatch(runSync());
-    dispatch(backgroundTaskToggled(false));
+    await dispatch(runSync()).finally(() => dispatch(backgroundTaskToggled(false)));
   };
 }
 

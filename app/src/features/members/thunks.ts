@@ -3,7 +3,6 @@ import type { Invite, Role } from '@towboard/domain';
 import { hasErrorCode } from '../../data/api/errors';
 import { toastShown } from '../../data/overlays/slice';
 import { callApi } from '../../data/session/apiAccess';
-import { membershipEnded } from '../../data/session/slice';
 import { clearMembership } from '../../data/session/thunks';
 import { syncRequested } from '../../data/sync/slice';
 import type { AppThunk } from '../../data/types';
@@ -53,7 +52,6 @@ export function leaveWorkspace(ownMemberId: string): AppThunk<Promise<void>> {
       if (!hasErrorCode(error, 'not_a_member')) throw error;
     }
     await syncRunner.abortRun();
-    await dispatch(clearMembership());
-    dispatch(membershipEnded('You left the workspace.'));
+    await dispatch(clearMembership('You left the workspace.'));
   };
 }
