@@ -26,6 +26,7 @@ export const ERROR_STATUSES = {
   asset_deleted: 409,
   asset_not_found: 409,
   asset_limit: 409,
+  move_not_found: 409,
   superseded: 409,
   too_large: 413,
   invalid: 422,

@@ -1,9 +1,9 @@
 import { applyAssetChange } from './assetChanges';
 import { buildRefusal, type Change, type ChangeResult, getRequiredPermission } from './changes';
 import type { FleetState, Outcome } from './fleetState';
+import { applyMoveChange, applyVoidChange } from './moveChanges';
 import { hasPermission } from './permissions';
 import { toTimestamp } from './time';
-import { applyTowChange } from './towChanges';
 import { applyWorkspaceChange } from './workspaceChanges';
 import type { Member } from './workspaces';
 
@@ -23,7 +23,10 @@ function executeChange(state: FleetState, change: Change, member: Member): Outco
       return applyAssetChange(state, change);
     case 'tow_assignment':
     case 'tow_release':
-      return applyTowChange(state, change, member.user_id);
+    case 'placement':
+      return applyMoveChange(state, change, member);
+    case 'move':
+      return applyVoidChange(state, change, member);
     case 'workspace':
       return applyWorkspaceChange(state, change);
   }

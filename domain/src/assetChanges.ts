@@ -22,7 +22,6 @@ import {
   refuseDeletedAsset,
 } from './fleetState';
 import { formatCount } from './formatting';
-import { endVesselAssignments } from './towChanges';
 import { changeEnvelopeSchema, idSchema } from './validation';
 
 const envelopeSchema = changeEnvelopeSchema.extend({ entity: z.literal('asset') });
@@ -95,7 +94,6 @@ function deleteAsset(state: FleetState, change: AssetChange<'delete'>): Outcome 
   if (asset.deleted_at) return refuseDeletedAsset(asset);
   putAsset(state, { ...asset, deleted_at: change.created_at });
   state.assetCount -= 1;
-  endVesselAssignments(state, asset.id);
   return APPLIED;
 }
 

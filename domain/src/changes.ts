@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { ERROR_STATUSES, type ErrorCode } from './api';
 import { assetChangeSchema } from './assetChanges';
+import { moveChangeSchema, voidChangeSchema } from './moveChanges';
 import type { Permission } from './permissions';
-import { towChangeSchema } from './towChanges';
 import { describeValidationError } from './validation';
 import { workspaceChangeSchema } from './workspaceChanges';
 
@@ -11,7 +11,8 @@ export const MAX_CHANGES_PER_REQUEST = 200;
 
 export const changeSchema = z.discriminatedUnion('entity', [
   assetChangeSchema,
-  towChangeSchema,
+  moveChangeSchema,
+  voidChangeSchema,
   workspaceChangeSchema,
 ]);
 
@@ -52,6 +53,8 @@ export function getRequiredPermission(change: Change): Permission {
       return change.op === 'delete' ? 'deleteAssets' : 'editAssets';
     case 'tow_assignment':
     case 'tow_release':
+    case 'placement':
+    case 'move':
       return 'moveBarges';
     case 'workspace':
       return 'editWorkspace';
@@ -66,6 +69,9 @@ export function getReferencedAssetIds(change: Change): string[] {
     case 'tow_assignment':
     case 'tow_release':
       return [change.payload.barge_id, change.payload.vessel_id];
+    case 'placement':
+      return [change.payload.barge_id];
+    case 'move':
     case 'workspace':
       return [];
   }

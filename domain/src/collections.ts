@@ -25,3 +25,10 @@ export function groupByKey<Item, Key>(
   }
   return groups;
 }
+
+/** A copy of `items` with `item` added, or removed if it was there. */
+export function toggleItem<Item>(items: ReadonlySet<Item>, item: Item): Set<Item> {
+  const copy = new Set(items);
+  if (!copy.delete(item)) copy.add(item);
+  return copy;
+}

@@ -2,8 +2,8 @@ import type { ErrorCode } from './api';
 import type { Asset, EditableAssetField } from './assets';
 import type { ChangeResult } from './changes';
 import type { FieldTimes } from './fieldEdits';
+import type { Move } from './moves';
 import type { Timestamp } from './time';
-import type { TowHistory } from './tows';
 
 export type StoredAsset = Asset & FieldTimes<EditableAssetField>;
 
@@ -21,8 +21,8 @@ export interface FleetState {
   assets: Map<string, StoredAsset>;
   assetsByNumber: Map<string, StoredAsset>;
   assetsByMmsi: Map<string, StoredAsset>;
-  towHistories: Map<string, TowHistory>;
-  /** The ids of assets and assignments, in any workspace. */
+  moves: Map<string, Move>;
+  /** The ids of existing records, in any workspace. */
   usedIds: Set<string>;
   results: Map<string, ChangeResult>;
 }

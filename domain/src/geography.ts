@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export interface Coordinate {
   lat: number;
   lon: number;
@@ -9,6 +11,13 @@ export interface Bounds {
   east: number;
   north: number;
 }
+
+export const coordinateSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+
+export const MILES_PER_NAUTICAL_MILE = 1.15078;
 
 const EARTH_RADIUS_MILES = 3958.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;

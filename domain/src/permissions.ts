@@ -3,6 +3,7 @@ export type Role = (typeof ROLES)[number];
 
 const ROLES_BY_PERMISSION = {
   moveBarges: ['admin', 'dispatcher', 'crew'],
+  voidAnyMove: ['admin', 'dispatcher'],
   editAssets: ['admin', 'dispatcher'],
   deleteAssets: ['admin'],
   manageMembers: ['admin'],

@@ -5,16 +5,22 @@ export const TRACK_DURATION_MS = DAY_MS;
 export const TRACK_INTERVAL_MS = 15 * MINUTE_MS;
 
 const MAX_FUTURE_MS = 5 * MINUTE_MS;
-const MAX_PLAUSIBLE_SPEED_KNOTS = 30;
+export const MAX_PLAUSIBLE_SPEED_KNOTS = 30;
 const SPEED_NOT_AVAILABLE_KNOTS = 102.3;
 
 export interface Position extends Coordinate {
   asset_id: string;
+  /** Empty for a position that a person stated. */
   mmsi: string;
   sog_knots?: number | null;
   cog_deg?: number | null;
   heading_deg?: number | null;
   reported_at: Timestamp;
+  /** Set on a last known position: the time of the move that left the barge there. */
+  occurred_at?: Timestamp;
+  is_approximate?: boolean;
+  /** The user who stated the position. */
+  reported_by?: string;
 }
 
 export interface AisReport extends Coordinate {

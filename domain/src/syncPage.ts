@@ -60,17 +60,21 @@ const cursorSchema = z
 export type Cursor = z.infer<typeof cursorSchema>;
 
 /** An empty query parameter, as in `?since=&cursor=`, means the same as an absent one. */
-function omitEmptyParameter(value: unknown): unknown {
+export function omitEmptyParameter(value: unknown): unknown {
   return value === '' ? undefined : value;
+}
+
+export function createLimitSchema(defaultLimit: number): z.ZodType<number> {
+  return z.preprocess(
+    omitEmptyParameter,
+    integerParameterSchema.pipe(z.number().min(1).max(MAX_PAGE_SIZE)).default(defaultLimit),
+  );
 }
 
 export const syncQuerySchema = z.object({
   since: z.preprocess(omitEmptyParameter, integerParameterSchema.default(0)),
   cursor: z.preprocess(omitEmptyParameter, cursorSchema.optional()),
-  limit: z.preprocess(
-    omitEmptyParameter,
-    integerParameterSchema.pipe(z.number().min(1).max(MAX_PAGE_SIZE)).default(DEFAULT_PAGE_SIZE),
-  ),
+  limit: createLimitSchema(DEFAULT_PAGE_SIZE),
 });
 
 export type SyncQuery = z.infer<typeof syncQuerySchema>;

@@ -17,12 +17,21 @@ it.each([
   expect(searchTexts([text, 'OTHER-9'], query)).toEqual([text]);
 });
 
-it('orders exact, prefix and substring matches', () => {
-  expect(searchTexts(['ACBC-101', 'CBC-1013', 'CBC-101'], 'cbc 101')).toEqual([
-    'CBC-101',
-    'CBC-1013',
-    'ACBC-101',
-  ]);
+it('ranks exact, whole-run prefix, whole-run, prefix and substring matches in that order', () => {
+  const expected = ['CBC-101', 'CBC-101B', 'ACBC-101', 'CBC-1013', 'ACBC-1013'];
+
+  expect(searchTexts([...expected].reverse(), 'cbc 101')).toEqual(expected);
+});
+
+it('ranks a zero-padded whole run of digits above a partial run', () => {
+  expect(searchTexts(['CBC-1400', 'CBY-0000400'], '400')).toEqual(['CBY-0000400', 'CBC-1400']);
+});
+
+it('matches an MMSI only in full', () => {
+  const items = [{ searchKey: createSearchKey(['MV-ALTON'], '368000001') }];
+
+  expect(searchItems(items, '368000001')).toEqual(items);
+  expect(searchItems(items, '368')).toEqual([]);
 });
 
 it('ranks the number with the same leading zeros as the query first', () => {

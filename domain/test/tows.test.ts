@@ -1,25 +1,39 @@
-import { getBargeTrack, HOUR_MS, resolveAssignments, toTimestamp } from '../src';
+import { foldMoves, getBargeTrack, HOUR_MS, INITIAL_BARGE_STATE, toTimestamp } from '../src';
 
 function getTime(hour) {
   return toTimestamp(hour * HOUR_MS);
 }
 
-function buildAssignment(vesselId, hour, id = `${vesselId}-${hour}`) {
+function buildMove(hour, fields) {
+  const time = getTime(hour);
   return {
-    id,
     barge_id: 'barge',
-    vessel_id: vesselId,
-    assigned_by: 'pilot',
-    assigned_at: getTime(hour),
+    occurred_at: time,
+    recorded_at: time,
+    lat: null,
+    lon: null,
+    ...fields,
   };
 }
 
+function buildAssignment(vesselId, hour, id = `${vesselId}-${hour}`) {
+  return buildMove(hour, { id, type: 'assignment', vessel_id: vesselId, recorded_by: 'pilot' });
+}
+
 function buildRelease(vesselId, hour) {
-  return { vessel_id: vesselId, released_at: getTime(hour), released_by: 'deckhand' };
+  return buildMove(hour, {
+    id: `release-${hour}`,
+    type: 'release',
+    vessel_id: vesselId,
+    recorded_by: 'deckhand',
+  });
 }
 
 function resolveHistory(assignments, releases = [], deletionTimes = {}) {
-  return resolveAssignments({ assignments, releases }, vesselId => deletionTimes[vesselId]);
+  return foldMoves(INITIAL_BARGE_STATE, [...assignments, ...releases], {
+    getVesselDeletedAt: vesselId => deletionTimes[vesselId],
+    listReports: () => [],
+  }).assignments;
 }
 
 it('ends an assignment when the next one starts', () => {
@@ -71,10 +85,8 @@ it('ends an assignment when its vessel is deleted', () => {
   );
 });
 
-it('clamps released_at to assigned_at', () => {
-  expect(resolveHistory([buildAssignment('V1', 3)], [], { V1: getTime(2) })[0].released_at).toBe(
-    getTime(3),
-  );
+it('skips an assignment that is dated after the deletion of its vessel', () => {
+  expect(resolveHistory([buildAssignment('V1', 3)], [], { V1: getTime(2) })).toEqual([]);
 });
 
 it('builds a barge track from each vessel while it towed the barge', () => {

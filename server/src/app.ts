@@ -14,6 +14,7 @@ import { createRequestLogger } from './http/requestLogger';
 import { createInvitesRouter } from './invites/routes';
 import { createMembersRouter } from './members/routes';
 import { createModulesRouter } from './modules/routes';
+import { createMovesRouter } from './moves/routes';
 import { createSyncRouter } from './sync/routes';
 import { createWorkspacesRouter } from './workspaces/routes';
 
@@ -52,6 +53,7 @@ export function createApp({ pool, config, logger }: AppDependencies): Express {
   app.use(createMembersRouter(pool));
   app.use(createSyncRouter(pool));
   app.use(createChangesRouter(pool));
+  app.use(createMovesRouter(pool));
   app.use(createFeedbackRouter(pool));
   app.use(createModulesRouter(pool));
   app.use(createAisRouter(pool, config));

@@ -19,24 +19,24 @@ function getTime(minute) {
   return toTimestamp(START_MS + minute * MINUTE_MS);
 }
 
-// One hour of reports, 40 days ago. `lat` equals the minute offset from `START_MS`.
+// One hour of reports, 40 days ago. The vessel moves at a plausible speed, so none is an outlier.
 beforeEach(async () => {
   admin = await createAdmin(server.url);
   [barge, vessel] = await admin.createAssets([buildBarge(), buildVessel()]);
-  await admin.applyChanges([buildAssignment(barge, vessel, getTime(0))]);
+  await admin.applyChanges([buildAssignment(barge, vessel, getTime(-60))]);
   await admin.postReports(
     Array.from({ length: 60 }, (_, minute) =>
-      buildReport(vessel, { lat: minute, reported_at: getTime(minute) }),
+      buildReport(vessel, { lat: 35 + minute / 1000, reported_at: getTime(minute) }),
     ),
   );
 });
 
 async function listStoredMinutes() {
   const { rows } = await server.pool.query(
-    'SELECT lat FROM positions WHERE asset_id = $1 ORDER BY reported_at',
+    'SELECT reported_at FROM positions WHERE asset_id = $1 ORDER BY reported_at',
     [vessel.id],
   );
-  return rows.map(row => row.lat);
+  return rows.map(row => (Date.parse(row.reported_at) - START_MS) / MINUTE_MS);
 }
 
 it('keeps the track points and the latest position', async () => {
@@ -51,18 +51,23 @@ it('keeps every report of the last 30 days', async () => {
   expect(await listStoredMinutes()).toHaveLength(60);
 });
 
-it('keeps a last known position', async () => {
-  await admin.applyChanges([buildRelease(barge, vessel, getTime(22))]);
+it.each([22, 200])(
+  'does not change the result of refolding a release at minute %d',
+  async minute => {
+    await admin.applyChanges([buildRelease(barge, vessel, getTime(minute))]);
+    const expected = await admin.findPosition(barge);
 
-  await thinPositions(server.pool, Date.now());
+    await thinPositions(server.pool, Date.now());
+    await admin.applyChanges([buildAssignment(barge, vessel, getTime(-120))]);
 
-  expect(await listStoredMinutes()).toContain(22);
-});
+    expect(await admin.findPosition(barge)).toEqual(expected);
+  },
+);
 
-it('uses the preceding track point for a release that arrives after thinning', async () => {
+it('uses the nearest track point for a release that arrives after thinning', async () => {
   await thinPositions(server.pool, Date.now());
 
   await admin.applyChanges([buildRelease(barge, vessel, getTime(44))]);
 
-  expect(await admin.findPosition(barge)).toMatchObject({ reported_at: getTime(30) });
+  expect(await admin.findPosition(barge)).toMatchObject({ reported_at: getTime(45) });
 });

@@ -5,7 +5,8 @@ import {
   buildVessel,
 } from '@towboard/dev/testing/builders';
 
-import { applyQueueToAssets, applyQueueToAssignments } from '../../src/data/fleet/applyQueue';
+import { applyQueueToAssets } from '../../src/data/fleet/applyQueue';
+import { applyQueuedMoves, listQueuedMoves } from '../../src/data/fleet/queuedMoves';
 
 it('does not overwrite a pulled asset with its queued create', () => {
   const barge = buildBarge({ name: 'Original' });
@@ -20,9 +21,13 @@ it('does not duplicate a queued assignment that a pull has delivered', () => {
   const barge = buildBarge();
   const change = buildAssignment(barge, buildVessel());
   const assignment = { ...change.payload, assigned_at: change.created_at, assigned_by: 'user' };
-  const pulledAssignments = new Map([[barge.id, [assignment]]]);
+  const cached = {
+    assignments: new Map([[barge.id, [assignment]]]),
+    lastKnownPositions: new Map(),
+  };
+  const moves = listQueuedMoves([change], 'user');
 
-  const assignments = applyQueueToAssignments(pulledAssignments, [change], 'user');
+  const { assignments } = applyQueuedMoves(cached, moves, new Map(), () => []);
 
   expect(assignments.get(barge.id)).toMatchObject([assignment]);
 });

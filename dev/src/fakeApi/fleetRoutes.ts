@@ -6,6 +6,7 @@ import {
   isSuspectReport,
   moduleInterestSchema,
   moduleWithdrawalSchema,
+  moveQuerySchema,
   syncQuerySchema,
 } from '@towboard/domain';
 import type { IngestCounts } from '@towboard/server/ais/ingest';
@@ -14,6 +15,7 @@ import { parseAisBody } from '@towboard/server/ais/requestBody';
 import { parseChangesBody } from '@towboard/server/changes/requestBody';
 
 import type { FakeDatabase } from './FakeDatabase';
+import { readMovePage } from './readMovePage';
 import { readSyncPage } from './readSyncPage';
 
 function ingestReports(database: FakeDatabase, results: readonly ParseResult[]): IngestCounts {
@@ -51,6 +53,11 @@ export function createFleetRouter(database: FakeDatabase): Router {
   router.get('/sync', (request, response) => {
     const { workspace } = database.requireMember(request);
     response.json(readSyncPage(workspace, syncQuerySchema.parse(request.query)));
+  });
+
+  router.get('/moves', (request, response) => {
+    const { workspace } = database.requireMember(request);
+    response.json(readMovePage(workspace, moveQuerySchema.parse(request.query)));
   });
 
   router.post('/changes', (request, response) => {

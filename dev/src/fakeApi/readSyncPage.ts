@@ -1,7 +1,6 @@
 import {
   type Asset,
   compareStrings,
-  getNewestPosition,
   getPageProgress,
   getTrackBucket,
   groupByKey,
@@ -27,33 +26,18 @@ function getPageOrderKey({ type, id }: Pick<Asset, 'type' | 'id'>): string {
   return `${type === 'vessel' ? 0 : 1}${id}`;
 }
 
-function listUsableReports(workspace: FakeWorkspace, vesselId: string): StoredReport[] {
-  return (workspace.reports.get(vesselId) ?? []).filter(report => !isSuspectReport(report));
-}
-
 function listCurrentReports(workspace: FakeWorkspace, vessel: Asset): StoredReport[] {
-  return listUsableReports(workspace, vessel.id).filter(report => report.mmsi === vessel.mmsi);
+  return (workspace.reports.get(vessel.id) ?? []).filter(
+    report => report.mmsi === vessel.mmsi && !isSuspectReport(report),
+  );
 }
 
-function listAssignments(workspace: FakeWorkspace, asset: Asset): readonly TowAssignment[] {
-  return workspace.fleet.towHistories.get(asset.id)?.assignments ?? [];
-}
-
-function findPosition(workspace: FakeWorkspace, asset: Asset): Position | null {
-  const inheritedReports = listAssignments(workspace, asset).flatMap(({ vessel_id, released_at }) =>
-    listUsableReports(workspace, vessel_id).filter(
-      report => released_at && report.reportedAtMs <= Date.parse(released_at),
-    ),
-  );
-  return getNewestPosition(
-    [...listCurrentReports(workspace, asset), ...inheritedReports].map(
-      ({ reportedAtMs, version, ...fields }) => ({
-        ...fields,
-        asset_id: asset.id,
-        reported_at: toTimestamp(reportedAtMs),
-      }),
-    ),
-  );
+function findPosition(workspace: FakeWorkspace, asset: Asset): Position | null | undefined {
+  if (asset.type === 'barge') return workspace.folds.get(asset.id)?.lastKnown;
+  return workspace
+    .listPositions(asset.id)
+    .filter(({ mmsi }) => mmsi === asset.mmsi)
+    .at(-1);
 }
 
 function readTrack(workspace: FakeWorkspace, vessel: Asset, since: number): Track {
@@ -71,7 +55,7 @@ function readTrack(workspace: FakeWorkspace, vessel: Asset, since: number): Trac
 }
 
 function listRecentAssignments(workspace: FakeWorkspace, barge: Asset): TowAssignment[] {
-  const assignments = listAssignments(workspace, barge);
+  const assignments = workspace.folds.get(barge.id)?.assignments ?? [];
   const fromTime = toTimestamp(Date.now() - TRACK_DURATION_MS);
   return assignments.filter(
     assignment => assignment === assignments.at(-1) || (assignment.released_at ?? '') >= fromTime,

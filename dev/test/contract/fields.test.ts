@@ -16,6 +16,9 @@ const PAYLOAD_FIELDS = listVariants(changeSchema).map(({ shape }) => [
   Object.keys(shape.payload.shape).sort(),
 ]);
 
+const OCCURRED_AT = getTimeAgo(30);
+const STATED_POSITION = { lat: 30, lon: -91, occurred_at: OCCURRED_AT };
+
 // Each case gives a payload with every field set, and what the next sync page must then contain.
 const CASES = {
   'asset create': () => {
@@ -31,13 +34,27 @@ const CASES = {
     { assets: [{ id: barge.id, deleted_at: expect.any(String) }] },
   ],
   'tow_assignment create': ({ barge, vessel }) => {
-    const payload = { id: randomUUID(), barge_id: barge.id, vessel_id: vessel.id };
-    return [payload, { tow_assignments: [payload] }];
+    const ids = { id: randomUUID(), barge_id: barge.id, vessel_id: vessel.id };
+    return [
+      { ...ids, occurred_at: OCCURRED_AT },
+      { tow_assignments: [{ ...ids, assigned_at: OCCURRED_AT }] },
+    ];
   },
   'tow_release create': ({ towedBarge, vessel }) => {
-    const payload = { barge_id: towedBarge.id, vessel_id: vessel.id };
-    return [payload, { tow_assignments: [{ ...payload, released_at: expect.any(String) }] }];
+    const ids = { barge_id: towedBarge.id, vessel_id: vessel.id };
+    return [
+      { ...ids, ...STATED_POSITION },
+      { tow_assignments: [{ ...ids, released_at: OCCURRED_AT }], positions: [STATED_POSITION] },
+    ];
   },
+  'placement create': ({ barge }) => [
+    { barge_id: barge.id, ...STATED_POSITION },
+    { positions: [{ asset_id: barge.id, ...STATED_POSITION }] },
+  ],
+  'move delete': ({ towedBarge, assignment }) => [
+    { id: assignment.payload.id },
+    { assets: [{ id: towedBarge.id }], tow_assignments: [] },
+  ],
   'workspace update': () => [{ stale_minutes: 45 }, { workspace: { stale_minutes: 45 } }],
 };
 

@@ -56,8 +56,12 @@ describeContract(backend => {
     expect(await listAssignments()).toMatchObject([{ released_by: admin.userId }]);
   });
 
-  it('positions a released barge at the last report before released_at', async () => {
-    await Promise.all([reportLatitude(31, 70), reportLatitude(32, 61), reportLatitude(33, 59)]);
+  it('positions a released barge at the report nearest to released_at', async () => {
+    await Promise.all([
+      reportLatitude(31.99, 65),
+      reportLatitude(32, 59),
+      reportLatitude(32.01, 55),
+    ]);
 
     await admin.applyChanges([buildRelease(barge, vessel, getTimeAgo(60))]);
 

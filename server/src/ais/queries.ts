@@ -145,19 +145,3 @@ export async function updateLatestPositions(
     ],
   );
 }
-
-/** The barges that a vessel released after its report, which may now be their last known position. */
-export async function listBargesReleasedAfter(
-  database: Database,
-  vesselReports: VesselReport[],
-): Promise<string[]> {
-  const rows = await queryRows<{ barge_id: string }>(
-    database,
-    `SELECT DISTINCT barge_id
-     FROM unnest($1::uuid[], $2::timestamptz[]) AS report (vessel_id, reported_at)
-     JOIN tow_assignments USING (vessel_id)
-     WHERE released_at >= reported_at`,
-    toIdAndTimeArrays(vesselReports),
-  );
-  return rows.map(row => row.barge_id);
-}

@@ -1,13 +1,21 @@
-import { type AisReport, getTrackBucket, groupByKey, isSuspectReport } from '@towboard/domain';
+import {
+  type AisReport,
+  getTrackBucket,
+  groupByKey,
+  isSuspectReport,
+  REPORT_WINDOW_MS,
+  toTimestamp,
+} from '@towboard/domain';
 
+import { markAssetsChanged } from '../assets/queries';
 import type { Database } from '../database';
-import { refreshLastKnownPositions } from '../positions/queries';
+import { refoldBarges } from '../moves/refoldBarges';
+import { listBargesReleasedNear, type ReportRange } from '../tows/queries';
 import { incrementVersion } from '../workspaces/queries';
 import {
   findRepeatedReports,
   insertPositions,
   insertTrackPoints,
-  listBargesReleasedAfter,
   listTrackedVessels,
   type TrackedVessel,
   updateLatestPositions,
@@ -40,6 +48,22 @@ function listFirstOfEachBucket(vesselReports: VesselReport[]): VesselReport[] {
   return Array.from(buckets.values(), ([first]) => first);
 }
 
+/** Splits one vessel's sorted reports at long gaps, so that a misdated one does not widen a range. */
+function listReportRanges(vesselReports: VesselReport[]): ReportRange[] {
+  const ranges: { vesselId: string; firstMs: number; lastMs: number }[] = [];
+  for (const { vesselId, report } of vesselReports) {
+    const range = ranges.at(-1);
+    const timeMs = report.reportedAtMs;
+    if (range && timeMs - range.lastMs <= 2 * REPORT_WINDOW_MS) range.lastMs = timeMs;
+    else ranges.push({ vesselId, firstMs: timeMs, lastMs: timeMs });
+  }
+  return ranges.map(({ vesselId, firstMs, lastMs }) => ({
+    vessel_id: vesselId,
+    first_time: toTimestamp(firstMs),
+    last_time: toTimestamp(lastMs),
+  }));
+}
+
 /**
  * Stores one workspace's reports, with the tracks, latest positions and last known positions that
  * follow from them. Returns the reports that were new.
@@ -60,15 +84,12 @@ export async function storeReports(
   const plausibleLists = reportLists.map(list =>
     list.filter(({ report }) => !isSuspectReport(report)),
   );
-  const oldestReports = plausibleLists.flatMap(list => list.slice(0, 1));
   const newestReports = plausibleLists.flatMap(list => list.slice(-1));
 
   await insertPositions(transaction, newReports);
   await insertTrackPoints(transaction, plausibleLists.flatMap(listFirstOfEachBucket));
   await updateLatestPositions(transaction, newestReports);
-  await refreshLastKnownPositions(
-    transaction,
-    await listBargesReleasedAfter(database, oldestReports),
-  );
+  const starts = await listBargesReleasedNear(database, plausibleLists.flatMap(listReportRanges));
+  await markAssetsChanged(transaction, await refoldBarges(transaction, starts));
   return newReports.map(({ report }) => report);
 }

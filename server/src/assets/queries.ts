@@ -67,3 +67,12 @@ export async function saveAssets(
     [workspaceId, version, JSON.stringify(assets)],
   );
 }
+
+/** Makes the next sync send the full records of `assetIds`. */
+export async function markAssetsChanged(
+  { database, version }: WorkspaceTransaction,
+  assetIds: string[],
+): Promise<void> {
+  if (assetIds.length === 0) return;
+  await database.query('UPDATE assets SET version = $1 WHERE id = ANY ($2)', [version, assetIds]);
+}

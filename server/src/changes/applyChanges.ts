@@ -19,10 +19,10 @@ export async function applyChanges(
   const nowMs = Date.now();
   const validChanges = parsedChanges.flatMap(({ change }) => change ?? []);
 
-  const state = await loadFleetState(database, workspaceId, validChanges, nowMs);
+  const state = await loadFleetState(database, workspaceId, validChanges);
   const snapshot = {
     assets: new Map(state.assets),
-    towHistories: new Map(state.towHistories),
+    moves: new Map(state.moves),
     results: new Map(state.results),
   };
   const results = parsedChanges.map(({ change, refusal }) =>

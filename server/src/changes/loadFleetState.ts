@@ -2,7 +2,7 @@ import { type Change, type FleetState, getReferencedAssetIds, putAsset } from '@
 
 import { loadAssets } from '../assets/queries';
 import type { Database } from '../database';
-import { listMovedBargeIds, loadTowHistories } from '../tows/queries';
+import { loadMoves } from '../moves/queries';
 import { loadWorkspaceState } from '../workspaces/queries';
 import { loadResults, loadUsedIds } from './queries';
 
@@ -11,23 +11,19 @@ export async function loadFleetState(
   database: Database,
   workspaceId: string,
   changes: Change[],
-  nowMs: number,
 ): Promise<FleetState> {
-  const bargeIds = await listMovedBargeIds(database, workspaceId, changes, nowMs);
   const state: FleetState = {
     ...(await loadWorkspaceState(database, workspaceId)),
     results: await loadResults(database, workspaceId, changes),
     usedIds: await loadUsedIds(database, changes),
-    towHistories: await loadTowHistories(database, workspaceId, bargeIds),
+    moves: await loadMoves(database, workspaceId, changes),
     assets: new Map(),
     assetsByNumber: new Map(),
     assetsByMmsi: new Map(),
   };
 
   const assetIds = new Set(changes.flatMap(getReferencedAssetIds));
-  for (const { assignments } of state.towHistories.values()) {
-    for (const assignment of assignments) assetIds.add(assignment.vessel_id);
-  }
+  for (const move of state.moves.values()) assetIds.add(move.barge_id);
   for (const asset of await loadAssets(database, workspaceId, [...assetIds], changes)) {
     putAsset(state, asset);
   }

@@ -1,4 +1,4 @@
-import type { Change, ChangeResult } from '@towboard/domain';
+import { type Change, type ChangeResult, getMoveId, isMoveChange } from '@towboard/domain';
 
 import { type Database, listColumns, queryRows } from '../database';
 import type { WorkspaceTransaction } from '../workspaces/queries';
@@ -19,14 +19,15 @@ export async function loadResults(
 }
 
 export async function loadUsedIds(database: Database, changes: Change[]): Promise<Set<string>> {
-  const newIds = changes.flatMap(({ op, payload }) =>
-    op === 'create' && 'id' in payload ? payload.id : [],
-  );
+  const newIds = changes.flatMap(change => {
+    if (isMoveChange(change)) return getMoveId(change);
+    return change.op === 'create' ? change.payload.id : [];
+  });
   const rows = await queryRows<{ id: string }>(
     database,
     `SELECT id FROM assets WHERE id = ANY ($1)
      UNION ALL
-     SELECT id FROM tow_assignments WHERE id = ANY ($1)`,
+     SELECT id FROM moves WHERE id = ANY ($1)`,
     [newIds],
   );
   return new Set(rows.map(row => row.id));

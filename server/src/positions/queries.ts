@@ -1,22 +1,49 @@
-import type { StoredAsset } from '@towboard/domain';
+import {
+  type FoldContext,
+  groupByKey,
+  type Position,
+  type StoredAsset,
+  type Timestamp,
+} from '@towboard/domain';
 
-import type { Database } from '../database';
+import { type Database, formatReplacements, listColumns, queryRows } from '../database';
 import type { WorkspaceTransaction } from '../workspaces/queries';
 
 export const POSITION_COLUMNS = 'mmsi, lat, lon, sog_knots, cog_deg, heading_deg, reported_at';
 
-/** The conflict clause of an INSERT into current_positions. */
-export const REPLACE_CURRENT_POSITION = `
-  ON CONFLICT (asset_id) DO UPDATE
-  SET mmsi = excluded.mmsi, lat = excluded.lat, lon = excluded.lon, sog_knots = excluded.sog_knots,
-    cog_deg = excluded.cog_deg, heading_deg = excluded.heading_deg,
-    reported_at = excluded.reported_at, version = excluded.version`;
+export const CURRENT_POSITION_COLUMNS = listColumns<Position>({
+  asset_id: true,
+  mmsi: true,
+  lat: true,
+  lon: true,
+  sog_knots: true,
+  cog_deg: true,
+  heading_deg: true,
+  reported_at: true,
+  occurred_at: true,
+  is_approximate: true,
+  reported_by: true,
+});
 
+/** The conflict clause of an INSERT into current_positions. */
+export const REPLACE_CURRENT_POSITION = `ON CONFLICT (asset_id) DO UPDATE
+  SET ${formatReplacements(['version', ...CURRENT_POSITION_COLUMNS])}`;
+
+/** On each side of a time. This many leave a plausible report after a run of outliers. */
+const NEARBY_REPORT_COUNT = 12;
+
+/** Returns the ids of the assets that had a position. */
 export async function deleteCurrentPositions(
   database: Database,
   assetIds: string[],
-): Promise<void> {
-  await database.query('DELETE FROM current_positions WHERE asset_id = ANY ($1)', [assetIds]);
+): Promise<string[]> {
+  if (assetIds.length === 0) return [];
+  const rows = await queryRows<{ asset_id: string }>(
+    database,
+    'DELETE FROM current_positions WHERE asset_id = ANY ($1) RETURNING asset_id',
+    [assetIds],
+  );
+  return rows.map(row => row.asset_id);
 }
 
 /** Replaces the vessel's latest position with the one under its new MMSI, if there is any. */
@@ -41,56 +68,62 @@ export async function recordMmsiChange(
   );
 }
 
-/**
- * Recomputes last known positions, and stamps the barges whose answer changed. For each released
- * assignment it takes the vessel's last report up to the release, and then the newest of those.
- * A report counts if it is from the vessel's MMSI at that time, or the barge already inherited it.
- */
-export async function refreshLastKnownPositions(
+/** Returns the ids of the barges whose stored position was different. */
+export async function saveLastKnownPositions(
   { database, workspaceId, version }: WorkspaceTransaction,
-  bargeIds: string[],
-): Promise<void> {
-  if (bargeIds.length === 0) return;
-  await database.query(
-    `WITH releases AS MATERIALIZED (
-       SELECT tow.id, tow.barge_id, tow.vessel_id, tow.assigned_at, tow.released_at,
-         (SELECT reported_at FROM current_positions WHERE asset_id = tow.barge_id) AS inherited_at,
-         coalesce(
-           (SELECT previous_mmsi FROM mmsi_changes
-            WHERE vessel_id = tow.vessel_id AND changed_at > tow.released_at
-            ORDER BY changed_at
-            LIMIT 1),
-           (SELECT mmsi FROM assets WHERE id = tow.vessel_id)
-         ) AS vessel_mmsi
-       FROM tow_assignments AS tow
-       WHERE tow.barge_id = ANY ($3) AND tow.released_at IS NOT NULL
-         AND (SELECT deleted_at FROM assets WHERE id = tow.barge_id) IS NULL
-     ),
-     last_known AS (
-       SELECT DISTINCT ON (barge_id) barge_id, report.*
-       FROM releases
-       CROSS JOIN LATERAL (
-         SELECT ${POSITION_COLUMNS} FROM positions
-         WHERE asset_id = vessel_id AND reported_at <= released_at AND NOT is_suspect
-           AND (mmsi = vessel_mmsi OR reported_at = inherited_at)
-         ORDER BY reported_at DESC
-         LIMIT 1
-       ) AS report
-       ORDER BY barge_id, reported_at DESC, assigned_at DESC, releases.id DESC
-     ),
-     written AS (
-       INSERT INTO current_positions AS stored (workspace_id, version, asset_id, ${POSITION_COLUMNS})
-       SELECT $1, $2, barge_id, ${POSITION_COLUMNS} FROM last_known
-       ${REPLACE_CURRENT_POSITION}
-       WHERE (stored.mmsi, stored.reported_at) <> (excluded.mmsi, excluded.reported_at)
-       RETURNING asset_id
-     ),
-     removed AS (
-       DELETE FROM current_positions
-       WHERE asset_id = ANY ($3) AND asset_id NOT IN (SELECT barge_id FROM last_known)
-       RETURNING asset_id
-     )
-     UPDATE assets SET version = $2 WHERE id = ANY (ARRAY(TABLE written UNION TABLE removed))`,
-    [workspaceId, version, bargeIds],
+  positions: Position[],
+): Promise<string[]> {
+  const columns = CURRENT_POSITION_COLUMNS.join();
+  const rows = await queryRows<{ asset_id: string }>(
+    database,
+    `INSERT INTO current_positions (workspace_id, version, ${columns})
+     SELECT $1, $2, * FROM (
+       SELECT ${columns} FROM json_populate_recordset(NULL::current_positions, $3)
+       EXCEPT
+       SELECT ${columns} FROM current_positions WHERE asset_id = ANY ($4)
+     ) AS changed
+     ${REPLACE_CURRENT_POSITION}
+     RETURNING asset_id`,
+    [workspaceId, version, JSON.stringify(positions), positions.map(position => position.asset_id)],
   );
+  return rows.map(row => row.asset_id);
+}
+
+/** Loads the reports nearest to each of `requests`, from the MMSI that the vessel had at that time. */
+export async function loadNearbyReports(
+  database: Database,
+  requests: { vesselId: string; time: Timestamp }[],
+): Promise<FoldContext['listReports']> {
+  const requestsByKey = new Map(
+    requests.map(request => [request.vesselId + request.time, request]),
+  );
+  const usableReports = `SELECT asset_id, ${POSITION_COLUMNS} FROM positions
+    WHERE asset_id = vessel AND mmsi = vessel_mmsi AND NOT is_suspect`;
+  const rows = await queryRows<Position & { key: string }>(
+    database,
+    `WITH requests AS MATERIALIZED (
+       SELECT *, coalesce(
+         (SELECT previous_mmsi FROM mmsi_changes
+          WHERE vessel_id = vessel AND changed_at > time
+          ORDER BY changed_at
+          LIMIT 1),
+         (SELECT mmsi FROM assets WHERE id = vessel)
+       ) AS vessel_mmsi
+       FROM unnest($1::text[], $2::uuid[], $3::timestamptz[]) AS request (key, vessel, time)
+     )
+     SELECT key, report.* FROM requests, LATERAL (
+       (${usableReports} AND reported_at <= time ORDER BY reported_at DESC LIMIT $4)
+       UNION ALL
+       (${usableReports} AND reported_at > time ORDER BY reported_at LIMIT $4)
+     ) AS report`,
+    [
+      [...requestsByKey.keys()],
+      Array.from(requestsByKey.values(), request => request.vesselId),
+      Array.from(requestsByKey.values(), request => request.time),
+      NEARBY_REPORT_COUNT,
+    ],
+  );
+  const rowsByKey = groupByKey(rows, row => row.key);
+  return (vesselId, time) =>
+    (rowsByKey.get(vesselId + time) ?? []).map(({ key, ...report }) => report);
 }

@@ -1,6 +1,12 @@
 import type { Pool } from 'pg';
 
-import { DAY_MS, getTrackBucket, toTimestamp, TRACK_INTERVAL_MS } from '@towboard/domain';
+import {
+  DAY_MS,
+  getTrackBucket,
+  REPORT_WINDOW_MS,
+  toTimestamp,
+  TRACK_INTERVAL_MS,
+} from '@towboard/domain';
 
 import { type Database, queryRows, runTransaction } from '../database';
 import { incrementVersion } from '../workspaces/queries';
@@ -24,23 +30,40 @@ async function thinVesselPositions(
     getTrackBucket(beforeMs),
   ]);
   const { rowCount } = await database.query(
-    `WITH kept AS (
-       SELECT mmsi, min(reported_at) FROM positions
-       WHERE asset_id = $1 AND reported_at < $2 AND NOT is_suspect
-       GROUP BY mmsi, date_bin($3 * interval '1 millisecond', reported_at, 'epoch')
-       UNION ALL
-       SELECT mmsi, reported_at FROM current_positions WHERE workspace_id = $4
+    `WITH reports AS (
+       SELECT reported_at, is_suspect,
+         lag(reported_at) OVER track AS previous_time, lead(reported_at) OVER track AS next_time
+       FROM positions
+       WHERE asset_id = $1 AND reported_at < $2
+       WINDOW track AS (PARTITION BY mmsi, is_suspect ORDER BY reported_at)
      )
-     DELETE FROM positions
-     WHERE asset_id = $1 AND reported_at < $2 AND (mmsi, reported_at) NOT IN (TABLE kept)`,
-    [vessel.id, toTimestamp(beforeMs), TRACK_INTERVAL_MS, vessel.workspace_id],
+     DELETE FROM positions WHERE asset_id = $1 AND reported_at = ANY (ARRAY(
+       SELECT reported_at FROM reports
+       WHERE is_suspect OR (
+         previous_time >= date_bin($3, reported_at, 'epoch') AND next_time <= reported_at + $4
+         AND NOT EXISTS (
+           SELECT FROM moves
+           WHERE vessel_id = $1 AND occurred_at BETWEEN reported_at - $4 AND reported_at + $4
+         )
+         AND NOT EXISTS (
+           SELECT FROM tow_assignments
+           WHERE vessel_id = $1 AND released_at BETWEEN reported_at - $4 AND reported_at + $4
+         )
+       )
+     ))`,
+    [
+      vessel.id,
+      toTimestamp(beforeMs),
+      `${TRACK_INTERVAL_MS} milliseconds`,
+      `${REPORT_WINDOW_MS} milliseconds`,
+    ],
   );
   return rowCount ?? 0;
 }
 
 /**
- * Reduces reports older than 30 days to the first of each track interval, plus every latest and
- * last known position. Returns the number of reports removed.
+ * Reduces reports older than 30 days to the first of each track interval. It keeps those near a
+ * move or before a gap, so a later fold gives the same positions. Returns the number of reports removed.
  */
 export async function thinPositions(pool: Pool, nowMs: number): Promise<number> {
   const vessels = await queryRows<Vessel>(

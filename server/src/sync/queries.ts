@@ -7,6 +7,7 @@ import {
 } from '@towboard/domain';
 
 import { type Database, queryRow, queryRows } from '../database';
+import { CURRENT_POSITION_COLUMNS } from '../positions/queries';
 
 interface WorkspaceVersions {
   version: number;
@@ -75,14 +76,20 @@ export async function listCurrentPositions(
 ): Promise<Position[]> {
   if (assetIds.length === 0) return [];
   // Barges that were dropped together become neighbours, which compresses well.
-  return queryRows(
+  const rows = await queryRows<Position>(
     database,
-    `SELECT asset_id, mmsi, lat, lon, sog_knots, cog_deg, heading_deg, reported_at
-     FROM current_positions
+    `SELECT ${CURRENT_POSITION_COLUMNS.join()} FROM current_positions
      WHERE asset_id = ANY ($1)
      ORDER BY reported_at, asset_id`,
     [assetIds],
   );
+  // The reply omits an undefined field.
+  return rows.map(row => ({
+    ...row,
+    occurred_at: row.occurred_at ?? undefined,
+    is_approximate: row.is_approximate ?? undefined,
+    reported_by: row.reported_by ?? undefined,
+  }));
 }
 
 /** Returns points from `fromMs`. Unless `is_full_record`, only those with `version > since`. */

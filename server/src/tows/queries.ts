@@ -1,93 +1,103 @@
 import {
-  type Change,
-  groupByKey,
-  isTowChange,
+  REPORT_WINDOW_MS,
+  type Timestamp,
   toTimestamp,
   type TowAssignment,
-  type TowHistory,
-  type TowRelease,
 } from '@towboard/domain';
 
-import { type Database, queryRows } from '../database';
-import { refreshLastKnownPositions } from '../positions/queries';
+import { type Database, formatReplacements, listColumns, queryRows } from '../database';
+import type { FoldStart } from '../moves/queries';
 import type { WorkspaceTransaction } from '../workspaces/queries';
 
-/** The barges that the changes move, directly or by deleting a vessel that towed them. */
-export async function listMovedBargeIds(
-  database: Database,
-  workspaceId: string,
-  changes: Change[],
-  nowMs: number,
-): Promise<string[]> {
-  const deletes = changes.filter(change => change.op === 'delete');
-  const firstDeleteMs = Math.min(nowMs, ...deletes.map(change => Date.parse(change.created_at)));
-  const towedBarges = await queryRows<{ barge_id: string }>(
-    database,
-    `SELECT barge_id FROM tow_assignments
-     WHERE workspace_id = $1 AND vessel_id = ANY ($2) AND (released_at IS NULL OR released_at > $3)`,
-    [workspaceId, deletes.map(change => change.payload.id), toTimestamp(firstDeleteMs)],
-  );
-  const moves = changes.filter(isTowChange).map(change => change.payload);
-  return [...towedBarges, ...moves].map(move => move.barge_id);
+const ASSIGNMENT_COLUMNS = listColumns<TowAssignment>({
+  id: true,
+  barge_id: true,
+  vessel_id: true,
+  assigned_by: true,
+  assigned_at: true,
+  released_by: true,
+  released_at: true,
+}).join();
+
+/** The times of the first and last of some new reports, with no long gap between them. */
+export interface ReportRange {
+  vessel_id: string;
+  first_time: Timestamp;
+  last_time: Timestamp;
 }
 
-export async function loadTowHistories(
-  database: Database,
-  workspaceId: string,
-  bargeIds: string[],
-): Promise<Map<string, TowHistory>> {
-  const assignments = await queryRows<TowAssignment>(
-    database,
-    'SELECT * FROM tow_assignments WHERE workspace_id = $1 AND barge_id = ANY ($2)',
-    [workspaceId, bargeIds],
-  );
-  const releases = await queryRows<TowRelease & { barge_id: string }>(
-    database,
-    'SELECT * FROM tow_releases WHERE workspace_id = $1 AND barge_id = ANY ($2)',
-    [workspaceId, bargeIds],
-  );
-  const assignmentsByBarge = groupByKey(assignments, assignment => assignment.barge_id);
-  const releasesByBarge = groupByKey(releases, release => release.barge_id);
-  return new Map(
-    bargeIds.map(id => [
-      id,
-      { assignments: assignmentsByBarge.get(id) ?? [], releases: releasesByBarge.get(id) ?? [] },
-    ]),
-  );
-}
-
-export async function saveTowHistories(
-  transaction: WorkspaceTransaction,
-  histories: Map<string, TowHistory>,
+/** Writes `assignments`, and deletes any other assignment that one of `moveIds` had opened. */
+export async function replaceAssignments(
+  { database, workspaceId }: WorkspaceTransaction,
+  moveIds: string[],
+  assignments: TowAssignment[],
 ): Promise<void> {
-  if (histories.size === 0) return;
-  const { database, workspaceId, version } = transaction;
-  const bargeIds = [...histories.keys()];
-  const assignments = [...histories.values()].flatMap(history => history.assignments);
-  const releases = [...histories].flatMap(([bargeId, history]) =>
-    history.releases.map(release => ({ ...release, barge_id: bargeId })),
-  );
-  const columns = 'id, barge_id, vessel_id, assigned_by, assigned_at, released_by, released_at';
+  const keptIds = new Set(assignments.map(assignment => assignment.id));
+  await database.query('DELETE FROM tow_assignments WHERE id = ANY ($1)', [
+    moveIds.filter(id => !keptIds.has(id)),
+  ]);
   // Released rows are written first, because a barge may never have two open ones.
   await database.query(
-    `INSERT INTO tow_assignments AS stored (workspace_id, ${columns})
-     SELECT $1, ${columns} FROM json_populate_recordset(NULL::tow_assignments, $2)
+    `INSERT INTO tow_assignments AS stored (workspace_id, ${ASSIGNMENT_COLUMNS})
+     SELECT $1, ${ASSIGNMENT_COLUMNS} FROM json_populate_recordset(NULL::tow_assignments, $2)
      ORDER BY released_at NULLS LAST
-     ON CONFLICT (id) DO UPDATE
-     SET released_at = excluded.released_at, released_by = excluded.released_by
-     WHERE stored.workspace_id = $1 AND (stored.released_at, stored.released_by)
+     ON CONFLICT (id) DO UPDATE SET ${formatReplacements(['released_at', 'released_by'])}
+     WHERE (stored.released_at, stored.released_by)
        IS DISTINCT FROM (excluded.released_at, excluded.released_by)`,
     [workspaceId, JSON.stringify(assignments)],
   );
-  await database.query(
-    `INSERT INTO tow_releases (workspace_id, barge_id, vessel_id, released_by, released_at)
-     SELECT $1, barge_id, vessel_id, released_by, released_at
-     FROM json_populate_recordset(NULL::tow_releases, $2)
-     ON CONFLICT DO NOTHING`,
-    [workspaceId, JSON.stringify(releases)],
+}
+
+/** The barges that one of `vesselIds` towed at or after its deletion. */
+export async function listBargesOfDeletedVessels(
+  database: Database,
+  vesselIds: string[],
+): Promise<FoldStart[]> {
+  if (vesselIds.length === 0) return [];
+  return queryRows(
+    database,
+    `SELECT barge_id, deleted_at AS from_time
+     FROM assets JOIN tow_assignments ON vessel_id = assets.id
+     WHERE assets.id = ANY ($1) AND (released_at IS NULL OR released_at >= deleted_at)`,
+    [vesselIds],
   );
-  await database.query('UPDATE assets SET version = $1 WHERE id = ANY ($2)', [version, bargeIds]);
-  await refreshLastKnownPositions(transaction, bargeIds);
+}
+
+/**
+ * The barges whose last known position can depend on a report in `ranges`: those released within
+ * `REPORT_WINDOW_MS` of one, or before the vessel's next report or after its previous one.
+ */
+export function listBargesReleasedNear(
+  database: Database,
+  ranges: ReportRange[],
+): Promise<FoldStart[]> {
+  const usableReports = `FROM positions WHERE asset_id = range.vessel_id AND NOT is_suspect
+    AND mmsi = (SELECT mmsi FROM assets WHERE id = range.vessel_id)`;
+  return queryRows(
+    database,
+    `WITH periods AS MATERIALIZED (
+       SELECT vessel_id,
+         least(first_time - $4::interval, coalesce(
+           (SELECT max(reported_at) ${usableReports} AND reported_at < first_time), '-infinity'
+         )) AS start_time,
+         greatest(last_time + $4::interval, coalesce(
+           (SELECT min(reported_at) ${usableReports} AND reported_at > last_time), 'infinity'
+         )) AS end_time
+       FROM unnest($1::uuid[], $2::timestamptz[], $3::timestamptz[])
+         AS range (vessel_id, first_time, last_time)
+     )
+     SELECT released.* FROM periods, LATERAL (
+       SELECT barge_id, released_at AS from_time FROM tow_assignments
+       WHERE vessel_id = periods.vessel_id AND released_at BETWEEN start_time AND end_time
+       ORDER BY released_at
+     ) AS released`,
+    [
+      ranges.map(range => range.vessel_id),
+      ranges.map(range => range.first_time),
+      ranges.map(range => range.last_time),
+      `${REPORT_WINDOW_MS} milliseconds`,
+    ],
+  );
 }
 
 /** Each barge's newest assignment, and those released from `fromMs` on, oldest first. */
@@ -97,16 +107,20 @@ export async function listRecentAssignments(
   fromMs: number,
 ): Promise<TowAssignment[]> {
   if (bargeIds.length === 0) return [];
+  // Assignments do not overlap, so only the last one that started before `fromMs` can end after it.
   return queryRows(
     database,
-    `SELECT id, barge_id, vessel_id, assigned_by, assigned_at, released_by, released_at
-     FROM (
-       SELECT *, row_number() OVER (PARTITION BY barge_id ORDER BY assigned_at DESC, id DESC) AS rank
+    `SELECT ${ASSIGNMENT_COLUMNS}
+     FROM unnest($1::uuid[]) AS barges (barge), LATERAL (
+       SELECT *, row_number() OVER (ORDER BY assigned_at DESC, released_at DESC, id DESC) AS rank
        FROM tow_assignments
-       WHERE barge_id = ANY ($1)
-     ) AS ranked
+       WHERE barge_id = barge AND assigned_at >= coalesce(
+         (SELECT max(assigned_at) FROM tow_assignments WHERE barge_id = barge AND assigned_at < $2),
+         '-infinity'
+       )
+     ) AS recent
      WHERE rank = 1 OR released_at >= $2
-     ORDER BY assigned_at, id`,
+     ORDER BY assigned_at, released_at, id`,
     [bargeIds, toTimestamp(fromMs)],
   );
 }

@@ -1,0 +1,15 @@
+import { Router } from 'express';
+import type { Pool } from 'pg';
+
+import { moveQuerySchema } from '@towboard/domain';
+
+import { requireMember } from '../auth/guards';
+import { readMovePage } from './readMovePage';
+
+export function createMovesRouter(pool: Pool): Router {
+  return Router().get('/moves', async (request, response) => {
+    const member = await requireMember(pool, request);
+    const query = moveQuerySchema.parse(request.query);
+    response.json(await readMovePage(pool, member.workspace_id, query));
+  });
+}
