@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { formatCount, type Timestamp, type User } from '@towboard/domain';
+import { type Coordinate, formatCount, type Timestamp, type User } from '@towboard/domain';
 
 /** "1 barge", "1,200 barges". */
 export function formatQuantity(count: number, noun: string): string {
@@ -47,4 +47,8 @@ export function joinDetails(parts: (string | false | null | undefined)[]): strin
 
 export function formatPersonName({ name, email }: Pick<User, 'name' | 'email'>): string {
   return name ?? email ?? 'Unnamed member';
+}
+
+export function formatCoordinate({ lat, lon }: Coordinate): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }

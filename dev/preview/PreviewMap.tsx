@@ -73,6 +73,10 @@ export function PreviewMap(props: MapViewProps): ReactElement {
     });
   });
 
+  const reportPress = useEffectEvent(({ lat, lng }: L.LatLng) =>
+    props.onMapPress?.({ lat, lon: lng }),
+  );
+
   useEffect(() => {
     if (!containerRef.current) return undefined;
     const options = {
@@ -84,6 +88,7 @@ export function PreviewMap(props: MapViewProps): ReactElement {
     };
     const createdMap = L.map(containerRef.current, options);
     createdMap.on('moveend', () => reportViewport(createdMap.getBounds()));
+    createdMap.on('click', event => reportPress(event.latlng.wrap()));
     const observer = new ResizeObserver(() => applyRequestedBounds(createdMap));
     observer.observe(containerRef.current);
     setMap(createdMap);

@@ -89,6 +89,7 @@ const sharing: Sharing = {
     URL.revokeObjectURL(href);
   },
   copyText: text => void navigator.clipboard.writeText(text),
+  readClipboardText: () => navigator.clipboard.readText(),
 };
 
 export function createBrowserServices(): Services {

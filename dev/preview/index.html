@@ -32,7 +32,11 @@
       border-radius: 8px;
     }
   </style>
-  <iframe title="Phone" src="phone.html" allow="geolocation; clipboard-write"></iframe>
+  <iframe
+    title="Phone"
+    src="phone.html"
+    allow="geolocation; clipboard-read; clipboard-write"
+  ></iframe>
   <fieldset>
     <legend>Signal</legend>
     <label><input type="radio" name="signal" value="online" /> Online</label>

@@ -15,7 +15,7 @@ import { PAGE_MARGIN } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-const LIST_SNAP_POINTS = ['92%'];
+const TALL_SNAP_POINTS = ['92%'];
 
 type SheetProps = PropsWithChildren<{ onClose: () => void }>;
 
@@ -44,6 +44,8 @@ function BaseSheet({
         snapPoints={snapPoints}
         enableDynamicSizing={!snapPoints}
         enablePanDownToClose
+        // In a tall sheet a drag scrolls a list or pans a map, and must not discard a selection.
+        enableContentPanningGesture={!snapPoints}
         onClose={onClose}
         topInset={insets.top}
         keyboardBehavior="extend"
@@ -72,25 +74,64 @@ export function ContentSheet({ onClose, children }: SheetProps): ReactElement {
   );
 }
 
-/** A tall sheet whose `children` include a scrolling list. */
-export function ListSheet({
-  title,
-  onClose,
-  children,
-}: SheetProps & { title: string }): ReactElement {
+/** A sheet of nearly the screen's height. `children` start with a `SheetHeader`. */
+export function TallSheet({ onClose, children }: SheetProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + PAGE_MARGIN;
   return (
-    <BaseSheet snapPoints={LIST_SNAP_POINTS} onClose={onClose}>
-      <View style={[styles.fill, styles.content, { paddingBottom }]}>
-        <View style={styles.header}>
-          <AppText variant="title" role="heading" maxFontSizeMultiplier={1.3} style={styles.fill}>
-            {title}
-          </AppText>
-          <IconButton icon="close" label="Close" onPress={onClose} />
-        </View>
-        {children}
-      </View>
+    <BaseSheet snapPoints={TALL_SNAP_POINTS} onClose={onClose}>
+      <View style={[styles.fill, styles.content, { paddingBottom }]}>{children}</View>
     </BaseSheet>
+  );
+}
+
+function SheetTitle({ title }: { title: string }): ReactElement {
+  return (
+    <AppText variant="title" role="heading" maxFontSizeMultiplier={1.3} style={styles.fill}>
+      {title}
+    </AppText>
+  );
+}
+
+export function SheetHeader({
+  title,
+  onClose,
+}: {
+  title: string;
+  onClose: () => void;
+}): ReactElement {
+  return (
+    <View style={styles.header}>
+      <SheetTitle title={title} />
+      <IconButton icon="close" label="Close" onPress={onClose} />
+    </View>
+  );
+}
+
+/** The header of a later step in a sheet. Android's back button also calls `onBack`. */
+export function SheetStepHeader({
+  title,
+  onBack,
+}: {
+  title: string;
+  onBack: () => void;
+}): ReactElement {
+  useBackButton(onBack);
+  return (
+    <View style={[styles.header, styles.stepHeader]}>
+      <IconButton icon="arrow-left" label="Previous step" onPress={onBack} />
+      <SheetTitle title={title} />
+    </View>
+  );
+}
+
+export function SheetScrollView({ children }: PropsWithChildren): ReactElement {
+  return (
+    <BottomSheetScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrollContent}
+    >
+      {children}
+    </BottomSheetScrollView>
   );
 }
 
@@ -98,4 +139,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { paddingHorizontal: PAGE_MARGIN, gap: 10 },
   header: { flexDirection: 'row', alignItems: 'center', marginBottom: -6, marginRight: -8 },
+  stepHeader: { marginLeft: -12 },
+  scrollContent: { gap: 16 },
 });

@@ -14,7 +14,7 @@ export interface FormSubmission {
 /** Saves `validValues` at most once. They are null or undefined while the form is invalid. */
 export function useFormSubmission<Values>(
   validValues: Values | null | undefined,
-  saveValues: (values: Values) => Promise<void>,
+  saveValues: (values: Values) => Promise<unknown>,
 ): FormSubmission {
   const { isRunning, errorMessage, runTask } = useTask();
   const [wasAttempted, setWasAttempted] = useState(false);

@@ -11,6 +11,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { selectChangesNeedingAttention } from '../data/queue/selectors';
 import { AssetDetailScreen } from '../features/assetDetail/screens/AssetDetailScreen';
 import { FleetListScreen } from '../features/fleetList/screens/FleetListScreen';
+import { HistoryScreen } from '../features/history/screens/HistoryScreen';
 import { FleetMapScreen } from '../features/map/screens/FleetMapScreen';
 import { MembersScreen } from '../features/members/screens/MembersScreen';
 import { ModuleScreen } from '../features/modules/screens/ModuleScreen';
@@ -26,11 +27,18 @@ import type { TabParams, TabStackParams } from './types';
 const Tabs = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<TabStackParams>();
 
+const DETAIL_SCREENS = (
+  <>
+    <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
+    <Stack.Screen name="History" component={HistoryScreen} />
+  </>
+);
+
 function MapStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="FleetMap" component={FleetMapScreen} />
-      <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
+      {DETAIL_SCREENS}
     </Stack.Navigator>
   );
 }
@@ -39,7 +47,7 @@ function FleetStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="FleetList" component={FleetListScreen} />
-      <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
+      {DETAIL_SCREENS}
     </Stack.Navigator>
   );
 }

@@ -8,6 +8,7 @@ export type TabStackParams = {
   FleetMap: { focus: Coordinate } | undefined;
   FleetList: undefined;
   AssetDetail: { assetId: string };
+  History: { assetId: string };
   Settings: undefined;
   Sync: undefined;
   Members: undefined;

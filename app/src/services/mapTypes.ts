@@ -33,4 +33,5 @@ export interface MapViewProps {
   /** Called when the map is ready and after each pan or zoom. `west` is always below `east`. */
   onViewportChange?: (bounds: Bounds) => void;
   onMarkerPress?: (markerId: string) => void;
+  onMapPress?: (coordinate: Coordinate) => void;
 }

@@ -84,6 +84,7 @@ export interface Sharing {
   shareText(text: string): Promise<void>;
   shareCsvFile(fileName: string, content: string): Promise<void>;
   copyText(text: string): void;
+  readClipboardText(): Promise<string>;
 }
 
 /** Everything that needs a device. An entry point passes one implementation to `App`. */

@@ -10,7 +10,7 @@ import { startTestServer } from '@towboard/dev/testing/testServer';
 
 import { getEntryLocation } from '../../src/data/fleet/entries';
 import { selectVesselPositions } from '../../src/data/fleet/selectors';
-import { dropBarges } from '../../src/features/tows/thunks';
+import { dropBarges } from '../../src/features/moves/thunks';
 
 function getTime(hour) {
   return new Date(Date.UTC(2026, 5, 1, hour)).toISOString();

@@ -19,8 +19,8 @@ import { selectEntries } from '../../src/data/fleet/selectors';
 import { signOut } from '../../src/data/session/thunks';
 import { cancelDownload, runManualSync, runSync } from '../../src/data/sync/thunks';
 import { createAsset, deleteAsset } from '../../src/features/fleet/thunks';
+import { assignBarges, dropBarges } from '../../src/features/moves/thunks';
 import { setStaleMinutes } from '../../src/features/settings/thunks';
-import { assignBarges, dropBarges } from '../../src/features/tows/thunks';
 import { editAsset, runAutomaticSyncs, setRequestTimeout, signInAs } from '../support/phoneActions';
 
 const STEP_COUNT = 70;

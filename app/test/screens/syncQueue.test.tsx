@@ -37,7 +37,7 @@ beforeEach(async () => {
 });
 
 function waitForAssignedBargeCount(expectedCount) {
-  return waitFor(() => expect(api.workspace.fleet.towHistories.size).toBe(expectedCount));
+  return waitFor(() => expect(api.workspace.folds.size).toBe(expectedCount));
 }
 
 it('counts the waiting changes in the offline banner', async () => {

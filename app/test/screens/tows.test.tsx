@@ -45,7 +45,7 @@ beforeEach(async () => {
 
 function waitForTowSize(vessel, expectedSize) {
   return waitFor(() => {
-    const histories = [...api.workspace.fleet.towHistories.values()];
+    const histories = [...api.workspace.folds.values()];
     expect(
       histories.filter(({ assignments }) => getOpenAssignment(assignments)?.vessel_id === vessel.id)
         .length,
@@ -61,7 +61,7 @@ it('releases the old assignment and leaves one open when a barge is reassigned',
   await pressControl('Move to MV-CAIRO');
 
   await waitFor(() =>
-    expect(api.workspace.fleet.towHistories.get(barges[0].id).assignments).toMatchObject([
+    expect(api.workspace.folds.get(barges[0].id).assignments).toMatchObject([
       { vessel_id: alton.id, released_at: expect.any(String) },
       { vessel_id: cairo.id, released_at: null },
     ]),

@@ -11,7 +11,7 @@ import { selectWaitingChanges } from '../../src/data/queue/selectors';
 import { retryChanges } from '../../src/data/queue/thunks';
 import { runSync } from '../../src/data/sync/thunks';
 import { createAsset, deleteAsset } from '../../src/features/fleet/thunks';
-import { assignBarges } from '../../src/features/tows/thunks';
+import { assignBarges } from '../../src/features/moves/thunks';
 import { setUpFakeApi } from '../support/fakeApi';
 import { editAsset, listNotices, listQueue, setRequestTimeout } from '../support/phoneActions';
 
@@ -206,7 +206,7 @@ it('applies a change once when its reply is lost', async () => {
   await syncWithFault({ kind: 'lose_reply' });
   await phone.syncNow();
 
-  expect(api.workspace.fleet.towHistories.get(barge.id).assignments).toHaveLength(1);
+  expect(api.workspace.folds.get(barge.id).assignments).toHaveLength(1);
   expect(listQueue(phone)).toEqual([]);
 });
 

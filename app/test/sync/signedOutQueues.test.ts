@@ -4,7 +4,7 @@ import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 import { signOut } from '../../src/data/session/thunks';
 import { createStore } from '../../src/data/store';
 import { startSyncScheduler } from '../../src/data/sync/scheduler';
-import { assignBarges } from '../../src/features/tows/thunks';
+import { assignBarges } from '../../src/features/moves/thunks';
 import { setUpFakeApi } from '../support/fakeApi';
 import { listNotices, signInAs } from '../support/phoneActions';
 
@@ -25,7 +25,7 @@ beforeEach(async () => {
 });
 
 function listAssignmentAuthors() {
-  const assignments = api.workspace.fleet.towHistories.get(barge.id)?.assignments ?? [];
+  const assignments = api.workspace.folds.get(barge.id)?.assignments ?? [];
   return assignments.map(assignment => assignment.assigned_by);
 }
 

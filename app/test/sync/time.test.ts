@@ -10,7 +10,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@towboard/domain';
 
 import { correctClockOffset } from '../../src/data/clock/offset';
 import { selectStatusCounts } from '../../src/data/fleet/selectors';
-import { dropBarges } from '../../src/features/tows/thunks';
+import { dropBarges } from '../../src/features/moves/thunks';
 import { setUpFakeApi } from '../support/fakeApi';
 import { editAsset, listQueue } from '../support/phoneActions';
 

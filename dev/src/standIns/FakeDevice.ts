@@ -105,6 +105,7 @@ export class FakeDevice {
         shareCsvFile: async (_fileName, content) => {
           this.sharedText = content;
         },
+        readClipboardText: async () => this.clipboardText ?? '',
         copyText: text => {
           this.clipboardText = text;
         },

@@ -9,6 +9,7 @@ import {
   type MembershipReply,
   type ModuleRequest,
   type ModuleWithdrawal,
+  type MovePage,
   type Role,
   type SessionReply,
   type SignInRequest,
@@ -96,6 +97,10 @@ export class ApiClient {
 
   getSyncPage(params: PageRequest, signal: AbortSignal): Promise<SyncPage> {
     return this.sendRequest({ url: '/sync', params, signal }, 'next_since');
+  }
+
+  getMovePage(assetId: string, cursor?: string): Promise<MovePage> {
+    return this.sendRequest({ url: '/moves', params: { asset_id: assetId, cursor } }, 'moves');
   }
 
   postChanges(changes: Change[], signal: AbortSignal): Promise<ChangesReply> {

@@ -30,6 +30,14 @@ export function selectNow(state: RootState): number {
   return state.clock.deviceTimeMs + state.cache.clockOffsetMs;
 }
 
+/** Updates the clock, and returns the exact `selectNow`. */
+export function readServerTime(): AppThunk<number> {
+  return (dispatch, getState, { services }) => {
+    dispatch(clockTicked(services.getDeviceTime()));
+    return selectNow(getState());
+  };
+}
+
 /** Keeps freshness advancing without any sync. */
 export function startClock(): AppThunk<Unsubscribe> {
   return (dispatch, _getState, { services }) => {

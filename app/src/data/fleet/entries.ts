@@ -38,7 +38,10 @@ const indexedAssets = new WeakMap<Asset, IndexedAsset>();
 function indexAsset(asset: Asset): IndexedAsset {
   let indexed = indexedAssets.get(asset);
   if (!indexed) {
-    const searchKey = createSearchKey(asset.name ? [asset.number, asset.name] : [asset.number]);
+    const searchKey = createSearchKey(
+      asset.name ? [asset.number, asset.name] : [asset.number],
+      asset.mmsi,
+    );
     indexed = { asset, searchKey, sortKey: getNumberSortKey(asset.number) };
     indexedAssets.set(asset, indexed);
   }

@@ -1,9 +1,7 @@
 import {
-  type Coordinate,
   flattenLists,
   type Freshness,
   getAgeMinutes,
-  getDistanceMiles,
   getFreshness,
   groupByKey,
   type Position,
@@ -96,16 +94,4 @@ export function getGroupFreshness(
 
 export function listGroupEntries(groups: readonly AssetGroup[]): FleetEntry[] {
   return flattenLists(groups.map(group => group.entries));
-}
-
-export function listEntriesByDistance(
-  groups: readonly AssetGroup[],
-  origin: Coordinate,
-): FleetEntry[] {
-  const distances = groups.map(group => ({
-    group,
-    miles: getDistanceMiles(origin, group.position),
-  }));
-  distances.sort((left, right) => left.miles - right.miles);
-  return listGroupEntries(distances.map(({ group }) => group));
 }

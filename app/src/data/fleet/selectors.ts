@@ -1,8 +1,13 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import {
   type Asset,
   DEFAULT_STALE_MINUTES,
   type Freshness,
+  getAgeMinutes,
+  getFreshness,
   groupByKey,
+  isMoveChange,
   type Position,
 } from '@towboard/domain';
 
@@ -10,19 +15,18 @@ import type { CacheTables } from '../cache/tables';
 import { selectNow } from '../clock/slice';
 import { createAppSelector, createListSelector } from '../createSelector';
 import { selectQueuedChanges } from '../queue/selectors';
+import { selectUserId } from '../session/selectors';
 import type { RootState } from '../types';
-import {
-  applyQueueToAssets,
-  applyQueueToAssignments,
-  applyQueueToLastKnownPositions,
-} from './applyQueue';
-import {
-  buildFleetEntries,
-  type FleetEntry,
-  getPositionSourceId,
-  sortAssetsByNumber,
-} from './entries';
+import { applyQueueToAssets } from './applyQueue';
+import { buildFleetEntries, type FleetEntry, sortAssetsByNumber } from './entries';
 import { buildVesselGroups, getGroupFreshness, partitionEntries } from './groups';
+import {
+  applyQueuedMoves,
+  getVoidTimes,
+  listCachedReports,
+  listQueuedMoves,
+  type TowTables,
+} from './queuedMoves';
 
 export type PositionStatus = Freshness | 'unknown';
 
@@ -45,6 +49,11 @@ export function selectStaleMinutes(state: RootState): number {
   return selectKnownStaleMinutes(state) ?? DEFAULT_STALE_MINUTES;
 }
 
+export function selectFreshness(state: RootState, position: Position): Freshness {
+  const ageMinutes = getAgeMinutes(Date.parse(position.reported_at), selectNow(state));
+  return getFreshness(ageMinutes, selectStaleMinutes(state));
+}
+
 const selectAssetChanges = createListSelector([selectQueuedChanges], changes =>
   changes.filter(change => change.entity === 'asset'),
 );
@@ -54,19 +63,38 @@ export const selectAssets = createAppSelector(
   applyQueueToAssets,
 );
 
-export const selectAssignments = createAppSelector(
-  [
-    state => state.cache.tables.assignments,
-    selectQueuedChanges,
-    state => state.session.account?.user.id ?? '',
-  ],
-  applyQueueToAssignments,
+const selectMoveChanges = createListSelector([selectQueuedChanges], changes =>
+  changes.filter(change => change.entity === 'move' || isMoveChange(change)),
 );
 
-const selectLastKnownPositions = createAppSelector(
-  [state => state.cache.tables.lastKnownPositions, selectQueuedChanges],
-  applyQueueToLastKnownPositions,
+export const selectQueuedMoves = createAppSelector(
+  [selectMoveChanges, selectUserId],
+  listQueuedMoves,
 );
+
+export const selectQueuedVoidTimes = createAppSelector([selectMoveChanges], getVoidTimes);
+
+const selectDeletionTimes = createAppSelector([selectAssetChanges], changes => {
+  const deletions = changes.filter(change => change.op === 'delete');
+  return new Map(deletions.map(change => [change.payload.id, change.created_at]));
+});
+
+const selectTowTables = createAppSelector(
+  [state => state.cache.tables, selectQueuedMoves, selectDeletionTimes],
+  (tables, moves, deletionTimes): TowTables => {
+    if (moves.length === 0 && deletionTimes.size === 0) return tables;
+    const listReports = weakMapMemoize((vesselId: string) => listCachedReports(tables, vesselId));
+    return applyQueuedMoves(tables, moves, deletionTimes, vesselId => listReports(vesselId));
+  },
+);
+
+export function selectAssignments(state: RootState): TowTables['assignments'] {
+  return selectTowTables(state).assignments;
+}
+
+export function selectLastKnownPositions(state: RootState): TowTables['lastKnownPositions'] {
+  return selectTowTables(state).lastKnownPositions;
+}
 
 const selectSortedAssets = createAppSelector([selectAssets], sortAssetsByNumber);
 
@@ -79,6 +107,10 @@ export const selectEntries = createAppSelector(
 export const selectEntriesById = createAppSelector(
   [selectEntries],
   entries => new Map(entries.map(entry => [entry.asset.id, entry])),
+);
+
+export const selectBarges = createAppSelector([selectEntries], entries =>
+  entries.filter(entry => entry.asset.type === 'barge'),
 );
 
 const selectTows = createAppSelector([selectEntries], entries =>
@@ -140,11 +172,3 @@ export const selectTypeCounts = createAppSelector([selectEntries], entries => {
   }
   return counts;
 });
-
-/** Where `barges` stay if they leave their tows now: their vessels' cached positions. */
-export function getReleasePositions(state: RootState, barges: readonly FleetEntry[]): Position[] {
-  return barges.flatMap(barge => {
-    const position = selectVesselPositions(state).get(getPositionSourceId(barge));
-    return position ? { ...position, asset_id: barge.asset.id } : [];
-  });
-}

@@ -1,10 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { Move } from '@towboard/domain';
+
 import { cacheCleared } from '../cache/slice';
 import type { RootState } from '../types';
 
 export interface ToastContent {
   message: string;
+  /** The moves that the toast's Undo button voids. */
+  undoableMoves?: Move[];
+  /** Replaces `message` while one of `changeIds` is in the queue. */
+  whileQueued?: { changeIds: string[]; message: string };
 }
 
 export interface OverlaysState {

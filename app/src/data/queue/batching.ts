@@ -1,5 +1,5 @@
 import { getRemainingBackoffMs } from './attempts';
-import { getRequiredKeys } from './dependencies';
+import { getProvidedKeys, getRequiredKeys } from './dependencies';
 import { type Batch, isFleetChange, type Queue } from './types';
 
 /**
@@ -15,7 +15,7 @@ export function getNextBatch(queue: Queue, maxSize: number, isForced: boolean): 
     if (status === 'accepted') continue;
     const isSkipped = status === 'needs_attention' && (isInvalid || !isForced);
     if (isSkipped || getRequiredKeys(change).some(key => blockedKeys.has(key))) {
-      for (const key of change.providedKeys ?? []) blockedKeys.add(key);
+      for (const key of getProvidedKeys(change)) blockedKeys.add(key);
       continue;
     }
     if (!isFleetChange(change)) return batch ?? [change];

@@ -1,4 +1,4 @@
-import { type Timestamp, toTimestamp } from '@towboard/domain';
+import { getLastMoveTime, type Timestamp, toTimestamp } from '@towboard/domain';
 
 import type { CacheTables } from '../cache/tables';
 import { type ChangeDraft, getSubjectKey, type Queue } from './types';
@@ -21,11 +21,13 @@ export function createTimeAllocator(
 
   return draft => {
     const subjectKey = getSubjectKey(draft);
-    const newestAssignment = tables.assignments.get(subjectKey)?.at(-1);
     const knownTimes = [
       queuedTimes.get(subjectKey),
       tables.assets.get(subjectKey)?.updated_at,
-      newestAssignment?.released_at ?? newestAssignment?.assigned_at,
+      getLastMoveTime(
+        tables.assignments.get(subjectKey),
+        tables.lastKnownPositions.get(subjectKey),
+      ),
     ];
     let createdAt = now;
     for (const time of knownTimes) {

@@ -55,12 +55,13 @@ export function applyReply(
   return removeOverwrittenFields(updatedQueue);
 }
 
+export function isSynced({ acceptedVersion }: PendingChange, since: number): boolean {
+  return acceptedVersion !== undefined && acceptedVersion <= since;
+}
+
 /** An accepted change stays applied until the stored cache contains it. */
 export function removeSyncedChanges(queue: Queue, savedSince: number): Queue {
-  return removeChanges(
-    queue,
-    ({ acceptedVersion }) => acceptedVersion !== undefined && acceptedVersion <= savedSince,
-  );
+  return removeChanges(queue, item => isSynced(item, savedSince));
 }
 
 export function resendAcceptedChanges(queue: Queue): Queue {

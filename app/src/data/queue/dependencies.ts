@@ -1,9 +1,16 @@
-import { type Asset, getReferencedAssetIds, type ModuleId } from '@towboard/domain';
+import {
+  type Asset,
+  getMoveId,
+  getReferencedAssetIds,
+  isMoveChange,
+  type ModuleId,
+} from '@towboard/domain';
 
 import type { QueuedChange } from './types';
 
 // A change provides a key when it creates an asset (the key is its id), frees a number or an MMSI,
-// or withdraws a module request. A later change that requires the key must not overtake it.
+// records or voids a move, or withdraws a module request. A later change that requires the key must
+// not be sent before it.
 
 export function getIdentifierKeys({
   number,
@@ -16,6 +23,11 @@ export function getModuleKey(moduleId: ModuleId): string {
   return `module:${moduleId}`;
 }
 
+export function getProvidedKeys(change: QueuedChange): string[] {
+  if (isMoveChange(change)) return [`move:${getMoveId(change)}`];
+  return change.entity === 'move' ? [`void:${change.payload.id}`] : (change.providedKeys ?? []);
+}
+
 export function getRequiredKeys(change: QueuedChange): string[] {
   switch (change.entity) {
     case 'asset':
@@ -25,7 +37,13 @@ export function getRequiredKeys(change: QueuedChange): string[] {
       ];
     case 'tow_assignment':
     case 'tow_release':
-      return getReferencedAssetIds(change);
+    case 'placement':
+      return [
+        ...getReferencedAssetIds(change),
+        ...(change.replacedMoveId ? [`void:${change.replacedMoveId}`] : []),
+      ];
+    case 'move':
+      return [`move:${change.payload.id}`];
     case 'module_interest':
       return [getModuleKey(change.payload.module)];
     case 'workspace':

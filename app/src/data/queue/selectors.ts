@@ -1,3 +1,5 @@
+import { getMoveId, isMoveChange } from '@towboard/domain';
+
 import { createAppSelector, createListSelector } from '../createSelector';
 import { getSubjectKey } from './types';
 
@@ -30,3 +32,8 @@ export const selectUnsentSubjectKeys = createAppSelector(
 export const selectNotices = createAppSelector([state => state.queue.notices], notices => [
   ...notices.values(),
 ]);
+
+export const selectUnsentMoveIds = createAppSelector(
+  [selectUnsentChanges],
+  items => new Set(items.flatMap(({ change }) => (isMoveChange(change) ? getMoveId(change) : []))),
+);

@@ -1,6 +1,7 @@
 import { v7 as generateUuid } from 'uuid';
 
 import { mapInSlices } from '../../mapInSlices';
+import { readServerTime } from '../clock/slice';
 import { toastShown } from '../overlays/slice';
 import { cacheSaveFailed, syncRequested } from '../sync/slice';
 import type { AppThunk } from '../types';
@@ -59,20 +60,20 @@ export function dismissNotices(ids: readonly string[]): AppThunk<Promise<void>> 
 }
 
 /**
- * Resolves when all of `drafts` are in storage, and the change with `replacedChangeId` is not.
- * If it rejects, the queue is unchanged.
+ * Resolves to the new changes when all of them are in storage, and the change with
+ * `replacedChangeId` is not. If it rejects, the queue is unchanged.
  */
 export function enqueueChanges(
   drafts: readonly ChangeDraft[],
   replacedChangeId: string | null = null,
-): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
-    const { clockOffsetMs, tables } = getState().cache;
-    const nowMs = services.getDeviceTime() + clockOffsetMs;
+): AppThunk<Promise<QueuedChange[]>> {
+  return async (dispatch, getState) => {
+    const nowMs = dispatch(readServerTime());
+    let changes: QueuedChange[] = [];
     await dispatch(
       updateQueue(async queue => {
-        const allocateTime = createTimeAllocator(queue, tables, nowMs);
-        const changes = await mapInSlices(drafts, draft => ({
+        const allocateTime = createTimeAllocator(queue, getState().cache.tables, nowMs);
+        changes = await mapInSlices(drafts, draft => ({
           ...draft,
           id: generateUuid(),
           created_at: allocateTime(draft),
@@ -84,6 +85,7 @@ export function enqueueChanges(
       }),
     );
     dispatch(syncRequested());
+    return changes;
   };
 }
 

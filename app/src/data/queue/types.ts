@@ -3,8 +3,8 @@ import type {
   Feedback,
   ModuleRequest,
   ModuleWithdrawal,
-  Position,
   Timestamp,
+  VoidChange,
 } from '@towboard/domain';
 
 /** These share the queue with the fleet's changes, but have their own endpoints. */
@@ -20,11 +20,12 @@ interface LocalFields {
   description: string;
   /** What the change creates or frees. See `dependencies.ts`. */
   providedKeys?: string[];
-  /** Where to show the barges that the change releases, until the server's answer arrives. */
-  lastKnownPositions?: Position[];
+  /** Set on the new move of a correction: the id of the move that the correction voids. */
+  replacedMoveId?: string;
 }
 
-export type QueuedFleetChange = Change & LocalFields;
+export type QueuedFleetChange = (Exclude<Change, VoidChange> | (VoidChange & { bargeId: string })) &
+  LocalFields;
 export type QueuedChange = QueuedFleetChange | (VendorMessage & LocalFields);
 
 type OmitEnvelope<Union> = Union extends unknown ? Omit<Union, 'id' | 'created_at'> : never;
@@ -75,7 +76,10 @@ export function getSubjectKey(change: ChangeDraft): string {
       return change.payload.id;
     case 'tow_assignment':
     case 'tow_release':
+    case 'placement':
       return change.payload.barge_id;
+    case 'move':
+      return change.bargeId;
     case 'workspace':
     case 'feedback':
     case 'module_interest':

@@ -1,5 +1,6 @@
 import { type Account, hasPermission, type Member, type Permission } from '@towboard/domain';
 
+import { formatPersonName } from '../../formatting';
 import { createAppSelector } from '../createSelector';
 import type { RootState } from '../types';
 import type { Session } from './slice';
@@ -14,14 +15,28 @@ export const selectSession = createAppSelector(
   ({ token, account }): Session | null => (token && account ? { token, account } : null),
 );
 
+export function selectUserId({ session }: RootState): string {
+  return session.account?.user.id ?? '';
+}
+
 export function selectMember({ session }: RootState): Member | null {
   return session.status === 'signed_in' ? (session.account?.member ?? null) : null;
 }
 
-export function selectHasPermission(state: RootState, permission: Permission): boolean {
+/** The member with its synced role, which is newer than the one from sign-in. */
+export function selectSyncedMember(state: RootState): Member | null {
   const member = selectMember(state);
-  if (!member) return false;
-  // The synced record is newer than the one from sign-in.
-  const { role } = state.cache.tables.members.get(member.user_id) ?? member;
-  return hasPermission(role, permission);
+  return member && (state.cache.tables.members.get(member.user_id) ?? member);
+}
+
+export function selectMemberName(state: RootState, userId: string): string {
+  const { members } = state.cache.tables;
+  const member = members.get(userId);
+  if (member) return formatPersonName(member);
+  return members.size > 0 ? 'a former member' : 'a member';
+}
+
+export function selectHasPermission(state: RootState, permission: Permission): boolean {
+  const member = selectSyncedMember(state);
+  return member !== null && hasPermission(member.role, permission);
 }

@@ -10,6 +10,7 @@ import { describeRemoval } from '../session/removalNotice';
 import { getOwnerKey, selectMember, selectSession } from '../session/selectors';
 import { clearMembership } from '../session/thunks';
 import type { AppThunk } from '../types';
+import { listContradictions } from './contradictions';
 import { pullPage } from './pull';
 import { type PushOptions, pushQueue } from './push';
 import { selectCanSync, selectIsFleetPartial } from './selectors';
@@ -49,7 +50,13 @@ function pushAndPull(options: PushOptions): AppThunk<Promise<void>> {
       if (remainingPullCount > 0) await dispatch(pushQueue({ ...options, isForced: false }));
     }
     const { since } = getState().sync.savedCache;
-    await dispatch(recordDelivery(options.ownerKey, queue => removeSyncedChanges(queue, since)));
+    await dispatch(
+      recordDelivery(
+        options.ownerKey,
+        queue => removeSyncedChanges(queue, since),
+        listContradictions(getState(), since),
+      ),
+    );
   };
 }
 

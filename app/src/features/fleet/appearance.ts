@@ -1,4 +1,4 @@
-import type { AssetType } from '@towboard/domain';
+import type { AssetType, MoveType } from '@towboard/domain';
 
 import type { Tile } from '../../components/IconTile';
 import type { StatusStyle } from '../../components/StatusLabel';
@@ -22,4 +22,8 @@ export const UNSENT_STYLE: StatusStyle = {
   color: 'primary',
 };
 
-export const DROP_TILE: Tile = { icon: 'anchor', tint: 'slate' };
+export const MOVE_TILES: Record<MoveType, Tile> = {
+  assignment: { icon: 'link-variant', tint: 'blue' },
+  release: { icon: 'anchor', tint: 'slate' },
+  placement: { icon: 'map-marker-check', tint: 'purple' },
+};

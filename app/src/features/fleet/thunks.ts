@@ -5,7 +5,6 @@ import {
   EDITABLE_ASSET_FIELDS,
 } from '@towboard/domain';
 
-import { getReleasePositions, selectTow } from '../../data/fleet/selectors';
 import { getIdentifierKeys } from '../../data/queue/dependencies';
 import { enqueueChanges } from '../../data/queue/thunks';
 import type { ChangeDraft } from '../../data/queue/types';
@@ -30,12 +29,12 @@ export function buildAssetCreation(id: string, fields: AssetFields): ChangeDraft
   };
 }
 
-export function createAsset(id: string, fields: AssetFields): AppThunk<Promise<void>> {
+export function createAsset(id: string, fields: AssetFields): AppThunk<Promise<unknown>> {
   return enqueueChanges([buildAssetCreation(id, fields)]);
 }
 
 /** `original` is the asset as the form opened it, so a colleague's edit of another field stays. */
-export function updateAsset(original: Asset, fields: AssetFields): AppThunk<Promise<void>> {
+export function updateAsset(original: Asset, fields: AssetFields): AppThunk<Promise<unknown>> {
   const edit = getChangedFields(fields, original);
   const keptKeys = getIdentifierKeys(fields);
   const draft: ChangeDraft = {
@@ -50,17 +49,14 @@ export function updateAsset(original: Asset, fields: AssetFields): AppThunk<Prom
   return enqueueChanges(Object.keys(edit).length > 0 ? [draft] : []);
 }
 
-export function deleteAsset(asset: Asset): AppThunk<Promise<void>> {
-  return (dispatch, getState) => {
-    const tow = selectTow(getState(), asset.id);
-    const draft: ChangeDraft = {
+export function deleteAsset(asset: Asset): AppThunk<Promise<unknown>> {
+  return enqueueChanges([
+    {
       entity: 'asset',
       op: 'delete',
       payload: { id: asset.id },
       description: `Delete ${asset.number}`,
       providedKeys: getIdentifierKeys(asset),
-      lastKnownPositions: getReleasePositions(getState(), tow),
-    };
-    return dispatch(enqueueChanges([draft]));
-  };
+    },
+  ]);
 }

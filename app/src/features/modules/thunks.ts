@@ -11,7 +11,7 @@ import type { OpenModuleRequest } from './selectors';
 export function requestModules(
   moduleIds: readonly ModuleId[],
   contactInfo: string,
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<unknown>> {
   return enqueueChanges(
     moduleIds.map(moduleId => ({
       entity: 'module_interest',
@@ -26,7 +26,7 @@ export function requestModules(
  * Removes an unsent request, and its contact detail, from the queue. The withdrawal is sent even
  * then, because the request may have reached the server without its reply reaching the phone.
  */
-export function withdrawModuleRequest(request: OpenModuleRequest): AppThunk<Promise<void>> {
+export function withdrawModuleRequest(request: OpenModuleRequest): AppThunk<Promise<unknown>> {
   const drafts = request.ids.map<ChangeDraft>(id => ({
     entity: 'module_interest',
     op: 'delete',

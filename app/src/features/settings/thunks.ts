@@ -4,7 +4,7 @@ import { toastShown } from '../../data/overlays/slice';
 import { enqueueChanges } from '../../data/queue/thunks';
 import type { AppThunk } from '../../data/types';
 
-export function setStaleMinutes(staleMinutes: number): AppThunk<Promise<void>> {
+export function setStaleMinutes(staleMinutes: number): AppThunk<Promise<unknown>> {
   return enqueueChanges([
     {
       entity: 'workspace',
@@ -15,7 +15,7 @@ export function setStaleMinutes(staleMinutes: number): AppThunk<Promise<void>> {
   ]);
 }
 
-export function sendFeedback(payload: Feedback): AppThunk<Promise<void>> {
+export function sendFeedback(payload: Feedback): AppThunk<Promise<unknown>> {
   return async dispatch => {
     await dispatch(
       enqueueChanges([{ entity: 'feedback', op: 'create', payload, description: 'Send feedback' }]),

@@ -19,6 +19,7 @@ export function NativeMapView({
   isInteractive,
   onViewportChange,
   onMarkerPress,
+  onMapPress,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const isReadyRef = useRef(false);
@@ -71,6 +72,9 @@ export function NativeMapView({
         pitchEnabled={false}
         moveOnMarkerPress={false}
         toolbarEnabled={false}
+        onPress={({ nativeEvent: { coordinate } }) =>
+          onMapPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
+        }
         onMapReady={handleMapReady}
         onRegionChangeComplete={handleRegionChange}
       >

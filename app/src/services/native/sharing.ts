@@ -21,4 +21,5 @@ export const sharing: Sharing = {
   },
 
   copyText: text => Clipboard.setString(text),
+  readClipboardText: () => Clipboard.getString(),
 };

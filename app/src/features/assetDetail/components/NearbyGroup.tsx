@@ -1,16 +1,26 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import type { Coordinate } from '@towboard/domain';
 
 import { ListGroup } from '../../../components/ListGroup';
 import { type FleetEntry, getPositionSourceId } from '../../../data/fleet/entries';
-import { listEntriesByDistance } from '../../../data/fleet/groups';
-import { selectGroups } from '../../../data/fleet/selectors';
+import { listEntriesNear } from '../../../data/fleet/places';
+import type { RootState } from '../../../data/types';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useOpenAsset } from '../../../navigation/hooks';
 import { AssetRow } from '../../fleet/components/AssetRow';
 
 const NEARBY_BARGE_COUNT = 8;
+
+function selectNearbyBarges(state: RootState, entry: FleetEntry, origin: Coordinate): FleetEntry[] {
+  return listEntriesNear(state, origin)
+    .filter(
+      other =>
+        other.asset.type === 'barge' && getPositionSourceId(other) !== getPositionSourceId(entry),
+    )
+    .slice(0, NEARBY_BARGE_COUNT);
+}
 
 export function NearbyGroup({
   entry,
@@ -20,15 +30,7 @@ export function NearbyGroup({
   origin: Coordinate;
 }): ReactElement | null {
   const openAsset = useOpenAsset();
-  const groups = useAppSelector(selectGroups);
-  const towId = getPositionSourceId(entry);
-  const barges = useMemo(
-    () =>
-      listEntriesByDistance(groups, origin)
-        .filter(other => other.asset.type === 'barge' && getPositionSourceId(other) !== towId)
-        .slice(0, NEARBY_BARGE_COUNT),
-    [groups, origin, towId],
-  );
+  const barges = useAppSelector(state => selectNearbyBarges(state, entry, origin), shallowEqual);
   if (barges.length === 0) return null;
   return (
     <ListGroup

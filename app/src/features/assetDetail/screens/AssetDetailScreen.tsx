@@ -20,9 +20,9 @@ import { DeletedAssetMessage } from '../../fleet/components/DeletedAssetMessage'
 import { PositionRows } from '../../fleet/components/PositionRows';
 import { useAssetStatus } from '../../fleet/hooks/useAssetStatus';
 import { TrackMap } from '../../map/components/TrackMap';
+import { BargeTowGroup } from '../../moves/components/BargeTowGroup';
+import { VesselTowGroup } from '../../moves/components/VesselTowGroup';
 import { SyncBanner } from '../../sync/components/SyncBanner';
-import { BargeTowGroup } from '../../tows/components/BargeTowGroup';
-import { VesselTowGroup } from '../../tows/components/VesselTowGroup';
 import { DeleteAssetGroup } from '../components/DeleteAssetGroup';
 import { NearbyGroup } from '../components/NearbyGroup';
 
@@ -37,7 +37,7 @@ function AssetDetails({ entry }: { entry: FleetEntry }): ReactElement {
   return (
     <>
       <AssetSummary entry={entry} />
-      <TowGroup entry={entry} origin={position} />
+      <TowGroup entry={entry} />
       <ListGroup header={position ? 'Position and 24-hour track' : 'Position'}>
         {position && <TrackMap entry={entry} location={{ position, isLastKnown }} />}
         <PositionRows entry={entry} />

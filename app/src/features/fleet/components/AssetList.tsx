@@ -5,6 +5,7 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { Asset, Coordinate } from '@towboard/domain';
 
 import { ListSeparator } from '../../../components/ListGroup';
+import type { RowSelection } from '../../../components/ListRow';
 import type { FleetEntry } from '../../../data/fleet/entries';
 import { usePalette } from '../../../hooks/usePalette';
 import { CORNER_RADIUS } from '../../../theme';
@@ -15,6 +16,10 @@ interface Props {
   onPress: (asset: Asset) => void;
   origin?: Coordinate;
   selectedIds?: ReadonlySet<string>;
+  selectionRole?: RowSelection['role'];
+  /** The list returns to its top when this changes. */
+  scrollKey?: string;
+  header?: ReactElement;
   emptyState?: ReactElement;
   refreshControl?: ReactElement<RefreshControlProps>;
   isInSheet?: boolean;
@@ -26,6 +31,9 @@ export function AssetList({
   onPress,
   origin,
   selectedIds,
+  selectionRole,
+  scrollKey,
+  header,
   emptyState,
   refreshControl,
   isInSheet,
@@ -40,10 +48,12 @@ export function AssetList({
         entry={item}
         origin={origin}
         isSelected={selectedIds?.has(item.asset.id)}
+        selectionRole={selectionRole}
         onPress={onPress}
       />
     ),
     ItemSeparatorComponent: ListSeparator,
+    ListHeaderComponent: header,
     ListEmptyComponent: emptyState,
     keyboardShouldPersistTaps: 'handled' as const,
     keyboardDismissMode: 'on-drag' as const,
@@ -52,9 +62,9 @@ export function AssetList({
     contentContainerStyle: [styles.rows, { backgroundColor: palette.surface }],
   };
   return isInSheet ? (
-    <BottomSheetFlatList {...listProps} />
+    <BottomSheetFlatList key={scrollKey} {...listProps} />
   ) : (
-    <FlatList {...listProps} refreshControl={refreshControl} />
+    <FlatList key={scrollKey} {...listProps} refreshControl={refreshControl} />
   );
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Asset, type Coordinate, getDistanceMiles } from '@towboard/domain';
 
 import { AppText } from '../../../components/AppText';
-import { ListRow } from '../../../components/ListRow';
+import { ListRow, type RowSelection } from '../../../components/ListRow';
 import { StatusLabel } from '../../../components/StatusLabel';
 import type { FleetEntry } from '../../../data/fleet/entries';
 import { selectTow } from '../../../data/fleet/selectors';
@@ -19,8 +19,9 @@ interface Props {
   onPress: (asset: Asset) => void;
   /** Shows the distance from here. */
   origin?: Coordinate;
-  /** Makes the row a checkbox. */
+  /** Makes the row selectable. */
   isSelected?: boolean;
+  selectionRole?: RowSelection['role'];
 }
 
 function describeTow({ asset, towingVessel }: FleetEntry, towSize: number): string {
@@ -35,12 +36,13 @@ export const AssetRow = memo(function AssetRow({
   onPress,
   origin,
   isSelected,
+  selectionRole = 'checkbox',
 }: Props): ReactElement {
   const { asset } = entry;
   const { status, position, isLastKnown, age, hasUnsentChanges } = useAssetStatus(entry);
   const towSize = useAppSelector(state => selectTow(state, asset.id).length);
   const hasLargeText = useHasLargeText();
-  const isCheckbox = isSelected !== undefined;
+  const isSelectable = isSelected !== undefined;
   const isDropped = isLastKnown && !entry.towingVessel;
 
   return (
@@ -51,11 +53,11 @@ export const AssetRow = memo(function AssetRow({
         origin && position && formatMiles(getDistanceMiles(origin, position)),
         asset.name,
         !isDropped && describeTow(entry, towSize),
-        isLastKnown && 'Last known',
+        isLastKnown && (position?.is_approximate ? 'Last known, approximate' : 'Last known'),
       ])}
       status={hasUnsentChanges && <StatusLabel {...UNSENT_STYLE} />}
-      tile={isCheckbox ? undefined : ASSET_TILES[asset.type]}
-      selection={isCheckbox ? { role: 'checkbox', isChecked: isSelected } : undefined}
+      tile={isSelectable ? undefined : ASSET_TILES[asset.type]}
+      selection={isSelectable ? { role: selectionRole, isChecked: isSelected } : undefined}
       accessory={
         <View style={hasLargeText ? styles.inlineStatus : styles.status}>
           <StatusLabel {...STATUS_STYLES[status]} />

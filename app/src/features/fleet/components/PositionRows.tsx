@@ -1,21 +1,29 @@
 import type { ReactElement } from 'react';
 
-import type { Position } from '@towboard/domain';
+import {
+  MILES_PER_NAUTICAL_MILE,
+  MINUTE_MS,
+  type Position,
+  REPORT_WINDOW_MS,
+} from '@towboard/domain';
 
 import { ListSeparator } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { selectNow } from '../../../data/clock/slice';
 import type { FleetEntry } from '../../../data/fleet/entries';
-import { formatTime, joinDetails } from '../../../formatting';
+import { selectMemberName } from '../../../data/session/selectors';
+import { formatCoordinate, formatTime, joinDetails } from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useAssetStatus } from '../hooks/useAssetStatus';
 
-const MILES_PER_NAUTICAL_MILE = 1.15078;
+function explainApproximation({ reported_at: reportedAt }: Position, nowMs: number): string {
+  return `No AIS report from within ${REPORT_WINDOW_MS / MINUTE_MS} minutes of the move has arrived, so this is the position from ${formatTime(reportedAt, nowMs)}. Use Set location to correct it.`;
+}
 
 function explainMissingPosition({ asset, towingVessel }: FleetEntry): string {
   if (asset.type === 'vessel') return `No AIS report has arrived for MMSI ${asset.mmsi}.`;
   if (towingVessel) return `${towingVessel.number} hasn’t reported a position.`;
-  return 'Assign it to a vessel and it will follow that vessel.';
+  return 'Set its location, or assign it to a vessel.';
 }
 
 function describeSpeed({ sog_knots: knots = null }: Position): string {
@@ -36,6 +44,9 @@ function describeDirection({
 export function PositionRows({ entry }: { entry: FleetEntry }): ReactElement {
   const nowMs = useAppSelector(selectNow);
   const { position, isLastKnown } = useAssetStatus(entry);
+  const reporterName = useAppSelector(
+    state => position?.reported_by && selectMemberName(state, position.reported_by),
+  );
   if (!position) {
     return (
       <ListRow
@@ -49,11 +60,24 @@ export function PositionRows({ entry }: { entry: FleetEntry }): ReactElement {
     <>
       <ListRow
         tile={{ icon: 'map-marker', tint: 'blue' }}
-        label={`${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}`}
+        label={formatCoordinate(position)}
         labelVariant="number"
-        detail={`${isLastKnown ? 'Last known' : 'Reported'} ${formatTime(position.reported_at, nowMs)}`}
+        detail={joinDetails([
+          `${isLastKnown ? 'Last known' : 'Reported'} ${formatTime(position.reported_at, nowMs)}`,
+          reporterName && `Stated by ${reporterName}`,
+        ])}
       />
-      {/* The speed and heading of a last known position were the vessel's, and it has moved on. */}
+      {position.is_approximate && (
+        <>
+          <ListSeparator />
+          <ListRow
+            tile={{ icon: 'map-marker-question', tint: 'slate' }}
+            label="Approximate"
+            detail={explainApproximation(position, nowMs)}
+          />
+        </>
+      )}
+      {/* The speed and heading of a last known position describe the vessel, not the barge. */}
       {!isLastKnown && (
         <>
           <ListSeparator />

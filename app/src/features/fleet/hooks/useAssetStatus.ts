@@ -1,12 +1,12 @@
 import { shallowEqual } from 'react-redux';
 
-import { getAgeMinutes, getFreshness, type Position } from '@towboard/domain';
+import type { Position } from '@towboard/domain';
 
 import { selectNow } from '../../../data/clock/slice';
 import { type FleetEntry, getEntryLocation } from '../../../data/fleet/entries';
 import {
   type PositionStatus,
-  selectStaleMinutes,
+  selectFreshness,
   selectVesselPositions,
 } from '../../../data/fleet/selectors';
 import { selectUnsentSubjectKeys } from '../../../data/queue/selectors';
@@ -28,8 +28,7 @@ export function useAssetStatus(entry: FleetEntry): AssetStatus {
     const location = getEntryLocation(entry, selectVesselPositions(state));
     if (!location) return { status: 'unknown', hasUnsentChanges };
     const { reported_at: reportedAt } = location.position;
-    const ageMinutes = getAgeMinutes(Date.parse(reportedAt), selectNow(state));
-    const status = getFreshness(ageMinutes, selectStaleMinutes(state));
+    const status = selectFreshness(state, location.position);
     return { ...location, status, hasUnsentChanges, age: formatAge(reportedAt, selectNow(state)) };
   }, shallowEqual);
 }

@@ -20,6 +20,7 @@ import { exportFleet } from '../../csv/thunks';
 import { AssetList } from '../../fleet/components/AssetList';
 import { EmptyFleetMessage } from '../../fleet/components/EmptyFleetMessage';
 import { NoMatchMessage } from '../../fleet/components/NoMatchMessage';
+import { MoveSheet } from '../../moves/components/MoveSheet';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { SortBar } from '../components/SortBar';
 import { selectListEntries, selectOrderedEntries, type SortOrder } from '../selectors';
@@ -36,6 +37,7 @@ export function FleetListScreen(): ReactElement {
   const isFleetPartial = useAppSelector(selectIsFleetPartial);
   const refreshTask = useTask();
   const exportTask = useTask();
+  const [isPlacing, setIsPlacing] = useState(false);
   const hasAssets = allEntries.length > 0;
 
   function openFirstMatch(): void {
@@ -45,6 +47,13 @@ export function FleetListScreen(): ReactElement {
 
   const header = (
     <LargeTitleHeader title="Fleet">
+      {hasAssets && (
+        <IconButton
+          icon="map-marker-check-outline"
+          label="Set location of barges"
+          onPress={() => setIsPlacing(true)}
+        />
+      )}
       {hasAssets && !isFleetPartial && (
         <IconButton
           icon="export-variant"
@@ -79,8 +88,7 @@ export function FleetListScreen(): ReactElement {
         )}
         {hasAssets && <SortBar order={order} onChange={setOrder} />}
         <AssetList
-          // A new order starts at the top.
-          key={`${order.field} ${order.isReversed}`}
+          scrollKey={[order.field, order.isReversed, search.query].join()}
           entries={entries}
           onPress={openAsset}
           emptyState={hasAssets ? <NoMatchMessage query={search.query} /> : <EmptyFleetMessage />}
@@ -92,6 +100,7 @@ export function FleetListScreen(): ReactElement {
           }
         />
       </View>
+      {isPlacing && <MoveSheet action={{ kind: 'place' }} onClose={() => setIsPlacing(false)} />}
     </ScreenLayout>
   );
 }

@@ -11,9 +11,9 @@ import { formatQuantity } from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
 import { ASSET_TILES } from '../../fleet/appearance';
 import { AssetSummary } from '../../fleet/components/AssetSummary';
+import { BargeTowRow } from '../../fleet/components/BargeTowRow';
 import { DeletedAssetMessage } from '../../fleet/components/DeletedAssetMessage';
 import { PositionRows } from '../../fleet/components/PositionRows';
-import { BargeTowRow } from '../../tows/components/BargeTowRow';
 
 const LISTED_BARGE_COUNT = 3;
 

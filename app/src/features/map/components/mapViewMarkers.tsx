@@ -7,8 +7,8 @@ import { LIGHT_PALETTE, TINTS } from '../../../theme';
 import type { FleetMarker } from '../markers';
 import { getMarkerSize, MarkerView } from './MarkerView';
 
-const USER_DOT_SIZE = 18;
-const USER_HALO_SIZE = 52;
+const DOT_SIZE = 18;
+const HALO_SIZE = 52;
 
 export function toMapViewMarker(
   { id, cluster, appearance, accessibilityLabel }: FleetMarker,
@@ -26,36 +26,36 @@ export function toMapViewMarker(
 }
 
 /** Has the lowest `zIndex`, so that a vessel marker at the same coordinate receives the taps. */
-export function createUserMarker(coordinate: Coordinate): MapViewMarker {
+export function createDotMarker(coordinate: Coordinate, accessibilityLabel: string): MapViewMarker {
   return {
-    id: 'user',
+    id: 'dot',
     coordinate,
     view: (
-      <View style={styles.userHalo}>
-        <View style={styles.userDot} />
+      <View style={styles.halo}>
+        <View style={styles.dot} />
       </View>
     ),
-    width: USER_HALO_SIZE,
-    height: USER_HALO_SIZE,
-    appearanceKey: 'user',
-    accessibilityLabel: 'You are here',
+    width: HALO_SIZE,
+    height: HALO_SIZE,
+    appearanceKey: 'dot',
+    accessibilityLabel,
     zIndex: 0,
   };
 }
 
 const styles = StyleSheet.create({
-  userHalo: {
-    width: USER_HALO_SIZE,
-    height: USER_HALO_SIZE,
-    borderRadius: USER_HALO_SIZE / 2,
+  halo: {
+    width: HALO_SIZE,
+    height: HALO_SIZE,
+    borderRadius: HALO_SIZE / 2,
     backgroundColor: `${TINTS.blue}40`,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  userDot: {
-    width: USER_DOT_SIZE,
-    height: USER_DOT_SIZE,
-    borderRadius: USER_DOT_SIZE / 2,
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: DOT_SIZE / 2,
     borderWidth: 3,
     borderColor: LIGHT_PALETTE.surface,
     backgroundColor: TINTS.blue,

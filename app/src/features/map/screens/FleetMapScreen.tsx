@@ -7,7 +7,7 @@ import { type Asset, searchItems } from '@towboard/domain';
 import { FloatingCard } from '../../../components/FloatingCard';
 import { IconButton } from '../../../components/IconButton';
 import { SearchField } from '../../../components/SearchField';
-import { ListSheet } from '../../../components/Sheet';
+import { SheetHeader, TallSheet } from '../../../components/Sheet';
 import { type FleetEntry, getEntryLocation } from '../../../data/fleet/entries';
 import { listGroupEntries } from '../../../data/fleet/groups';
 import { selectEntries, selectVesselPositions } from '../../../data/fleet/selectors';
@@ -23,7 +23,7 @@ import { SyncBanner } from '../../sync/components/SyncBanner';
 import { getExpansionBounds } from '../clusters';
 import { Legend } from '../components/Legend';
 import { MapResults } from '../components/MapResults';
-import { createUserMarker, toMapViewMarker } from '../components/mapViewMarkers';
+import { createDotMarker, toMapViewMarker } from '../components/mapViewMarkers';
 import { QuickView } from '../components/QuickView';
 import { useMapCamera } from '../hooks/useMapCamera';
 import { useMapFilters } from '../hooks/useMapFilters';
@@ -92,7 +92,11 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
       <MapView
         ref={camera.mapRef}
         initialBounds={camera.initialBounds}
-        markers={userLocation ? [createUserMarker(userLocation), ...fleetMarkers] : fleetMarkers}
+        markers={
+          userLocation
+            ? [createDotMarker(userLocation, 'You are here'), ...fleetMarkers]
+            : fleetMarkers
+        }
         isDark={isDark}
         isInteractive
         onViewportChange={camera.handleViewportChange}
@@ -141,16 +145,17 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
         />
       )}
       {sheet && 'entries' in sheet && (
-        <ListSheet
-          title={`${formatQuantity(sheet.entries.length, 'asset')} here`}
-          onClose={() => setSheet(null)}
-        >
+        <TallSheet onClose={() => setSheet(null)}>
+          <SheetHeader
+            title={`${formatQuantity(sheet.entries.length, 'asset')} here`}
+            onClose={() => setSheet(null)}
+          />
           <AssetList
             isInSheet
             entries={sheet.entries}
             onPress={({ id }) => setSheet({ assetId: id })}
           />
-        </ListSheet>
+        </TallSheet>
       )}
     </View>
   );

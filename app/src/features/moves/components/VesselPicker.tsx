@@ -1,36 +1,40 @@
 import { type ReactElement, useCallback } from 'react';
 
-import { type Asset, type Coordinate, searchItems } from '@towboard/domain';
+import { type Coordinate, createExactMatcher, searchItems } from '@towboard/domain';
 
-import { ErrorText } from '../../../components/ErrorText';
 import { ListRow } from '../../../components/ListRow';
 import { SearchField } from '../../../components/SearchField';
-import { ListSheet } from '../../../components/Sheet';
 import type { FleetEntry } from '../../../data/fleet/entries';
 import { useSearchText } from '../../../hooks/useSearchText';
-import { useTask } from '../../../hooks/useTask';
 import { AssetList } from '../../fleet/components/AssetList';
 import { NoMatchMessage } from '../../fleet/components/NoMatchMessage';
-import { useCandidates } from '../useCandidates';
+import { useCandidates } from '../hooks/useCandidates';
 
 interface Props {
   excludedVesselId: string | undefined;
   origin: Coordinate | undefined;
-  onSelect: (vessel: Asset) => Promise<void>;
+  selectedId: string | undefined;
+  onSelect: (vesselId: string) => void;
 }
 
-function VesselSelection({ excludedVesselId, origin, onSelect }: Props): ReactElement {
+export function VesselPicker({
+  excludedVesselId,
+  origin,
+  selectedId,
+  onSelect,
+}: Props): ReactElement {
   const search = useSearchText();
-  const { errorMessage, runTask } = useTask();
   const isCandidate = useCallback(
     ({ asset }: FleetEntry) => asset.type === 'vessel' && asset.id !== excludedVesselId,
     [excludedVesselId],
   );
-  const { candidates, matches } = useCandidates(isCandidate, origin, search.query);
+  const candidates = useCandidates(isCandidate, origin);
 
-  function selectFirstMatch(): void {
-    const [match] = searchItems(candidates, search.text);
-    if (match) runTask(() => onSelect(match.asset));
+  function selectSingleMatch(): void {
+    const exactMatches = createExactMatcher(candidates)(search.text);
+    const [match, ...others] =
+      exactMatches.length > 0 ? exactMatches : searchItems(candidates, search.text);
+    if (match && others.length === 0) onSelect(match.asset.id);
   }
 
   return (
@@ -38,15 +42,17 @@ function VesselSelection({ excludedVesselId, origin, onSelect }: Props): ReactEl
       <SearchField
         label="Vessel number or name"
         search={search}
-        onSubmit={selectFirstMatch}
+        onSubmit={selectSingleMatch}
         isInSheet
       />
-      <ErrorText message={errorMessage} />
       <AssetList
         isInSheet
-        entries={matches}
+        entries={search.query === '' ? candidates : searchItems(candidates, search.query)}
+        scrollKey={search.query}
         origin={origin}
-        onPress={vessel => runTask(() => onSelect(vessel))}
+        selectedIds={new Set(selectedId ? [selectedId] : [])}
+        selectionRole="radio"
+        onPress={vessel => onSelect(vessel.id)}
         emptyState={
           candidates.length > 0 ? (
             <NoMatchMessage query={search.query} />
@@ -56,17 +62,5 @@ function VesselSelection({ excludedVesselId, origin, onSelect }: Props): ReactEl
         }
       />
     </>
-  );
-}
-
-export function VesselPicker({
-  title,
-  onClose,
-  ...props
-}: Props & { title: string; onClose: () => void }): ReactElement {
-  return (
-    <ListSheet title={title} onClose={onClose}>
-      <VesselSelection {...props} />
-    </ListSheet>
   );
 }

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+
+import type { Coordinate, MoveType } from '@towboard/domain';
+
+import { Button } from '../../../components/Button';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { SheetScrollView, SheetStepHeader } from '../../../components/Sheet';
+import { selectNow } from '../../../data/clock/slice';
+import { describePlace } from '../../../data/fleet/places';
+import { formatTime } from '../../../formatting';
+import { useAppSelector } from '../../../hooks/useStore';
+import { PlaceEditor } from '../../places/components/PlaceEditor';
+import type { MoveDetails, TimeRange } from '../types';
+import { TimeEditor } from './TimeEditor';
+
+export type DetailField = 'when' | 'where';
+
+interface RowsProps {
+  type: MoveType;
+  details: MoveDetails;
+  /** Names the time while `details.occurredAt` is undefined. */
+  defaultTimeLabel?: string;
+  footer?: string;
+  errorMessage?: string | null;
+  onEdit: (field: DetailField) => void;
+}
+
+export function MoveDetailRows({
+  type,
+  details,
+  defaultTimeLabel = 'Now',
+  footer,
+  errorMessage,
+  onEdit,
+}: RowsProps): ReactElement {
+  const nowMs = useAppSelector(selectNow);
+  const placeName = useAppSelector(state => details.place && describePlace(state, details.place));
+  return (
+    <ListGroup footer={footer} errorMessage={errorMessage}>
+      <ListRow
+        label={`When: ${details.occurredAt ? formatTime(details.occurredAt, nowMs) : defaultTimeLabel}`}
+        hasChevron
+        onPress={() => onEdit('when')}
+      />
+      {type !== 'assignment' && (
+        <ListRow
+          label={`Where: ${placeName ?? (type === 'release' ? 'at the vessel' : 'not chosen yet')}`}
+          hasChevron
+          onPress={() => onEdit('where')}
+        />
+      )}
+    </ListGroup>
+  );
+}
+
+interface EditorProps {
+  field: DetailField;
+  type: MoveType;
+  details: MoveDetails;
+  timeRange: TimeRange;
+  origin: Coordinate | undefined;
+  onChange: (details: MoveDetails) => void;
+  onDone: () => void;
+}
+
+/** The sheet step that a row of `MoveDetailRows` opens. */
+export function MoveDetailEditor({
+  field,
+  type,
+  details,
+  timeRange,
+  origin,
+  onChange,
+  onDone,
+}: EditorProps): ReactElement {
+  function selectPlace(place: Coordinate | undefined): void {
+    onChange({ ...details, place });
+    onDone();
+  }
+
+  if (field === 'when') {
+    return (
+      <>
+        <SheetStepHeader title="When" onBack={onDone} />
+        <SheetScrollView>
+          <TimeEditor
+            time={details.occurredAt}
+            range={timeRange}
+            onChange={occurredAt => onChange({ ...details, occurredAt })}
+          />
+          <Button label="Done" onPress={onDone} />
+        </SheetScrollView>
+      </>
+    );
+  }
+  return (
+    <>
+      <SheetStepHeader title="Where" onBack={onDone} />
+      {type === 'release' && details.place && (
+        <Button label="At the vessel" variant="secondary" onPress={() => selectPlace(undefined)} />
+      )}
+      <PlaceEditor origin={origin} onSelect={selectPlace} />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Coordinate } from '@towboard/domain';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { selectGroups } from '../../../data/fleet/selectors';
+import { useIsDark } from '../../../hooks/usePalette';
+import { useServices } from '../../../hooks/useServices';
+import { useAppSelector } from '../../../hooks/useStore';
+import { CORNER_RADIUS } from '../../../theme';
+import { createDotMarker } from '../../map/components/mapViewMarkers';
+import { frameCoordinates } from '../../map/viewport';
+import { usePlaceSummary } from '../hooks/usePlaceSummary';
+import type { PlaceInputProps } from '../types';
+
+/** Five decimals are about one metre. */
+function roundDegrees(degrees: number): number {
+  return Number(degrees.toFixed(5));
+}
+
+export function MapPointInput({ origin, onSelect }: PlaceInputProps): ReactElement {
+  const { MapView } = useServices();
+  const isDark = useIsDark();
+  const groups = useAppSelector(selectGroups);
+  const [initialBounds] = useState(() =>
+    frameCoordinates(origin ? [origin] : groups.map(group => group.position)),
+  );
+  const [place, setPlace] = useState<Coordinate>();
+  const summary = usePlaceSummary(place, origin);
+
+  return (
+    <>
+      <AppText color="secondaryText" aria-live="polite">
+        {summary ?? 'Tap the place on the map.'}
+      </AppText>
+      <Button label="Use this place" isDisabled={!place} onPress={() => place && onSelect(place)} />
+      <View style={styles.map}>
+        <MapView
+          initialBounds={initialBounds}
+          markers={place ? [createDotMarker(place, 'Chosen place')] : []}
+          isDark={isDark}
+          isInteractive
+          onMapPress={({ lat, lon }) =>
+            setPlace({ lat: roundDegrees(lat), lon: roundDegrees(lon) })
+          }
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, borderRadius: CORNER_RADIUS, overflow: 'hidden' },
+});
