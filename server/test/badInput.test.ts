@@ -6,10 +6,12 @@ import {
   buildAssetUpdate,
   buildAssignment,
   buildBarge,
+  buildPlacement,
   buildRelease,
   buildReport,
   buildThresholdUpdate,
   buildVessel,
+  buildVoid,
 } from '@towboard/dev/testing/builders';
 import { buildSignInRequest, createAdmin, TestClient } from '@towboard/dev/testing/TestClient';
 import { MAX_ASSET_COUNT } from '@towboard/domain';
@@ -85,6 +87,8 @@ it('returns one result per malformed change', async () => {
     buildAssetUpdate(vessel, { number: 'N-1', name: 'Name', mmsi: '368999999', notes: 'Notes' }),
     buildAssignment(barge, vessel),
     buildRelease(barge, vessel),
+    buildPlacement(barge, { lat: 30, lon: -91 }),
+    buildVoid(buildRelease(barge, vessel)),
     buildThresholdUpdate(30),
     buildAssetDelete(barge),
   ];

@@ -6,10 +6,12 @@ import {
   buildAssetUpdate,
   buildAssignment,
   buildBarge,
+  buildPlacement,
   buildRelease,
   buildReport,
   buildThresholdUpdate,
   buildVessel,
+  buildVoid,
 } from '@towboard/dev/testing/builders';
 import { createAdmin, TestClient } from '@towboard/dev/testing/TestClient';
 
@@ -51,6 +53,8 @@ function buildEveryChange() {
     buildAssetUpdate(barge, { name: 'Changed' }),
     buildRelease(barge, vessel),
     buildAssignment(barge, vessel),
+    buildPlacement(barge, { lat: 30, lon: -91 }),
+    buildVoid(assignment),
     buildAssetDelete(vessel),
     buildThresholdUpdate(99),
   ];
@@ -59,6 +63,7 @@ function buildEveryChange() {
 const MEMBER_ENDPOINTS = {
   'GET /sync': user => user.sendRequest('GET /sync'),
   'GET /sync with since': user => user.sendRequest('GET /sync?since=1'),
+  'GET /moves': user => user.sendRequest(`GET /moves?asset_id=${barge.id}`),
   'POST /changes': user => user.sendRequest('POST /changes', { changes: buildEveryChange() }),
   'POST /invites': user =>
     user.sendRequest('POST /invites', { role: 'admin', workspace_id: owner.member.workspace_id }),

@@ -1,4 +1,9 @@
-import { buildAssetUpdate, buildAssignment, buildRelease } from '@towboard/dev/testing/builders';
+import {
+  buildAssetUpdate,
+  buildAssignment,
+  buildRelease,
+  buildVoid,
+} from '@towboard/dev/testing/builders';
 import {
   createFixtureAdmin,
   FIXTURE_ROWS,
@@ -124,6 +129,12 @@ describe('reading a database of release 1.0.0', () => {
     expect(await admin.findPosition(getFixtureAsset('B-NEVER-TOWED'))).toBeUndefined();
   });
 
+  it('lists the stored assignment and release as moves', async () => {
+    const { moves } = await admin.getMovePage(getFixtureAsset('B-GAP'));
+
+    expect(moves).toMatchObject([{ type: 'release', lat: 37 }, { type: 'assignment' }]);
+  });
+
   it('keeps a track, without its suspect report', async () => {
     const { tracks } = await admin.getPage();
 
@@ -184,6 +195,21 @@ describe('writing to a database of release 1.0.0', () => {
 
     expect(await admin.findPosition(barge)).toMatchObject({ lat: 35 });
   });
+
+  it.each(['B-GAP', 'B-VESSEL-DELETED'])(
+    'leaves %s where it was after a pick-up and its void',
+    async bargeNumber => {
+      const barge = getFixtureAsset(bargeNumber);
+      const { lat, lon, reported_at } = await admin.findPosition(barge);
+      const assignment = buildAssignment(barge, getFixtureAsset('MV-ALTON'));
+      await admin.applyChanges([assignment]);
+
+      await admin.applyChanges([buildVoid(assignment)]);
+
+      expect(await findTowingVesselNumber(barge)).toBeNull();
+      expect(await admin.findPosition(barge)).toMatchObject({ lat, lon, reported_at });
+    },
+  );
 
   it('ends a late assignment at the stored release that had ended nothing', async () => {
     const barge = getFixtureAsset('B-IN-TOW');

@@ -1,4 +1,5 @@
 import { startTestServer } from '@towboard/dev/testing/testServer';
+import { getMoveId, isMoveChange } from '@towboard/domain';
 
 import { applyPageToTables, EMPTY_TABLES } from '../../src/data/cache/tables';
 import { runSimulation } from './simulation';
@@ -82,15 +83,15 @@ describe.each(SEEDS)('the simulation with seed %d', seed => {
     expect(unreportedLosses).toEqual([]);
   });
 
-  it('stores each accepted assignment once, under the name of its user', async () => {
+  it('stores each accepted move once, under the name of its user', async () => {
     const expectedRows = authors.flatMap(({ changes, userId }) =>
       changes
-        .filter(change => change.entity === 'tow_assignment' && isAccepted(change))
-        .map(change => [change.payload.id, userId]),
+        .filter(change => isMoveChange(change) && isAccepted(change))
+        .map(change => [getMoveId(change), userId]),
     );
 
-    const rows = await listRows('tow_assignments');
+    const rows = await listRows('moves');
 
-    expect(rows.map(row => [row.id, row.assigned_by]).sort()).toEqual(expectedRows.sort());
+    expect(rows.map(row => [row.id, row.recorded_by]).sort()).toEqual(expectedRows.sort());
   });
 });

@@ -15,11 +15,13 @@ import { HOUR_MS } from '@towboard/domain';
 
 import { REQUEST_TIMEOUT_MS } from '../../src/data/api/client';
 import { requestSizesChanged } from '../../src/data/cache/slice';
+import { listQueuedMoves } from '../../src/data/fleet/queuedMoves';
 import { selectEntries } from '../../src/data/fleet/selectors';
 import { signOut } from '../../src/data/session/thunks';
 import { cancelDownload, runManualSync, runSync } from '../../src/data/sync/thunks';
 import { createAsset, deleteAsset } from '../../src/features/fleet/thunks';
-import { assignBarges, dropBarges } from '../../src/features/moves/thunks';
+import { voidMoves } from '../../src/features/moves/corrections';
+import { assignBarges, dropBarges, placeBarges } from '../../src/features/moves/thunks';
 import { setStaleMinutes } from '../../src/features/settings/thunks';
 import { editAsset, runAutomaticSyncs, setRequestTimeout, signInAs } from '../support/phoneActions';
 
@@ -50,7 +52,8 @@ async function startProxy(targetUrl) {
   return Object.assign(proxy, await listenOnLoopback(server));
 }
 
-function makeRandomEdit(phone, random) {
+function makeRandomEdit(phone, random, recordedMoves) {
+  const move = random.pickItem(recordedMoves);
   const entries = selectEntries(phone.state);
   const asset = random.pickItem(entries)?.asset;
   const barge = random.pickItem(entries.filter(entry => entry.asset.type === 'barge'));
@@ -63,6 +66,9 @@ function makeRandomEdit(phone, random) {
     () => asset && editAsset(phone, asset, { number }),
     () => asset && random.pickInteger(1, 2) === 1 && phone.dispatch(deleteAsset(asset)),
     () => phone.dispatch(setStaleMinutes(random.pickInteger(5, 120))),
+    () =>
+      barge && phone.dispatch(placeBarges([barge], { lat: random.pickInteger(29, 45), lon: -91 })),
+    ...Array(2).fill(() => move && phone.dispatch(voidMoves([move]))),
     ...Array(3).fill(() => barge && vessel && phone.dispatch(assignBarges([barge], vessel))),
     ...Array(3).fill(
       () => barge?.towingVessel && phone.dispatch(dropBarges([barge], barge.towingVessel)),
@@ -158,15 +164,19 @@ export async function runSimulation(serverUrl, seed) {
   const authorsByOwnerKey = new Map();
 
   async function recordEdit(phone) {
-    await makeRandomEdit(phone, random);
-    const { cache, queue, session } = phone.state;
+    const { cache, session } = phone.state;
     const author = authorsByOwnerKey.get(cache.ownerKey) ?? {
       phone,
       userId: session.account.member.user_id,
       changes: new Map(),
     };
     authorsByOwnerKey.set(cache.ownerKey, author);
-    for (const [id, { change }] of queue.changes) {
+    await makeRandomEdit(
+      phone,
+      random,
+      listQueuedMoves([...author.changes.values()], author.userId),
+    );
+    for (const [id, { change }] of phone.state.queue.changes) {
       if (!author.changes.has(id)) author.changes.set(id, change);
     }
   }

@@ -11,6 +11,7 @@ import {
   MAX_PAGE_SIZE,
   type Member,
   type MembershipReply,
+  type MovePage,
   type Position,
   type Role,
   type SessionReply,
@@ -138,6 +139,13 @@ export class TestClient {
 
   getPage(params: { since?: number; cursor?: string; limit?: number } = {}): Promise<SyncPage> {
     return this.fetchReply('GET /sync', undefined, { params: { limit: MAX_PAGE_SIZE, ...params } });
+  }
+
+  getMovePage(
+    asset: { id: string },
+    params: { cursor?: string; limit?: number } = {},
+  ): Promise<MovePage> {
+    return this.fetchReply('GET /moves', undefined, { params: { asset_id: asset.id, ...params } });
   }
 
   async findPosition(asset: { id: string }): Promise<Position | undefined> {

@@ -4,7 +4,10 @@ import {
   type AssetChange,
   type AssetEdit,
   type Change,
+  type Coordinate,
+  getMoveId,
   MINUTE_MS,
+  type MoveChange,
   type Position,
   type Timestamp,
   toTimestamp,
@@ -67,7 +70,7 @@ export function buildAssignment(
   vessel: Identified,
   createdAt?: Timestamp,
   id = generateUuid(),
-): Change {
+): MoveChange {
   return {
     ...buildEnvelope(createdAt),
     entity: 'tow_assignment',
@@ -76,12 +79,38 @@ export function buildAssignment(
   };
 }
 
-export function buildRelease(barge: Identified, vessel: Identified, createdAt?: Timestamp): Change {
+export function buildRelease(
+  barge: Identified,
+  vessel: Identified,
+  createdAt?: Timestamp,
+): MoveChange {
   return {
     ...buildEnvelope(createdAt),
     entity: 'tow_release',
     op: 'create',
     payload: { barge_id: barge.id, vessel_id: vessel.id },
+  };
+}
+
+export function buildPlacement(
+  barge: Identified,
+  coordinate: Coordinate,
+  createdAt?: Timestamp,
+): MoveChange {
+  return {
+    ...buildEnvelope(createdAt),
+    entity: 'placement',
+    op: 'create',
+    payload: { barge_id: barge.id, ...coordinate },
+  };
+}
+
+export function buildVoid(change: MoveChange, createdAt?: Timestamp): Change {
+  return {
+    ...buildEnvelope(createdAt),
+    entity: 'move',
+    op: 'delete',
+    payload: { id: getMoveId(change) },
   };
 }
 

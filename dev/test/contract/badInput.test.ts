@@ -30,6 +30,18 @@ describeContract(backend => {
   });
 
   it.each([
+    { asset_id: undefined },
+    { asset_id: 'abc' },
+    { cursor: '\0' },
+    { limit: 0 },
+    { limit: 2001 },
+  ])('refuses GET /moves with %j', async invalidParameters => {
+    const params = { asset_id: buildVessel().id, ...invalidParameters };
+
+    expect((await admin.sendRequest('GET /moves', undefined, { params })).status).toBe(422);
+  });
+
+  it.each([
     ['DELETE /members/not-a-uuid', 404],
     ['DELETE /members/%00', 404],
     ['DELETE /members/%E0%A4%A', 400],
