@@ -38,8 +38,7 @@ export function buildReleaseDraft(
       barge_id: barge.id,
       vessel_id: vessel.id,
       occurred_at: occurredAt,
-      lat: place?.lat,
-      lon: place?.lon,
+      ...(place && { lat: place.lat, lon: place.lon }),
     },
     description: `Drop ${barge.number} from ${vessel.number}`,
   };

@@ -44,6 +44,7 @@ function MoveGroupSteps({ group, assetId, onClose }: Props): ReactElement {
   const submission = useFormSubmission(moves, values => dispatch(voidMoves(values)).then(onClose));
   const isAllowed = member !== null && canVoidMove(member, group[0]);
   const areAllSelected = moves.length === group.length;
+  if (step === 'confirmVoid' && followedMoves.length === 0) setStep('choose');
 
   function getBargeNumber(move: Move): string {
     return assets.get(move.barge_id)?.number ?? 'A barge';
