@@ -46,6 +46,8 @@ describe('with a fleet', () => {
       {
         'Assign to another vessel': EVERYONE,
         'Drop from tow': EVERYONE,
+        'Set location': EVERYONE,
+        History: EVERYONE,
         Edit: EDITORS,
         'Delete barge': ADMINS,
       },
@@ -57,6 +59,7 @@ describe('with a fleet', () => {
         'Add barges': EVERYONE,
         'Drop barges': EVERYONE,
         'Transfer barges': EVERYONE,
+        History: EVERYONE,
         'Delete vessel': ADMINS,
       },
     ],

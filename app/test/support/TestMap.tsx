@@ -10,6 +10,7 @@ export function TestMap({
   isInteractive,
   onViewportChange,
   onMarkerPress,
+  onMapPress,
 }) {
   const [bounds, setBounds] = useState(initialBounds);
   useImperativeHandle(ref, () => ({
@@ -19,7 +20,12 @@ export function TestMap({
     },
   }));
   return (
-    <View testID={isInteractive ? 'fleet-map' : 'track-map'} bounds={bounds} track={track}>
+    <View
+      testID={isInteractive ? 'fleet-map' : 'track-map'}
+      bounds={bounds}
+      track={track}
+      onMapPress={onMapPress}
+    >
       {markers.map(marker => (
         <Pressable
           key={marker.id}

@@ -65,6 +65,20 @@ export async function openAsset(number) {
   await screen.findByRole('heading', { name: number });
 }
 
+/** Completes the open Where step with typed coordinates. */
+export async function enterCoordinates(text) {
+  await pressControl('Coordinates');
+  await typeText('Latitude, longitude', text);
+  await pressControl('Use this place');
+}
+
+/** A large layout height makes the picker's list mount 25 rows without scroll events. */
+export async function mountAllRows() {
+  const list = await screen.findByLabelText('Assets');
+  fireEvent(list, 'layout', { nativeEvent: { layout: { width: 360, height: 2000 } } });
+  fireEvent(list, 'contentSizeChange', 360, 2000);
+}
+
 export function listMarkers() {
   return screen.queryAllByTestId('marker').map(({ props }) => ({
     label: props.accessibilityLabel,
