@@ -52,3 +52,8 @@ export function formatPersonName({ name, email }: Pick<User, 'name' | 'email'>):
 export function formatCoordinate({ lat, lon }: Coordinate): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
+
+/** Uses non-breaking hyphens, so that no number is split across two lines. */
+export function joinAssetNumbers(numbers: readonly string[]): string {
+  return numbers.join(', ').replaceAll('-', '\u2011');
+}

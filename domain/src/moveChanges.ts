@@ -62,11 +62,12 @@ export function getMoveId(change: MoveChange): string {
 
 export function buildMove(change: MoveChange, userId: string): Move {
   const { payload, created_at: recordedAt } = change;
+  const { vessel_id = null, lat = null, lon = null }: Partial<Move> = payload;
   return {
-    vessel_id: null,
-    lat: null,
-    lon: null,
-    ...payload,
+    barge_id: payload.barge_id,
+    vessel_id,
+    lat,
+    lon,
     id: getMoveId(change),
     type: MOVE_TYPES_BY_ENTITY[change.entity],
     occurred_at:

@@ -58,7 +58,7 @@ it('groups the moves of one action on a vessel', async () => {
   await openHistory('MV-ALTON');
 
   expect(await screen.findByRole('button', { name: 'Picked up 3 barges' })).toHaveTextContent(
-    /B-1, B-2, B-3/,
+    /B.1, B.2, B.3/,
   );
   expect(screen.getByText('Dropped 1 barge')).toBeOnTheScreen();
 });

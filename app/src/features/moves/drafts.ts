@@ -38,7 +38,8 @@ export function buildReleaseDraft(
       barge_id: barge.id,
       vessel_id: vessel.id,
       occurred_at: occurredAt,
-      ...(place && { lat: place.lat, lon: place.lon }),
+      lat: place?.lat,
+      lon: place?.lon,
     },
     description: `Drop ${barge.number} from ${vessel.number}`,
   };

@@ -8,7 +8,13 @@ import { describePlace } from '../../../data/fleet/places';
 import { selectAssets } from '../../../data/fleet/selectors';
 import { selectMemberName } from '../../../data/session/selectors';
 import type { RootState } from '../../../data/types';
-import { capitalizeText, formatQuantity, formatTime, joinDetails } from '../../../formatting';
+import {
+  capitalizeText,
+  formatQuantity,
+  formatTime,
+  joinAssetNumbers,
+  joinDetails,
+} from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
 import { MOVE_TILES, UNSENT_STYLE } from '../../fleet/appearance';
 import { getMovePlace, type MoveGroup } from '../moveGroups';
@@ -46,7 +52,7 @@ function selectRowText(
   const numbers = group.flatMap(({ barge_id }) => assets.get(barge_id)?.number ?? []).sort();
   return {
     label: `${move.type === 'release' ? 'Dropped' : 'Picked up'} ${formatQuantity(group.length, 'barge')}`,
-    detail: `${facts}\n${numbers.join(', ')}`,
+    detail: `${facts}\n${joinAssetNumbers(numbers)}`,
   };
 }
 

@@ -52,5 +52,6 @@ export function MapPointInput({ origin, onSelect }: PlaceInputProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, borderRadius: CORNER_RADIUS, overflow: 'hidden' },
+  // The sheet has no height in its first frame, in which the map would fit its bounds to nothing.
+  map: { flex: 1, minHeight: 240, borderRadius: CORNER_RADIUS, overflow: 'hidden' },
 });
