@@ -1,6 +1,12 @@
 import dayjs from 'dayjs';
 
-import { type Coordinate, formatCount, type Timestamp, type User } from '@towboard/domain';
+import {
+  type Coordinate,
+  formatCount,
+  MILES_PER_NAUTICAL_MILE,
+  type Timestamp,
+  type User,
+} from '@towboard/domain';
 
 /** "1 barge", "1,200 barges". */
 export function formatQuantity(count: number, noun: string): string {
@@ -56,4 +62,8 @@ export function formatCoordinate({ lat, lon }: Coordinate): string {
 /** Uses non-breaking hyphens, so that no number is split across two lines. */
 export function joinAssetNumbers(numbers: readonly string[]): string {
   return numbers.join(', ').replaceAll('-', '\u2011');
+}
+
+export function formatMph(knots: number): string {
+  return `${(knots * MILES_PER_NAUTICAL_MILE).toFixed(1)} mph`;
 }

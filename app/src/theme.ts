@@ -42,6 +42,7 @@ export const LIGHT_PALETTE = {
   stale: '#965800',
   lost: '#B8251C',
   unknown: '#566173',
+  river: '#4A86C5',
   error: '#B8251C',
   scrim: 'rgba(8, 14, 24, 0.45)',
 };
@@ -64,6 +65,7 @@ export const DARK_PALETTE: Palette = {
   stale: '#F5B840',
   lost: '#FF8D85',
   unknown: '#A3AFC2',
+  river: '#5B8FC9',
   error: '#FF8D85',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };

@@ -9,6 +9,7 @@ import {
 import { createPortal } from 'react-dom';
 import L from 'leaflet';
 
+import { useServices } from '@towboard/app/hooks/useServices';
 import type { MapViewMarker, MapViewProps } from '@towboard/app/services/mapTypes';
 import type { Bounds } from '@towboard/domain';
 
@@ -48,10 +49,13 @@ function PreviewMarker({
 }
 
 export function PreviewMap(props: MapViewProps): ReactElement {
-  const { ref, markers, track, isDark, onMarkerPress } = props;
+  const { ref, markers, lines, isDark, onMarkerPress } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const requestedBounds = useRef<Bounds | null>(props.initialBounds);
   const [map, setMap] = useState<L.Map | null>(null);
+  const { connectivity } = useServices();
+  // A phone without signal has no map tiles.
+  const [hasBaseMap, setHasBaseMap] = useState(false);
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
 
   /** A map in a hidden tab has no size, so the requested bounds wait until it is shown. */
@@ -105,24 +109,35 @@ export function PreviewMap(props: MapViewProps): ReactElement {
     },
   }));
 
-  useEffect(() => {
-    const layer = map && createBaseLayer(colors).addTo(map);
-    return () => void layer?.remove();
-  }, [map, colors]);
+  useEffect(() => connectivity.subscribe(setHasBaseMap), [connectivity]);
 
   useEffect(() => {
-    if (!map || !track) return undefined;
-    const layer = L.polyline(
-      track.coordinates.map(({ lat, lon }) => [lat, lon]),
-      { color: track.color },
-    ).addTo(map);
+    if (!map || !hasBaseMap) return undefined;
+    const layer = createBaseLayer(colors).addTo(map);
     return () => void layer.remove();
-  }, [map, track]);
+  }, [map, colors, hasBaseMap]);
+
+  useEffect(() => {
+    if (!map) return undefined;
+    const polylines = lines.map(({ coordinates, color, width }) =>
+      L.polyline(
+        coordinates.map(({ lat, lon }) => [lat, lon]),
+        { color, weight: width, interactive: false },
+      ),
+    );
+    const layer = L.layerGroup(polylines).addTo(map);
+    return () => void layer.remove();
+  }, [map, lines]);
 
   return (
     <div
       ref={containerRef}
-      style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.water }}
+      style={{
+        position: 'absolute',
+        inset: 0,
+        zIndex: 0,
+        background: hasBaseMap ? colors.water : colors.land,
+      }}
     >
       {map &&
         markers.map(marker => (

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import pg from 'pg';
+
+import { getMileMarkers, replaceMileMarkers } from '@towboard/server/mileMarkers/queries';
+
+import { generateMileMarkers } from './ais/river';
 import { startAisSimulator } from './ais/simulator';
 import { DEV_CLIENT_ID, startIdentityProvider } from './identityProvider';
 import { startPreviewServer } from './previewServer';
@@ -24,6 +29,14 @@ function printWarning({ level, msg, err }: LogRecord): void {
   if (level >= PINO_WARN_LEVEL) console.warn(`Server: ${msg}`, err?.message ?? '');
 }
 
+async function ensureMileMarkers(databaseUrl: string): Promise<void> {
+  const pool = new pg.Pool({ connectionString: databaseUrl });
+  if ((await getMileMarkers(pool)).version === null) {
+    await replaceMileMarkers(pool, generateMileMarkers());
+  }
+  await pool.end();
+}
+
 /** Starts the real server with the test logins, the AIS simulator and the browser preview. */
 export async function startEnvironment(databaseUrl: string, ports: Ports): Promise<Environment> {
   const identityProvider = await startIdentityProvider(ports.identityProvider);
@@ -39,6 +52,7 @@ export async function startEnvironment(databaseUrl: string, ports: Ports): Promi
   );
   // Also covers a failure later in the start-up.
   process.once('exit', () => void server.stop());
+  await ensureMileMarkers(databaseUrl);
   const simulator = startAisSimulator(databaseUrl, server.url, settings.AIS_INGEST_TOKEN);
   const preview = await startPreviewServer(ports.preview, server.url);
 

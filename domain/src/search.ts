@@ -1,5 +1,5 @@
 import { SEPARATOR_RUN } from './assets';
-import { flattenLists } from './collections';
+import { appendToGroup, flattenLists } from './collections';
 
 /** Search ignores case, punctuation and spaces. Each field is one spelling of the same text. */
 interface Spellings {
@@ -87,10 +87,7 @@ export function createExactMatcher<Item extends Searchable>(
   items.forEach(item => {
     const { literal, unpadded } = item.searchKey;
     for (const text of (literal === unpadded ? literal : literal + unpadded).split(DELIMITER)) {
-      if (text === '') continue;
-      const matches = itemsByText.get(text);
-      if (matches) matches.push(item);
-      else itemsByText.set(text, [item]);
+      if (text !== '') appendToGroup(itemsByText, text, item);
     }
   });
 

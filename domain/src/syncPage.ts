@@ -31,6 +31,8 @@ export interface WorkspaceRecords {
 
 export interface SyncPage extends PageProgress, Partial<WorkspaceRecords> {
   server_time: Timestamp;
+  /** The `version` that `GET /mile-markers` would return. */
+  mile_markers_version: string | null;
   assets: Asset[];
   positions: Position[];
   tracks: Track[];

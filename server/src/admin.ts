@@ -4,30 +4,32 @@ import { loadDatabaseUrl } from './config';
 import { createPool } from './database';
 import { createFeedbackReport } from './feedback/report';
 import { createLogger } from './logger';
+import { importMileMarkers } from './mileMarkers/importCommand';
 import { createModuleRequestReport } from './modules/report';
 import { thinPositions } from './positions/thinning';
 import { requireFullSync } from './workspaces/queries';
 
 /** Each command resolves to the text that it prints. */
-const COMMANDS = new Map<string, (pool: Pool) => Promise<string>>([
+const COMMANDS = new Map<string, (pool: Pool, argument?: string) => Promise<string>>([
   ['module-requests', createModuleRequestReport],
   ['feedback', createFeedbackReport],
   ['thin-positions', async pool => `Removed ${await thinPositions(pool, Date.now())} reports\n`],
   ['finish-restore', async pool => `Reset sync for ${await requireFullSync(pool)} workspaces\n`],
+  ['import-mile-markers', importMileMarkers],
 ]);
 
-async function runCommand(commandName = ''): Promise<void> {
+async function runCommand(commandName = '', argument?: string): Promise<void> {
   const command = COMMANDS.get(commandName);
   if (!command) throw new Error(`Usage: npm run -s admin <${[...COMMANDS.keys()].join(' | ')}>`);
   const pool = createPool(loadDatabaseUrl(process.env), createLogger(process.stderr));
   try {
-    process.stdout.write(await command(pool));
+    process.stdout.write(await command(pool, argument));
   } finally {
     await pool.end();
   }
 }
 
-runCommand(process.argv[2]).catch((error: unknown) => {
+runCommand(process.argv[2], process.argv[3]).catch((error: unknown) => {
   console.error(String(error));
   process.exitCode = 1;
 });

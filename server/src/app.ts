@@ -13,6 +13,7 @@ import { ApiError, createErrorHandler } from './http/errors';
 import { createRequestLogger } from './http/requestLogger';
 import { createInvitesRouter } from './invites/routes';
 import { createMembersRouter } from './members/routes';
+import { createMileMarkersRouter } from './mileMarkers/routes';
 import { createModulesRouter } from './modules/routes';
 import { createMovesRouter } from './moves/routes';
 import { createSyncRouter } from './sync/routes';
@@ -54,6 +55,7 @@ export function createApp({ pool, config, logger }: AppDependencies): Express {
   app.use(createSyncRouter(pool));
   app.use(createChangesRouter(pool));
   app.use(createMovesRouter(pool));
+  app.use(createMileMarkersRouter(pool));
   app.use(createFeedbackRouter(pool));
   app.use(createModulesRouter(pool));
   app.use(createAisRouter(pool, config));

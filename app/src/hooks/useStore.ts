@@ -1,9 +1,6 @@
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-import type { AppStore } from '../data/store';
 import type { AppDispatch, RootState } from '../data/types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
-
-export const useAppStore = useStore.withTypes<AppStore>();

@@ -15,6 +15,13 @@ export interface MapViewMarker {
   zIndex: number;
 }
 
+export interface MapViewLine {
+  id: string;
+  coordinates: readonly Coordinate[];
+  color: string;
+  width: number;
+}
+
 export interface MapViewHandle {
   /** Moves the viewport so that all of `bounds` is visible. */
   showBounds(bounds: Bounds): void;
@@ -26,7 +33,8 @@ export interface MapViewProps {
   /** Read once, when the map mounts. */
   initialBounds: Bounds;
   markers: readonly MapViewMarker[];
-  track?: { coordinates: readonly Coordinate[]; color: string };
+  /** Drawn beneath the markers, in order. Each has at least two coordinates. */
+  lines: readonly MapViewLine[];
   isDark: boolean;
   /** False for a mini map inside a scrolling screen, which must not capture gestures. */
   isInteractive: boolean;

@@ -59,7 +59,10 @@ it('draws the track of a barge from its assigned_at while offline', async () => 
 
   await openAsset('B-TOWED');
 
-  const latitudes = screen.getByTestId('track-map').props.track.coordinates.map(({ lat }) => lat);
+  const latitudes = screen
+    .getByTestId('track-map')
+    .props.lines.at(-1)
+    .coordinates.map(({ lat }) => lat);
   expect([...new Set(latitudes)]).toEqual([34.5, 34.9, 35]);
 });
 

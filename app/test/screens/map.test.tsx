@@ -9,9 +9,8 @@ import {
   buildVessel,
   getTimeAgo,
 } from '@towboard/dev/testing/builders';
-import { HOUR_MS } from '@towboard/domain';
+import { containsCoordinate, HOUR_MS } from '@towboard/domain';
 
-import { containsCoordinate } from '../../src/features/map/viewport';
 import { setUpFakeApi } from '../support/fakeApi';
 import {
   listMarkers,

@@ -6,7 +6,7 @@ export function TestMap({
   ref,
   initialBounds,
   markers,
-  track,
+  lines,
   isInteractive,
   onViewportChange,
   onMarkerPress,
@@ -23,7 +23,7 @@ export function TestMap({
     <View
       testID={isInteractive ? 'fleet-map' : 'track-map'}
       bounds={bounds}
-      track={track}
+      lines={lines}
       onMapPress={onMapPress}
     >
       {markers.map(marker => (

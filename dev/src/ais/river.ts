@@ -1,7 +1,12 @@
-import { type Coordinate, getDistanceMiles } from '@towboard/domain';
+import {
+  type Coordinate,
+  getDistanceMiles,
+  type MileMarker,
+  roundCoordinate,
+} from '@towboard/domain';
 
 /** Approximate points on the Mississippi, upstream from New Orleans to St. Louis. */
-export const RIVER_WAYPOINTS: Coordinate[] = [
+const RIVER_WAYPOINTS: Coordinate[] = [
   { lat: 29.95, lon: -90.058 }, // New Orleans
   { lat: 29.94, lon: -90.37 }, // Luling
   { lat: 30.05, lon: -90.56 }, // Reserve
@@ -37,6 +42,9 @@ const SEGMENTS = RIVER_WAYPOINTS.flatMap((from, index) => {
 
 const RIVER_LENGTH_MILES = SEGMENTS.reduce((sum, segment) => sum + segment.miles, 0);
 
+const NEW_ORLEANS_MILE = 95;
+const CAIRO_LATITUDE = 36.98;
+
 const ROUND_TRIP_SEGMENTS = [
   ...SEGMENTS,
   ...SEGMENTS.map(({ from, to, miles }) => ({ from: to, to: from, miles })).reverse(),
@@ -60,4 +68,22 @@ export function getRiverPosition(travelledMiles: number): Coordinate & { courseD
     };
   }
   return getRiverPosition(0);
+}
+
+/** Stand-in markers, one for each mile of the simulator's route. They are not the real miles. */
+export function generateMileMarkers(): MileMarker[] {
+  const points = Array.from({ length: RIVER_LENGTH_MILES }, (_, index) =>
+    roundCoordinate(getRiverPosition(index)),
+  );
+  const cairoIndex = points.findIndex(point => point.lat >= CAIRO_LATITUDE);
+  return [
+    ...points.slice(0, cairoIndex + 1).map((point, index) => ({
+      ...point,
+      river_name: 'MISSISSIPPI-LO',
+      mile: NEW_ORLEANS_MILE + index,
+    })),
+    ...points
+      .slice(cairoIndex)
+      .map((point, mile) => ({ ...point, river_name: 'MISSISSIPPI-UP', mile })),
+  ];
 }

@@ -4,9 +4,12 @@ import type { Request } from 'express';
 
 import {
   type Account,
+  encodeWaterways,
   hasPermission,
   type Member,
   type MembershipReply,
+  type MileMarker,
+  type MileMarkersReply,
   type Permission,
   type Role,
   type StoredInvite,
@@ -23,6 +26,12 @@ export class FakeDatabase {
   readonly usersByToken = new Map<string, User>();
   readonly workspaces = new Map<string, FakeWorkspace>();
   readonly invites = new Map<string, StoredInvite & { created_by: string }>();
+
+  mileMarkers: MileMarkersReply = { version: null, waterways: [] };
+
+  replaceMileMarkers(markers: readonly MileMarker[]): void {
+    this.mileMarkers = { version: randomUUID(), waterways: encodeWaterways(markers) };
+  }
 
   getWorkspace(workspaceId: string): FakeWorkspace {
     const workspace = this.workspaces.get(workspaceId);

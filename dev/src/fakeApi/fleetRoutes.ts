@@ -52,7 +52,13 @@ export function createFleetRouter(database: FakeDatabase): Router {
 
   router.get('/sync', (request, response) => {
     const { workspace } = database.requireMember(request);
-    response.json(readSyncPage(workspace, syncQuerySchema.parse(request.query)));
+    const page = readSyncPage(workspace, syncQuerySchema.parse(request.query));
+    response.json({ ...page, mile_markers_version: database.mileMarkers.version });
+  });
+
+  router.get('/mile-markers', (request, response) => {
+    database.requireMember(request);
+    response.json(database.mileMarkers);
   });
 
   router.get('/moves', (request, response) => {

@@ -65,7 +65,7 @@ function listRecentAssignments(workspace: FakeWorkspace, barge: Asset): TowAssig
 export function readSyncPage(
   workspace: FakeWorkspace,
   { since, cursor, limit }: SyncQuery,
-): SyncPage {
+): Omit<SyncPage, 'mile_markers_version'> {
   if (since > workspace.version) {
     throw new ApiError('resync_required', 'since is ahead of the workspace');
   }

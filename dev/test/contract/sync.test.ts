@@ -50,6 +50,7 @@ describeContract(backend => {
       positions: [],
       tracks: [],
       tow_assignments: [],
+      mile_markers_version: null,
       server_time: expect.any(String),
     });
   });

@@ -13,6 +13,7 @@ interface WorkspaceVersions {
   version: number;
   records_version: number;
   min_sync_version: number;
+  mile_markers_version: string | null;
 }
 
 export interface ChangedAsset extends Pick<Asset, 'id' | 'type'> {
@@ -35,7 +36,9 @@ export function getWorkspaceVersions(
 ): Promise<WorkspaceVersions> {
   return queryRow(
     database,
-    'SELECT version, records_version, min_sync_version FROM workspaces WHERE id = $1',
+    `SELECT version, records_version, min_sync_version,
+       (SELECT version FROM mile_markers) AS mile_markers_version
+     FROM workspaces WHERE id = $1`,
     [workspaceId],
   );
 }

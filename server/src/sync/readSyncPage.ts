@@ -86,6 +86,7 @@ export async function readSyncPage(
     ...getPageProgress(previousProgress, pageAssets, hasNextPage),
     ...(hasWorkspaceRecords && (await readWorkspaceRecords(database, workspaceId))),
     ...(await readAssetRecords(database, pageAssets, since)),
+    mile_markers_version: versions.mile_markers_version,
     server_time: toTimestamp(Date.now()),
   };
 }

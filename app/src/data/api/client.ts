@@ -7,6 +7,7 @@ import {
   type Invite,
   type Member,
   type MembershipReply,
+  type MileMarkersReply,
   type ModuleRequest,
   type ModuleWithdrawal,
   type MovePage,
@@ -97,6 +98,10 @@ export class ApiClient {
 
   getSyncPage(params: PageRequest, signal: AbortSignal): Promise<SyncPage> {
     return this.sendRequest({ url: '/sync', params, signal }, 'next_since');
+  }
+
+  getMileMarkers(signal: AbortSignal): Promise<MileMarkersReply> {
+    return this.sendRequest({ url: '/mile-markers', signal }, 'waterways');
   }
 
   getMovePage(assetId: string, cursor?: string): Promise<MovePage> {

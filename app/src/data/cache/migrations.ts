@@ -3,8 +3,13 @@ import type { Position } from '@towboard/domain';
 import type { Migration } from '../storage/TableStore';
 import type { RequestSizes } from '../sync/requestSizes';
 import type { CacheState } from './slice';
+import type { CacheTables } from './tables';
 
-interface CacheFormat1 extends Omit<CacheState, 'clockOffsetMs' | 'requestSizes'> {
+interface CacheFormat1 extends Omit<
+  CacheState,
+  'clockOffsetMs' | 'requestSizes' | 'mileMarkersVersion' | 'tables'
+> {
+  tables: Omit<CacheTables, 'waterways'>;
   link: RequestSizes & { clockOffsetMs: number };
 }
 
@@ -24,9 +29,13 @@ function addMoveTimes({
 }
 
 function migrateToFormat2({ link, ...state }: CacheFormat1): CacheState {
-  const tables = { ...state.tables, lastKnownPositions: addMoveTimes(state.tables) };
+  const tables = {
+    ...state.tables,
+    lastKnownPositions: addMoveTimes(state.tables),
+    waterways: new Map(),
+  };
   const { clockOffsetMs, ...requestSizes } = link;
-  return { ...state, clockOffsetMs, requestSizes, tables };
+  return { ...state, clockOffsetMs, requestSizes, mileMarkersVersion: null, tables };
 }
 
 export const CACHE_MIGRATIONS: Migration[] = [migrateToFormat2];

@@ -1,6 +1,12 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { ModuleInterest, SyncPage, Timestamp, Workspace } from '@towboard/domain';
+import type {
+  MileMarkersReply,
+  ModuleInterest,
+  SyncPage,
+  Timestamp,
+  Workspace,
+} from '@towboard/domain';
 
 import { INITIAL_REQUEST_SIZES, type RequestSizes } from '../sync/requestSizes';
 import { applyPageToTables, type CacheTables, EMPTY_TABLES } from './tables';
@@ -24,6 +30,7 @@ export interface CacheState {
   requestSizes: RequestSizes;
   workspace: Workspace | null;
   moduleInterests: ModuleInterest[];
+  mileMarkersVersion: string | null;
   tables: CacheTables;
 }
 
@@ -36,10 +43,12 @@ const INITIAL_STATE: CacheState = {
   requestSizes: INITIAL_REQUEST_SIZES,
   workspace: null,
   moduleInterests: [],
+  mileMarkersVersion: null,
   tables: EMPTY_TABLES,
 };
 
 export const pageReceived = createAction<SyncPage>('cache/pageReceived');
+export const mileMarkersReceived = createAction<MileMarkersReply>('cache/mileMarkersReceived');
 export const clockOffsetMeasured = createAction<number>('cache/clockOffsetMeasured');
 export const requestSizesChanged = createAction<Partial<RequestSizes>>('cache/requestSizesChanged');
 export const cacheCleared = createAction<{ ownerKey: string | null }>('cache/cleared');
@@ -47,6 +56,10 @@ export const fullSyncRequired = createAction('cache/fullSyncRequired');
 
 export function isBeforeFirstPage({ since, partialPull }: CacheState): boolean {
   return since === 0 && !partialPull;
+}
+
+function clearWorkspaceTables({ tables }: CacheState): CacheTables {
+  return { ...EMPTY_TABLES, waterways: tables.waterways };
 }
 
 function applyPage(state: CacheState, page: SyncPage): CacheState {
@@ -60,7 +73,10 @@ function applyPage(state: CacheState, page: SyncPage): CacheState {
     ...progress,
     workspace: page.workspace ?? state.workspace,
     moduleInterests: page.module_interests ?? state.moduleInterests,
-    tables: applyPageToTables(isBeforeFirstPage(state) ? EMPTY_TABLES : state.tables, page),
+    tables: applyPageToTables(
+      isBeforeFirstPage(state) ? clearWorkspaceTables(state) : state.tables,
+      page,
+    ),
   };
 }
 
@@ -76,12 +92,22 @@ export function cacheReducer(state = INITIAL_STATE, action: UnknownAction): Cach
   if (requestSizesChanged.match(action)) {
     return { ...state, requestSizes: { ...state.requestSizes, ...action.payload } };
   }
+  if (mileMarkersReceived.match(action)) {
+    const waterways = new Map(action.payload.waterways.map(waterway => [waterway.name, waterway]));
+    return {
+      ...state,
+      mileMarkersVersion: action.payload.version,
+      tables: { ...state.tables, waterways },
+    };
+  }
   if (cacheCleared.match(action)) {
-    const { clockOffsetMs } = state;
+    const { clockOffsetMs, mileMarkersVersion } = state;
     return {
       ...INITIAL_STATE,
       ...action.payload,
       clockOffsetMs,
+      mileMarkersVersion,
+      tables: clearWorkspaceTables(state),
       requestSizes: resetPageSize(state),
     };
   }

@@ -2,6 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 
 import {
   type Asset,
+  type EncodedWaterway,
   groupByKey,
   type Member,
   mergeTrackPoints,
@@ -22,6 +23,8 @@ export type CacheTables = {
   tracks: ReadonlyMap<string, TrackPoint[]>;
   lastKnownPositions: ReadonlyMap<string, Position>;
   assignments: ReadonlyMap<string, TowAssignment[]>;
+  /** By name. They are the same for every workspace, and come from `GET /mile-markers`. */
+  waterways: ReadonlyMap<string, EncodedWaterway>;
 };
 
 export const EMPTY_TABLES: CacheTables = {
@@ -31,6 +34,7 @@ export const EMPTY_TABLES: CacheTables = {
   tracks: new Map(),
   lastKnownPositions: new Map(),
   assignments: new Map(),
+  waterways: new Map(),
 };
 
 /** Copies its table on the first write, so that an unchanged table keeps its identity. */
@@ -89,5 +93,6 @@ export function applyPageToTables(tables: CacheTables, page: SyncPage): CacheTab
     tracks: tracks.table,
     lastKnownPositions: lastKnownPositions.table,
     assignments: assignments.table,
+    waterways: tables.waterways,
   };
 }

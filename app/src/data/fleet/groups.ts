@@ -95,3 +95,12 @@ export function getGroupFreshness(
 export function listGroupEntries(groups: readonly AssetGroup[]): FleetEntry[] {
   return flattenLists(groups.map(group => group.entries));
 }
+
+export function listEntriesByDistance(
+  groups: readonly AssetGroup[],
+  getMiles: (position: Position) => number,
+): FleetEntry[] {
+  const distances = groups.map(group => ({ group, miles: getMiles(group.position) }));
+  distances.sort((left, right) => left.miles - right.miles);
+  return listGroupEntries(distances.map(({ group }) => group));
+}

@@ -1,32 +1,80 @@
-import { type Coordinate, getDistanceMiles, type Position } from '@towboard/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { formatCoordinate } from '../../formatting';
-import type { RootState } from '../types';
-import { type FleetEntry, getEntryLocation } from './entries';
-import { listGroupEntries } from './groups';
 import {
-  selectEntriesById,
-  selectGroups,
-  selectPartition,
-  selectVesselPositions,
-} from './selectors';
+  type Coordinate,
+  createWaterwayIndex,
+  findRiverMile,
+  formatRiverMile,
+  getDistanceMiles,
+  getTravelDirection,
+  MIN_MOVING_KNOTS,
+  type Position,
+  type RiverMile,
+} from '@towboard/domain';
 
-/** Where `coordinate` is, in the user's words. */
-export function describePlace(_state: RootState, coordinate: Coordinate): string {
-  return formatCoordinate(coordinate);
+import { formatCoordinate, formatMph, joinDetails } from '../../formatting';
+import { createAppSelector } from '../createSelector';
+import type { RootState } from '../types';
+import { type AssetLocation, getEntryLocation } from './entries';
+import { selectEntriesById, selectVesselPositions } from './selectors';
+
+export const selectWaterwayIndex = createAppSelector(
+  [state => state.cache.tables.waterways],
+  waterways => createWaterwayIndex(waterways.values()),
+);
+
+/** Computes a mile on first use, so that a start does not pay for the whole fleet. */
+const selectRiverMileFinder = createAppSelector([selectWaterwayIndex], index =>
+  weakMapMemoize((coordinate: Coordinate) => findRiverMile(index, coordinate)),
+);
+
+export function selectRiverMile(state: RootState, coordinate: Coordinate): RiverMile | null {
+  return selectRiverMileFinder(state)(coordinate);
 }
 
-export function measureMiles(_state: RootState, from: Coordinate, to: Coordinate): number {
-  return getDistanceMiles(from, to);
+/** The river mile of `coordinate`, or else its latitude and longitude. */
+export function describePlace(state: RootState, coordinate: Coordinate): string {
+  const riverMile = selectRiverMile(state, coordinate);
+  return riverMile ? formatRiverMile(riverMile) : formatCoordinate(coordinate);
 }
 
-/** Every entry, nearest to `origin` first. Those without a position come last. */
-export function listEntriesNear(state: RootState, origin: Coordinate): FleetEntry[] {
-  const nearestGroups = selectGroups(state)
-    .map(group => ({ group, miles: measureMiles(state, origin, group.position) }))
-    .sort((left, right) => left.miles - right.miles)
-    .map(({ group }) => group);
-  return listGroupEntries(nearestGroups).concat(selectPartition(state).unpositionedEntries);
+/** "stopped", or the direction where the report and the waterway give one. */
+export function describeTravel(state: RootState, position: Position): string | undefined {
+  const { sog_knots: knots = null, cog_deg: course = null } = position;
+  if (knots === null) return undefined;
+  if (knots < MIN_MOVING_KNOTS) return 'stopped';
+  const riverMile = selectRiverMile(state, position);
+  return riverMile && course !== null ? getTravelDirection(riverMile, course) : undefined;
+}
+
+/** "LMR 117.7 · upbound · 6.2 mph". A last known position has no motion. */
+export function describeLocation(
+  state: RootState,
+  { position, isLastKnown }: AssetLocation,
+): string {
+  if (isLastKnown) return describePlace(state, position);
+  const knots = position.sog_knots ?? 0;
+  return joinDetails([
+    describePlace(state, position),
+    describeTravel(state, position),
+    knots >= MIN_MOVING_KNOTS && formatMph(knots),
+  ]);
+}
+
+/** Measures along the river when both coordinates are on one waterway, and otherwise in a straight line. */
+export const selectDistanceMeasure = createAppSelector(
+  [selectRiverMileFinder],
+  findMile =>
+    (from: Coordinate, to: Coordinate): number => {
+      const fromMile = findMile(from);
+      const toMile = findMile(to);
+      if (!fromMile || fromMile.waterway !== toMile?.waterway) return getDistanceMiles(from, to);
+      return Math.abs(fromMile.mile - toMile.mile);
+    },
+);
+
+export function measureMiles(state: RootState, from: Coordinate, to: Coordinate): number {
+  return selectDistanceMeasure(state)(from, to);
 }
 
 export function selectPosition(

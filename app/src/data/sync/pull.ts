@@ -4,6 +4,7 @@ import { RequestError } from '../api/errors';
 import {
   type CacheState,
   clockOffsetMeasured,
+  mileMarkersReceived,
   pageReceived,
   requestSizesChanged,
 } from '../cache/slice';
@@ -71,5 +72,19 @@ export function pullPage(signal: AbortSignal): AppThunk<Promise<SyncPage>> {
     }
     await flushCache();
     return page;
+  };
+}
+
+/** A failure leaves the fleet's sync successful, and the next sync tries again. */
+export function pullMileMarkers(
+  serverVersion: string | null,
+  signal: AbortSignal,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { flushCache }) => {
+    if (serverVersion === getState().cache.mileMarkersVersion) return;
+    const reply = await dispatch(callApi(api => api.getMileMarkers(signal))).catch(() => null);
+    if (!reply) return;
+    dispatch(mileMarkersReceived(reply));
+    await flushCache();
   };
 }

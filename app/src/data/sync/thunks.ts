@@ -11,7 +11,7 @@ import { getOwnerKey, selectMember, selectSession } from '../session/selectors';
 import { clearMembership } from '../session/thunks';
 import type { AppThunk } from '../types';
 import { listContradictions } from './contradictions';
-import { pullPage } from './pull';
+import { pullMileMarkers, pullPage } from './pull';
 import { type PushOptions, pushQueue } from './push';
 import { selectCanSync, selectIsFleetPartial } from './selectors';
 import { deliverSignedOutQueues } from './signedOutQueues';
@@ -44,8 +44,10 @@ function pushAndPull(options: PushOptions): AppThunk<Promise<void>> {
     if (getState().sync.isDownloadPaused) return checkMembership(options);
     // A resumed pull ends at the version of its first page, so a new pull follows it at once.
     let remainingPullCount = getState().cache.partialPull ? 2 : 1;
+    let mileMarkersVersion: string | null = null;
     while (remainingPullCount > 0) {
       const page = await dispatch(pullPage(options.signal));
+      mileMarkersVersion = page.mile_markers_version;
       if (page.cursor === null) remainingPullCount -= 1;
       if (remainingPullCount > 0) await dispatch(pushQueue({ ...options, isForced: false }));
     }
@@ -57,6 +59,7 @@ function pushAndPull(options: PushOptions): AppThunk<Promise<void>> {
         listContradictions(getState(), since),
       ),
     );
+    await dispatch(pullMileMarkers(mileMarkersVersion, options.signal));
   };
 }
 

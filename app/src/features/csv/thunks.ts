@@ -2,10 +2,11 @@ import dayjs from 'dayjs';
 import Papa from 'papaparse';
 import { v7 as generateUuid } from 'uuid';
 
-import { formatCsv } from '@towboard/domain';
+import { formatCsv, roundRiverMile } from '@towboard/domain';
 
 import { selectNow } from '../../data/clock/slice';
 import { getEntryLocation } from '../../data/fleet/entries';
+import { selectRiverMile } from '../../data/fleet/places';
 import {
   selectEntries,
   selectIdentifierIndex,
@@ -19,7 +20,16 @@ import { buildAssetCreation } from '../fleet/thunks';
 import { createImportPlan, type ImportPlan } from './importPlan';
 import { ASSET_COLUMNS, readFleetFile } from './readFleetFile';
 
-const EXPORT_COLUMNS = [...ASSET_COLUMNS, 'towed_by', 'lat', 'lon', 'reported_at', 'last_known'];
+const EXPORT_COLUMNS = [
+  ...ASSET_COLUMNS,
+  'towed_by',
+  'lat',
+  'lon',
+  'reported_at',
+  'last_known',
+  'river',
+  'mile',
+];
 
 export function previewImport(file: PickedFile): AppThunk<Promise<ImportPlan>> {
   return async (_dispatch, getState) =>
@@ -40,6 +50,7 @@ export function exportFleet(): AppThunk<Promise<void>> {
     const state = getState();
     const rows = await mapInSlices(selectEntries(state), entry => {
       const { position, isLastKnown } = getEntryLocation(entry, selectVesselPositions(state)) ?? {};
+      const riverMile = position && selectRiverMile(state, position);
       return [
         ...ASSET_COLUMNS.map(column => entry.asset[column]),
         entry.towingVessel?.number,
@@ -47,6 +58,8 @@ export function exportFleet(): AppThunk<Promise<void>> {
         position?.lon,
         position?.reported_at,
         isLastKnown ? 'yes' : null,
+        riverMile?.waterway.label,
+        riverMile && roundRiverMile(riverMile.mile),
       ];
     });
     const fileName = `towboard-fleet-${dayjs(selectNow(state)).format('YYYY-MM-DD')}.csv`;

@@ -1,12 +1,12 @@
 import Supercluster from 'supercluster';
 
-import { type Bounds, type Coordinate, getBounds } from '@towboard/domain';
+import { type Bounds, containsCoordinate, type Coordinate, getBounds } from '@towboard/domain';
 
 import type { AssetGroup } from '../../data/fleet/groups';
 import {
-  containsCoordinate,
-  expandBounds,
   frameCoordinates,
+  getMountedBounds,
+  MAX_NATIVE_MARKER_COUNT,
   TILE_SIZE_DP,
   type Viewport,
 } from './viewport';
@@ -21,13 +21,10 @@ export interface Cluster {
   isLastKnown: boolean;
 }
 
-/** 150 native markers, less the "you are here" dot. */
-const MAX_CLUSTER_COUNT = 149;
+/** Leaves one marker for the "you are here" dot. */
+const MAX_CLUSTER_COUNT = MAX_NATIVE_MARKER_COUNT - 1;
 
 const CLUSTER_RADIUS_DP = 52;
-
-/** Markers just outside the viewport are mounted too, so that a short pan shows no gap. */
-const VIEWPORT_MARGIN_RATIO = 0.25;
 
 /** About 150 feet. No zoom level reliably separates groups that are closer than this. */
 const MIN_SEPARABLE_SPAN_DEGREES = 0.0005;
@@ -82,11 +79,9 @@ export function mergeClusters(clusters: readonly Cluster[], zoom: number): Clust
   });
 }
 
-export function getVisibleClusters(
-  clusters: readonly Cluster[],
-  { bounds, zoom }: Viewport,
-): Cluster[] {
-  const mountedBounds = expandBounds(bounds, VIEWPORT_MARGIN_RATIO);
+export function getVisibleClusters(clusters: readonly Cluster[], viewport: Viewport): Cluster[] {
+  const { zoom } = viewport;
+  const mountedBounds = getMountedBounds(viewport);
   let visible = mergeClusters(
     clusters.filter(cluster => containsCoordinate(mountedBounds, cluster.coordinate)),
     zoom,

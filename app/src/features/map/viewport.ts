@@ -1,4 +1,10 @@
-import { type Bounds, type Coordinate, getBounds } from '@towboard/domain';
+import {
+  type Bounds,
+  type Coordinate,
+  getBounds,
+  MILES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+} from '@towboard/domain';
 
 export interface Viewport {
   bounds: Bounds;
@@ -6,6 +12,7 @@ export interface Viewport {
   zoom: number;
 }
 
+export const MAX_NATIVE_MARKER_COUNT = 150;
 export const TILE_SIZE_DP = 256;
 const MAX_ZOOM = 20;
 const ZOOM_STEP = 0.5;
@@ -49,8 +56,14 @@ export function frameCoordinates(
   return bounds ? expandBounds(bounds, FRAME_MARGIN_RATIO, minSpanDegrees) : DEFAULT_BOUNDS;
 }
 
-export function containsCoordinate(bounds: Bounds, { lat, lon }: Coordinate): boolean {
-  return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
+/** What lies just outside the viewport is mounted too, so that a short pan shows no gap. */
+export function getMountedBounds({ bounds }: Viewport): Bounds {
+  return expandBounds(bounds, 0.25);
+}
+
+export function getMilesPerDp({ bounds, zoom }: Viewport): number {
+  const lonScale = Math.cos(((bounds.south + bounds.north) / 2) * RADIANS_PER_DEGREE);
+  return (360 * MILES_PER_DEGREE * lonScale) / (TILE_SIZE_DP * 2 ** zoom);
 }
 
 /** Bounds that put `coordinate` in the upper part of the map, clear of the quick view. */

@@ -8,13 +8,11 @@ import type { MapViewProps } from '../mapTypes';
 import { getBoxBounds, getRegionBounds, toCorners, toLatLng, toRegion } from './mapRegions';
 import { NativeMarker } from './NativeMarker';
 
-const TRACK_WIDTH = 3;
-
 export function NativeMapView({
   ref,
   initialBounds,
   markers,
-  track,
+  lines,
   isDark,
   isInteractive,
   onViewportChange,
@@ -78,13 +76,14 @@ export function NativeMapView({
         onMapReady={handleMapReady}
         onRegionChangeComplete={handleRegionChange}
       >
-        {track && track.coordinates.length > 1 && (
+        {lines.map(line => (
           <Polyline
-            coordinates={track.coordinates.map(toLatLng)}
-            strokeColor={track.color}
-            strokeWidth={TRACK_WIDTH}
+            key={line.id}
+            coordinates={line.coordinates.map(toLatLng)}
+            strokeColor={line.color}
+            strokeWidth={line.width}
           />
-        )}
+        ))}
         {markers.map(marker => (
           <NativeMarker
             // Android also reads zIndex only on creation.

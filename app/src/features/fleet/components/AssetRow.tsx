@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Asset, type Coordinate, getDistanceMiles } from '@towboard/domain';
+import type { Asset, Coordinate } from '@towboard/domain';
 
 import { AppText } from '../../../components/AppText';
 import { ListRow, type RowSelection } from '../../../components/ListRow';
 import { StatusLabel } from '../../../components/StatusLabel';
 import type { FleetEntry } from '../../../data/fleet/entries';
+import { measureMiles } from '../../../data/fleet/places';
 import { selectTow } from '../../../data/fleet/selectors';
 import { formatMiles, formatQuantity, joinDetails } from '../../../formatting';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
@@ -39,7 +40,11 @@ export const AssetRow = memo(function AssetRow({
   selectionRole = 'checkbox',
 }: Props): ReactElement {
   const { asset } = entry;
-  const { status, position, isLastKnown, age, hasUnsentChanges } = useAssetStatus(entry);
+  const { status, position, isLastKnown, age, locationText, hasUnsentChanges } =
+    useAssetStatus(entry);
+  const distance = useAppSelector(
+    state => origin && position && formatMiles(measureMiles(state, origin, position)),
+  );
   const towSize = useAppSelector(state => selectTow(state, asset.id).length);
   const hasLargeText = useHasLargeText();
   const isSelectable = isSelected !== undefined;
@@ -50,7 +55,8 @@ export const AssetRow = memo(function AssetRow({
       label={asset.number}
       labelVariant="number"
       detail={joinDetails([
-        origin && position && formatMiles(getDistanceMiles(origin, position)),
+        locationText,
+        distance,
         asset.name,
         !isDropped && describeTow(entry, towSize),
         isLastKnown && (position?.is_approximate ? 'Last known, approximate' : 'Last known'),

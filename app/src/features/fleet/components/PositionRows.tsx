@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
 
-import {
-  MILES_PER_NAUTICAL_MILE,
-  MINUTE_MS,
-  type Position,
-  REPORT_WINDOW_MS,
-} from '@towboard/domain';
+import { MINUTE_MS, type Position, REPORT_WINDOW_MS } from '@towboard/domain';
 
 import { ListSeparator } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { selectNow } from '../../../data/clock/slice';
 import type { FleetEntry } from '../../../data/fleet/entries';
+import { selectRiverMile } from '../../../data/fleet/places';
 import { selectMemberName } from '../../../data/session/selectors';
-import { formatCoordinate, formatTime, joinDetails } from '../../../formatting';
+import { formatCoordinate, formatMph, formatTime, joinDetails } from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useAssetStatus } from '../hooks/useAssetStatus';
 
@@ -28,7 +24,7 @@ function explainMissingPosition({ asset, towingVessel }: FleetEntry): string {
 
 function describeSpeed({ sog_knots: knots = null }: Position): string {
   if (knots === null) return 'Speed not reported';
-  return `${knots.toFixed(1)} kn (${(knots * MILES_PER_NAUTICAL_MILE).toFixed(1)} mph)`;
+  return `${knots.toFixed(1)} kn (${formatMph(knots)})`;
 }
 
 function describeDirection({
@@ -43,7 +39,10 @@ function describeDirection({
 
 export function PositionRows({ entry }: { entry: FleetEntry }): ReactElement {
   const nowMs = useAppSelector(selectNow);
-  const { position, isLastKnown } = useAssetStatus(entry);
+  const { position, isLastKnown, locationText = '' } = useAssetStatus(entry);
+  const isOnRiver = useAppSelector(
+    state => position !== undefined && selectRiverMile(state, position) !== null,
+  );
   const reporterName = useAppSelector(
     state => position?.reported_by && selectMemberName(state, position.reported_by),
   );
@@ -58,6 +57,16 @@ export function PositionRows({ entry }: { entry: FleetEntry }): ReactElement {
   }
   return (
     <>
+      {isOnRiver && (
+        <>
+          <ListRow
+            tile={{ icon: 'waves', tint: 'teal' }}
+            label={locationText}
+            labelVariant="strong"
+          />
+          <ListSeparator />
+        </>
+      )}
       <ListRow
         tile={{ icon: 'map-marker', tint: 'blue' }}
         label={formatCoordinate(position)}

@@ -4,6 +4,7 @@ import type { Position } from '@towboard/domain';
 
 import { selectNow } from '../../../data/clock/slice';
 import { type FleetEntry, getEntryLocation } from '../../../data/fleet/entries';
+import { describeLocation } from '../../../data/fleet/places';
 import {
   type PositionStatus,
   selectFreshness,
@@ -19,6 +20,8 @@ interface AssetStatus {
   position?: Position;
   isLastKnown?: boolean;
   age?: string;
+  /** See `describeLocation`. */
+  locationText?: string;
 }
 
 /** The fields of `entry` that depend on the clock, the vessel positions or the queue's status. */
@@ -29,6 +32,12 @@ export function useAssetStatus(entry: FleetEntry): AssetStatus {
     if (!location) return { status: 'unknown', hasUnsentChanges };
     const { reported_at: reportedAt } = location.position;
     const status = selectFreshness(state, location.position);
-    return { ...location, status, hasUnsentChanges, age: formatAge(reportedAt, selectNow(state)) };
+    return {
+      ...location,
+      status,
+      hasUnsentChanges,
+      locationText: describeLocation(state, location),
+      age: formatAge(reportedAt, selectNow(state)),
+    };
   }, shallowEqual);
 }

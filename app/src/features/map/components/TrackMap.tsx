@@ -4,8 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { selectNow } from '../../../data/clock/slice';
 import type { AssetLocation, FleetEntry } from '../../../data/fleet/entries';
 import { selectAssignments, selectStaleMinutes } from '../../../data/fleet/selectors';
-import { useIsDark, usePalette } from '../../../hooks/usePalette';
-import { useServices } from '../../../hooks/useServices';
+import { useIsDark } from '../../../hooks/usePalette';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { MapViewHandle } from '../../../services/mapTypes';
@@ -14,6 +13,7 @@ import { buildMarker } from '../markers';
 import { getTrackCoordinates } from '../track';
 import { frameCoordinates } from '../viewport';
 import { toMapViewMarker } from './mapViewMarkers';
+import { RiverMap } from './RiverMap';
 
 /** The mini map of Asset Detail. A tap shows the position on the Fleet Map. */
 export function TrackMap({
@@ -23,9 +23,7 @@ export function TrackMap({
   entry: FleetEntry;
   location: AssetLocation;
 }): ReactElement {
-  const { MapView } = useServices();
   const navigation = useAppNavigation();
-  const palette = usePalette();
   const isDark = useIsDark();
   const mapRef = useRef<MapViewHandle>(null);
   const nowMs = useAppSelector(selectNow);
@@ -67,12 +65,11 @@ export function TrackMap({
       style={({ pressed }) => pressed && styles.pressed}
     >
       <View style={styles.map}>
-        <MapView
+        <RiverMap
           ref={mapRef}
           initialBounds={{ west, south, east, north }}
           markers={[toMapViewMarker(buildMarker(cluster, nowMs, staleMinutes), isDark)]}
-          track={{ coordinates, color: palette.primary }}
-          isDark={isDark}
+          track={coordinates}
           isInteractive={false}
         />
       </View>

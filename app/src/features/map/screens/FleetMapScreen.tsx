@@ -13,7 +13,6 @@ import { listGroupEntries } from '../../../data/fleet/groups';
 import { selectEntries, selectVesselPositions } from '../../../data/fleet/selectors';
 import { formatQuantity } from '../../../formatting';
 import { useIsDark } from '../../../hooks/usePalette';
-import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useThrottledValue } from '../../../hooks/useThrottledValue';
 import { useOpenAsset } from '../../../navigation/hooks';
@@ -25,6 +24,7 @@ import { Legend } from '../components/Legend';
 import { MapResults } from '../components/MapResults';
 import { createDotMarker, toMapViewMarker } from '../components/mapViewMarkers';
 import { QuickView } from '../components/QuickView';
+import { RiverMap } from '../components/RiverMap';
 import { useMapCamera } from '../hooks/useMapCamera';
 import { useMapFilters } from '../hooks/useMapFilters';
 import { useUserLocation } from '../hooks/useUserLocation';
@@ -37,7 +37,6 @@ const MARKER_THROTTLE_MS = 100;
 type OpenSheet = { assetId: string } | { entries: FleetEntry[] } | null;
 
 export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement {
-  const { MapView } = useServices();
   const openAsset = useOpenAsset();
   const insets = useSafeAreaInsets();
   const isDark = useIsDark();
@@ -89,7 +88,7 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
 
   return (
     <View style={styles.screen}>
-      <MapView
+      <RiverMap
         ref={camera.mapRef}
         initialBounds={camera.initialBounds}
         markers={
@@ -97,7 +96,6 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
             ? [createDotMarker(userLocation, 'You are here'), ...fleetMarkers]
             : fleetMarkers
         }
-        isDark={isDark}
         isInteractive
         onViewportChange={camera.handleViewportChange}
         onMarkerPress={handleMarkerPress}

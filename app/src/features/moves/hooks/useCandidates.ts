@@ -3,9 +3,10 @@ import { useMemo, useState } from 'react';
 import type { Coordinate } from '@towboard/domain';
 
 import type { FleetEntry } from '../../../data/fleet/entries';
-import { listEntriesNear } from '../../../data/fleet/places';
-import { selectEntries } from '../../../data/fleet/selectors';
-import { useAppSelector, useAppStore } from '../../../hooks/useStore';
+import { listEntriesByDistance } from '../../../data/fleet/groups';
+import { selectDistanceMeasure } from '../../../data/fleet/places';
+import { selectEntries, selectGroups, selectPartition } from '../../../data/fleet/selectors';
+import { useAppSelector } from '../../../hooks/useStore';
 
 /**
  * The assets that a picker offers: those in no tow first, and each part nearest to `origin` first.
@@ -15,10 +16,16 @@ export function useCandidates(
   isCandidate: (entry: FleetEntry) => boolean,
   origin: Coordinate | undefined,
 ): FleetEntry[] {
-  const store = useAppStore();
+  const groups = useAppSelector(selectGroups);
+  const { unpositionedEntries } = useAppSelector(selectPartition);
+  const measureDistance = useAppSelector(selectDistanceMeasure);
   const entries = useAppSelector(selectEntries);
   const [ranks] = useState(() => {
-    const nearestFirst = origin ? listEntriesNear(store.getState(), origin) : entries;
+    const nearestFirst = origin
+      ? listEntriesByDistance(groups, position => measureDistance(origin, position)).concat(
+          unpositionedEntries,
+        )
+      : entries;
     const ordered = [
       ...nearestFirst.filter(entry => !entry.towingVessel),
       ...nearestFirst.filter(entry => entry.towingVessel),

@@ -1,28 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Coordinate } from '@towboard/domain';
+import { type Coordinate, roundCoordinate } from '@towboard/domain';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { selectGroups } from '../../../data/fleet/selectors';
-import { useIsDark } from '../../../hooks/usePalette';
-import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../hooks/useStore';
 import { CORNER_RADIUS } from '../../../theme';
 import { createDotMarker } from '../../map/components/mapViewMarkers';
+import { RiverMap } from '../../map/components/RiverMap';
 import { frameCoordinates } from '../../map/viewport';
 import { usePlaceSummary } from '../hooks/usePlaceSummary';
 import type { PlaceInputProps } from '../types';
 
-/** Five decimals are about one metre. */
-function roundDegrees(degrees: number): number {
-  return Number(degrees.toFixed(5));
-}
-
 export function MapPointInput({ origin, onSelect }: PlaceInputProps): ReactElement {
-  const { MapView } = useServices();
-  const isDark = useIsDark();
   const groups = useAppSelector(selectGroups);
   const [initialBounds] = useState(() =>
     frameCoordinates(origin ? [origin] : groups.map(group => group.position)),
@@ -37,14 +29,11 @@ export function MapPointInput({ origin, onSelect }: PlaceInputProps): ReactEleme
       </AppText>
       <Button label="Use this place" isDisabled={!place} onPress={() => place && onSelect(place)} />
       <View style={styles.map}>
-        <MapView
+        <RiverMap
           initialBounds={initialBounds}
           markers={place ? [createDotMarker(place, 'Chosen place')] : []}
-          isDark={isDark}
           isInteractive
-          onMapPress={({ lat, lon }) =>
-            setPlace({ lat: roundDegrees(lat), lon: roundDegrees(lon) })
-          }
+          onMapPress={coordinate => setPlace(roundCoordinate(coordinate))}
         />
       </View>
     </>
