@@ -64,6 +64,7 @@ const MEMBER_ENDPOINTS = {
   'GET /sync': user => user.sendRequest('GET /sync'),
   'GET /sync with since': user => user.sendRequest('GET /sync?since=1'),
   'GET /moves': user => user.sendRequest(`GET /moves?asset_id=${barge.id}`),
+  'GET /mile-markers': user => user.sendRequest('GET /mile-markers'),
   'POST /changes': user => user.sendRequest('POST /changes', { changes: buildEveryChange() }),
   'POST /invites': user =>
     user.sendRequest('POST /invites', { role: 'admin', workspace_id: owner.member.workspace_id }),

@@ -14,8 +14,8 @@ export function setUpServer(extraSettings) {
 }
 
 /** Resolves to what the command prints. */
-export async function runAdminCommand(server, commandName) {
-  const args = ['--import', 'tsx', 'server/src/admin.ts', commandName];
+export async function runAdminCommand(server, ...commandArgs) {
+  const args = ['--import', 'tsx', 'server/src/admin.ts', ...commandArgs];
   const { stdout } = await promisify(execFile)(process.execPath, args, {
     env: { DATABASE_URL: server.settings.DATABASE_URL },
   });

@@ -25,6 +25,7 @@ beforeEach(async () => {
   report = buildReport(vessel, { lat: 35.5, lon: -90.25 });
   await api.admin.applyChanges([buildAssignment(barge, vessel)]);
   await api.admin.postReports([report]);
+  api.database.replaceMileMarkers([{ river_name: 'OHIO', mile: -1.24, lat: 35.5, lon: -90.25 }]);
   const phone = await startSyncedPhone(api.admin);
   await phone.dispatch(exportFleet());
   csv = phone.device.sharedText;
@@ -32,6 +33,11 @@ beforeEach(async () => {
 
 it('exports a barge with its tow and its position', () => {
   expect(csv).toContain(`,MV-ALTON,35.5,-90.25,${report.reported_at},`);
+});
+
+it('exports the river, and the mile as a number', () => {
+  expect(csv).toContain(',last_known,river,mile\r\n');
+  expect(csv).toContain(',OHR,-1.2\r\n');
 });
 
 it('escapes cells that a spreadsheet would reinterpret', () => {

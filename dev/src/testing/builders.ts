@@ -6,6 +6,7 @@ import {
   type Change,
   type Coordinate,
   getMoveId,
+  type MileMarker,
   MINUTE_MS,
   type MoveChange,
   type Position,
@@ -137,4 +138,15 @@ export function buildReport(
     reported_at: getTimeAgo(1),
     ...fields,
   };
+}
+
+/** LMR 100 to 140, due north at 0.01° a mile. The default of `buildReport` is at mile 120. */
+export function buildMileMarkers(fields: Partial<MileMarker> = {}): MileMarker[] {
+  return Array.from({ length: 41 }, (_, index) => ({
+    river_name: 'MISSISSIPPI-LO',
+    mile: 100 + index,
+    lat: 34.8 + index / 100,
+    lon: -90,
+    ...fields,
+  }));
 }
