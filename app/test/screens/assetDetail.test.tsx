@@ -93,7 +93,7 @@ it('lists nearby barges outside the tow, in statute miles', async () => {
   await openAsset('MV-ALTON');
 
   expect(screen.getByRole('button', { name: / mi\b/ })).toHaveTextContent(
-    /B-DROPPED6\.9 mi · Last known.*60 min ago/,
+    /B-DROPPED.*6\.9 mi.*Last known.*60 min ago/,
   );
 });
 

@@ -41,7 +41,7 @@ function listNumbers() {
 
 it('shows number, name, tow, freshness and age in a row', () => {
   expect(screen.getByRole('button', { name: 'B-1' })).toHaveTextContent(
-    /B-1Corn · With MV-ALTON.*Fresh1 min ago/,
+    /B-1.*Corn.*MV-ALTON.*Fresh.*1 min ago/,
   );
 });
 

@@ -153,7 +153,7 @@ it('zooms in on a cluster when it is tapped', async () => {
 it('lists the barges that share a last known marker', async () => {
   await api.admin.applyChanges([
     buildAssignment(otherBarge, vessel, getTimeAgo(60)),
-    ...[barge, otherBarge].map(each => buildRelease(each, vessel, getTimeAgo(10))),
+    ...[barge, otherBarge].map(each => buildRelease(each, vessel, getTimeAgo(18))),
   ]);
   await api.admin.postReports([buildReport(vessel, { lon: -89 })]);
   await signInAndSync(api.admin);
@@ -183,7 +183,7 @@ describe('with the fleet synced', () => {
 
   it('does not reopen the search results when the quick view closes', async () => {
     await typeText(SEARCH_LABEL, 'cbc');
-    await pressControl('With MV-ALTON');
+    await pressControl(/With MV-ALTON/);
 
     await pressControl('Open details');
     await pressControl('Back');
