@@ -67,3 +67,9 @@ export function joinAssetNumbers(numbers: readonly string[]): string {
 export function formatMph(knots: number): string {
   return `${(knots * MILES_PER_NAUTICAL_MILE).toFixed(1)} mph`;
 }
+
+/** How long a barge has lain since `timestamp`, in whole days. */
+export function formatStay(timestamp: Timestamp, nowMs: number): string {
+  const dayCount = dayjs(nowMs).diff(timestamp, 'day');
+  return dayCount < 1 ? 'under a day' : formatQuantity(dayCount, 'day');
+}

@@ -83,8 +83,8 @@ function pickFile(): Promise<PickedFile | null> {
 
 const sharing: Sharing = {
   shareText: async text => window.alert(text),
-  async shareCsvFile(fileName, content) {
-    const href = URL.createObjectURL(new Blob([content], { type: 'text/csv' }));
+  async shareFile(fileName, content, mimeType) {
+    const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
     URL.revokeObjectURL(href);
   },

@@ -1,5 +1,6 @@
 import { applyAssetChange } from './assetChanges';
 import { buildRefusal, type Change, type ChangeResult, getRequiredPermission } from './changes';
+import { applyFacilityChange } from './facilityChanges';
 import type { FleetState, Outcome } from './fleetState';
 import { applyMoveChange, applyVoidChange } from './moveChanges';
 import { hasPermission } from './permissions';
@@ -27,6 +28,8 @@ function executeChange(state: FleetState, change: Change, member: Member): Outco
       return applyMoveChange(state, change, member);
     case 'move':
       return applyVoidChange(state, change, member);
+    case 'facility':
+      return applyFacilityChange(state, change);
     case 'workspace':
       return applyWorkspaceChange(state, change);
   }

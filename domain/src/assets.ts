@@ -83,6 +83,20 @@ export function convertAssetNumber(text: string): string {
   return number.replace(SEPARATOR_RUN, '-').replace(/^-|-$/g, '');
 }
 
+/** The number that a vessel without one takes from its name. */
+export function deriveVesselNumber(name: string): string {
+  return convertAssetNumber(name).slice(0, MAX_NUMBER_LENGTH).replace(/-$/, '');
+}
+
+/** A vessel goes by its name, and a barge by its number. */
+export function getAssetLabel({
+  type,
+  name,
+  number,
+}: Pick<Asset, 'type' | 'name' | 'number'>): string {
+  return (type === 'vessel' && name) || number;
+}
+
 /** Pads each run of digits, so that keys in string order put B-9 before B-10. */
 export function getNumberSortKey(number: string): string {
   return number.replace(/\d+/g, digits => digits.padStart(MAX_NUMBER_LENGTH, '0'));

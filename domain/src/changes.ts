@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { ERROR_STATUSES, type ErrorCode } from './api';
 import { assetChangeSchema } from './assetChanges';
+import { facilityChangeSchema } from './facilityChanges';
 import { moveChangeSchema, voidChangeSchema } from './moveChanges';
 import type { Permission } from './permissions';
 import { describeValidationError } from './validation';
@@ -13,6 +14,7 @@ export const changeSchema = z.discriminatedUnion('entity', [
   assetChangeSchema,
   moveChangeSchema,
   voidChangeSchema,
+  facilityChangeSchema,
   workspaceChangeSchema,
 ]);
 
@@ -56,6 +58,8 @@ export function getRequiredPermission(change: Change): Permission {
     case 'placement':
     case 'move':
       return 'moveBarges';
+    case 'facility':
+      return change.op === 'delete' ? 'deleteFacilities' : 'editFacilities';
     case 'workspace':
       return 'editWorkspace';
   }
@@ -72,6 +76,7 @@ export function getReferencedAssetIds(change: Change): string[] {
     case 'placement':
       return [change.payload.barge_id];
     case 'move':
+    case 'facility':
     case 'workspace':
       return [];
   }

@@ -33,3 +33,7 @@ export function toggleItem<Item>(items: ReadonlySet<Item>, item: Item): Set<Item
   if (!copy.delete(item)) copy.add(item);
   return copy;
 }
+
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map(item => [item.id, item]));
+}

@@ -1,11 +1,14 @@
 import type { ErrorCode } from './api';
 import type { Asset, EditableAssetField } from './assets';
 import type { ChangeResult } from './changes';
+import type { Facility, FacilityFields } from './facilities';
 import type { FieldTimes } from './fieldEdits';
 import type { Move } from './moves';
 import type { Timestamp } from './time';
 
 export type StoredAsset = Asset & FieldTimes<EditableAssetField>;
+export type StoredFacility = Facility &
+  FieldTimes<keyof FacilityFields> & { deleted_at: Timestamp | null };
 
 /**
  * The records of one workspace that `applyChange` reads and mutates. It can be a subset: the
@@ -22,6 +25,7 @@ export interface FleetState {
   assetsByNumber: Map<string, StoredAsset>;
   assetsByMmsi: Map<string, StoredAsset>;
   moves: Map<string, Move>;
+  facilities: Map<string, StoredFacility>;
   /** The ids of existing records, in any workspace. */
   usedIds: Set<string>;
   results: Map<string, ChangeResult>;

@@ -5,6 +5,8 @@ export * from './assets';
 export * from './changes';
 export * from './collections';
 export * from './csv';
+export * from './facilities';
+export * from './facilityChanges';
 export * from './feedback';
 export * from './fieldEdits';
 export * from './fleetState';

@@ -6,6 +6,8 @@ const ROLES_BY_PERMISSION = {
   voidAnyMove: ['admin', 'dispatcher'],
   editAssets: ['admin', 'dispatcher'],
   deleteAssets: ['admin'],
+  editFacilities: ['admin', 'dispatcher'],
+  deleteFacilities: ['admin'],
   manageMembers: ['admin'],
   editWorkspace: ['admin'],
 } satisfies Record<string, Role[]>;

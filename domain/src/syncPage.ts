@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type Asset, ASSET_TYPES } from './assets';
+import type { Facility } from './facilities';
 import type { ModuleInterest } from './modules';
 import type { Position, TrackPoint } from './positions';
 import type { Timestamp } from './time';
@@ -26,6 +27,7 @@ export interface Track {
 export interface WorkspaceRecords {
   workspace: Workspace;
   members: Member[];
+  facilities: Facility[];
   module_interests: ModuleInterest[];
 }
 

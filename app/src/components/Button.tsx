@@ -18,6 +18,7 @@ interface Props {
   label: string;
   onPress: () => void;
   variant?: Variant;
+  isLarge?: boolean;
   isBusy?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
@@ -28,6 +29,7 @@ export function Button({
   label,
   onPress,
   variant = 'primary',
+  isLarge,
   isBusy,
   isDisabled,
   accessibilityLabel,
@@ -44,6 +46,7 @@ export function Button({
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
+        isLarge && styles.large,
         colors.fill && { backgroundColor: palette[colors.fill] },
         (pressed || isDisabled) && styles.dimmed,
       ]}
@@ -75,6 +78,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
   },
+  large: { minHeight: 64 },
   label: { flexShrink: 1 },
   dimmed: { opacity: 0.55 },
 });

@@ -23,17 +23,21 @@ export function ListSeparator(): ReactElement {
   return <View style={[styles.separator, { backgroundColor: palette.separator }]} />;
 }
 
+export function ListHeader({ title }: { title: string }): ReactElement {
+  return (
+    <AppText variant="small" color="secondaryText" role="heading" style={styles.header}>
+      {title}
+    </AppText>
+  );
+}
+
 /** An inset group of rows. Most screens are a column of these. */
 export function ListGroup({ header, footer, errorMessage, children }: Props): ReactElement {
   const palette = usePalette();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View style={styles.group}>
-      {header !== undefined && (
-        <AppText variant="small" color="secondaryText" role="heading" style={styles.header}>
-          {header}
-        </AppText>
-      )}
+      {header !== undefined && <ListHeader title={header} />}
       <View style={[styles.rows, { backgroundColor: palette.surface }]}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../hooks/usePalette';
@@ -26,7 +26,7 @@ export function ScreenLayout({ header, hasOwnList, children }: Props): ReactElem
     >
       {header}
       {hasOwnList ? (
-        children
+        <View style={styles.listContent}>{children}</View>
       ) : (
         <ScrollView
           automaticallyAdjustKeyboardInsets
@@ -43,5 +43,6 @@ export function ScreenLayout({ header, hasOwnList, children }: Props): ReactElem
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { paddingHorizontal: PAGE_MARGIN, paddingTop: 8, gap: 24 },
+  listContent: { flex: 1, gap: 8, paddingHorizontal: PAGE_MARGIN, paddingBottom: 8 },
   centered: { flexGrow: 1, justifyContent: 'center' },
 });

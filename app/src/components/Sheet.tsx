@@ -17,7 +17,11 @@ import { IconButton } from './IconButton';
 
 const TALL_SNAP_POINTS = ['92%'];
 
-type SheetProps = PropsWithChildren<{ onClose: () => void }>;
+type SheetProps = PropsWithChildren<{
+  onClose: () => void;
+  /** False leaves the screen behind the sheet undimmed and usable. */
+  hasBackdrop?: boolean;
+}>;
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.3} />;
@@ -29,6 +33,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
  */
 function BaseSheet({
   snapPoints,
+  hasBackdrop = true,
   onClose,
   children,
 }: SheetProps & { snapPoints?: string[] }): ReactElement {
@@ -52,7 +57,7 @@ function BaseSheet({
         keyboardBlurBehavior="restore"
         // An accessible sheet would hide its content from VoiceOver.
         accessible={false}
-        backdropComponent={Backdrop}
+        backdropComponent={hasBackdrop ? Backdrop : undefined}
         backgroundStyle={{ backgroundColor: palette.page }}
         handleIndicatorStyle={{ backgroundColor: palette.secondaryText }}
       >
@@ -63,10 +68,10 @@ function BaseSheet({
 }
 
 /** A sheet as tall as its content. */
-export function ContentSheet({ onClose, children }: SheetProps): ReactElement {
+export function ContentSheet({ children, ...props }: SheetProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + PAGE_MARGIN;
   return (
-    <BaseSheet onClose={onClose}>
+    <BaseSheet {...props}>
       <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         {children}
       </BottomSheetScrollView>

@@ -6,6 +6,7 @@ import { REQUEST_TIMEOUT_MS } from './api/client';
 import { createCachePersistConfig } from './cache/persistence';
 import { cacheReducer } from './cache/slice';
 import { clockSlice } from './clock/slice';
+import { myVesselSlice } from './myVessel/slice';
 import { overlaysSlice } from './overlays/slice';
 import { QueueStorage } from './queue/QueueStorage';
 import { queueReducer } from './queue/slice';
@@ -46,6 +47,7 @@ export function createStore(services: Services): AppStore {
       session: sessionSlice.reducer,
       cache: persistedCacheReducer,
       clock: clockSlice.reducer,
+      myVesselId: myVesselSlice.reducer,
       overlays: overlaysSlice.reducer,
       queue: queueReducer,
       sync: syncSlice.reducer,

@@ -19,6 +19,7 @@ export interface RootState {
   session: SessionState;
   cache: CacheState;
   clock: ClockState;
+  myVesselId: string | null;
   overlays: OverlaysState;
   queue: QueueState;
   sync: SyncState;

@@ -8,6 +8,7 @@ import { QueueRecoveryScreen } from '../features/auth/screens/QueueRecoveryScree
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { WorkspaceSetupScreen } from '../features/auth/screens/WorkspaceSetupScreen';
 import { ImportScreen } from '../features/csv/screens/ImportScreen';
+import { FacilityFormScreen } from '../features/facilities/screens/FacilityFormScreen';
 import { AssetFormScreen } from '../features/fleet/screens/AssetFormScreen';
 import { ModuleRequestScreen } from '../features/modules/screens/ModuleRequestScreen';
 import { FeedbackScreen } from '../features/settings/screens/FeedbackScreen';
@@ -44,6 +45,7 @@ export function RootNavigator(): ReactElement {
         {isMember && (
           <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
             <Stack.Screen name="AssetForm" component={AssetFormScreen} />
+            <Stack.Screen name="FacilityForm" component={FacilityFormScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="Feedback" component={FeedbackScreen} />
             <Stack.Screen name="ModuleRequest" component={ModuleRequestScreen} />

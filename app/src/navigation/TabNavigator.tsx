@@ -10,6 +10,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Icon, type IconName } from '../components/Icon';
 import { selectChangesNeedingAttention } from '../data/queue/selectors';
 import { AssetDetailScreen } from '../features/assetDetail/screens/AssetDetailScreen';
+import { BargeListScreen } from '../features/board/screens/BargeListScreen';
+import { BoardScreen } from '../features/board/screens/BoardScreen';
+import { FacilityScreen } from '../features/facilities/screens/FacilityScreen';
 import { FleetListScreen } from '../features/fleetList/screens/FleetListScreen';
 import { HistoryScreen } from '../features/history/screens/HistoryScreen';
 import { FleetMapScreen } from '../features/map/screens/FleetMapScreen';
@@ -31,6 +34,7 @@ const DETAIL_SCREENS = (
   <>
     <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
     <Stack.Screen name="History" component={HistoryScreen} />
+    <Stack.Screen name="Facility" component={FacilityScreen} />
   </>
 );
 
@@ -38,6 +42,16 @@ function MapStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="FleetMap" component={FleetMapScreen} />
+      {DETAIL_SCREENS}
+    </Stack.Navigator>
+  );
+}
+
+function BoardStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Board" component={BoardScreen} />
+      <Stack.Screen name="BargeList" component={BargeListScreen} />
       {DETAIL_SCREENS}
     </Stack.Navigator>
   );
@@ -95,8 +109,11 @@ export function TabNavigator(): ReactElement {
   const attentionCount = useAppSelector(
     state => selectChangesNeedingAttention(state).length + state.queue.notices.size,
   );
+  const hasMyVessel = useAppSelector(state => state.myVesselId !== null);
   return (
     <Tabs.Navigator
+      initialRouteName={hasMyVessel ? 'BoardTab' : 'MapTab'}
+      backBehavior="initialRoute"
       screenOptions={{
         headerShown: false,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
@@ -107,6 +124,11 @@ export function TabNavigator(): ReactElement {
       }}
     >
       <Tabs.Screen name="MapTab" component={MapStack} options={getTabOptions('Map', 'map')} />
+      <Tabs.Screen
+        name="BoardTab"
+        component={BoardStack}
+        options={getTabOptions('Board', 'view-dashboard')}
+      />
       <Tabs.Screen
         name="FleetTab"
         component={FleetStack}

@@ -3,9 +3,14 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Coordinate, ModuleId } from '@towboard/domain';
 
+export type BargeListName = 'approximate' | 'unpositioned' | 'elsewhere';
+
 /** The screens inside a tab. */
 export type TabStackParams = {
   FleetMap: { focus: Coordinate } | undefined;
+  Board: undefined;
+  BargeList: { name: BargeListName };
+  Facility: { facilityId: string };
   FleetList: undefined;
   AssetDetail: { assetId: string };
   History: { assetId: string };
@@ -17,7 +22,7 @@ export type TabStackParams = {
 };
 
 export type TabParams = Record<
-  'MapTab' | 'FleetTab' | 'SettingsTab',
+  'MapTab' | 'BoardTab' | 'FleetTab' | 'SettingsTab',
   NavigatorScreenParams<TabStackParams>
 >;
 
@@ -27,6 +32,7 @@ export type RootStackParams = {
   QueueRecovery: undefined;
   Tabs: NavigatorScreenParams<TabParams>;
   AssetForm: { assetId: string } | undefined;
+  FacilityForm: { facilityId?: string; place?: Coordinate } | undefined;
   Import: undefined;
   Feedback: undefined;
   ModuleRequest: { moduleId: ModuleId } | undefined;

@@ -82,7 +82,7 @@ export interface FilePicker {
 /** Dismissing the share sheet is not an error. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
-  shareCsvFile(fileName: string, content: string): Promise<void>;
+  shareFile(fileName: string, content: string, mimeType: string): Promise<void>;
   copyText(text: string): void;
   readClipboardText(): Promise<string>;
 }

@@ -8,6 +8,7 @@ import {
 import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 import { createAdmin } from '@towboard/dev/testing/TestClient';
 
+import { selectEntries } from '../../src/data/fleet/selectors';
 import { exportFleet, previewImport } from '../../src/features/csv/thunks';
 import { setUpFakeApi } from '../support/fakeApi';
 
@@ -27,7 +28,7 @@ beforeEach(async () => {
   await api.admin.postReports([report]);
   api.database.replaceMileMarkers([{ river_name: 'OHIO', mile: -1.24, lat: 35.5, lon: -90.25 }]);
   const phone = await startSyncedPhone(api.admin);
-  await phone.dispatch(exportFleet());
+  await phone.dispatch(exportFleet(selectEntries(phone.state)));
   csv = phone.device.sharedText;
 });
 

@@ -41,6 +41,7 @@ export class FakeWorkspace {
     assetsByNumber: new Map(),
     assetsByMmsi: new Map(),
     moves: new Map(),
+    facilities: new Map(),
     usedIds: new Set(),
     results: new Map(),
   };
@@ -78,13 +79,22 @@ export class FakeWorkspace {
 
   applyChanges(member: Member, parsedChanges: ParsedChange[]): ChangesReply {
     const { fleet } = this;
-    const previous = { ...fleet, assets: new Map(fleet.assets) };
+    const previous = {
+      ...fleet,
+      assets: new Map(fleet.assets),
+      facilities: new Map(fleet.facilities),
+    };
     const results = parsedChanges.map(({ change, refusal }) =>
       change ? applyChange(fleet, change, member, Date.now()) : refusal,
     );
 
     this.version += 1;
-    if (fleet.staleMinutes !== previous.staleMinutes) this.recordsVersion = this.version;
+    if (
+      fleet.staleMinutes !== previous.staleMinutes ||
+      !isDeepStrictEqual(fleet.facilities, previous.facilities)
+    ) {
+      this.recordsVersion = this.version;
+    }
     for (const [id, asset] of fleet.assets) {
       if (asset !== previous.assets.get(id)) this.assetVersions.set(id, this.version);
     }

@@ -5,6 +5,7 @@ import {
   getTrackBucket,
   groupByKey,
   isSuspectReport,
+  listLiveFacilities,
   mergeTrackPoints,
   type Position,
   SECOND_MS,
@@ -93,6 +94,9 @@ export function readSyncPage(
   const records = {
     workspace: workspace.getRecord(),
     members: workspace.members,
+    facilities: listLiveFacilities(workspace.fleet).map(
+      ({ field_times, created_at, deleted_at, ...facility }) => facility,
+    ),
     module_interests: workspace.listModuleInterests(),
   };
 

@@ -102,7 +102,7 @@ export class FakeDevice {
         shareText: async text => {
           this.sharedText = text;
         },
-        shareCsvFile: async (_fileName, content) => {
+        shareFile: async (_fileName, content) => {
           this.sharedText = content;
         },
         readClipboardText: async () => this.clipboardText ?? '',

@@ -5,6 +5,8 @@ import {
   type AssetEdit,
   type Change,
   type Coordinate,
+  DEFAULT_RADIUS_MILES,
+  type FacilityChange,
   getMoveId,
   type MileMarker,
   MINUTE_MS,
@@ -15,6 +17,7 @@ import {
 } from '@towboard/domain';
 
 export type AssetPayload = AssetChange<'create'>['payload'];
+export type FacilityPayload = FacilityChange<'create'>['payload'];
 export type JsonReport = Omit<Position, 'asset_id'>;
 
 type Identified = { id: string };
@@ -113,6 +116,40 @@ export function buildVoid(change: MoveChange, createdAt?: Timestamp): Change {
     op: 'delete',
     payload: { id: getMoveId(change) },
   };
+}
+
+/** At the default coordinate of `buildReport`. */
+export function buildFacility(fields: Partial<FacilityPayload> = {}): FacilityPayload {
+  sequenceNumber += 1;
+  return {
+    id: generateUuid(),
+    name: `Fleet ${sequenceNumber}`,
+    lat: 35,
+    lon: -90,
+    radius_miles: DEFAULT_RADIUS_MILES,
+    ...fields,
+  };
+}
+
+export function buildFacilityCreate(payload: FacilityPayload, createdAt?: Timestamp): Change {
+  return { ...buildEnvelope(createdAt), entity: 'facility', op: 'create', payload };
+}
+
+export function buildFacilityUpdate(
+  { id }: Identified,
+  edit: Partial<FacilityPayload>,
+  createdAt?: Timestamp,
+): Change {
+  return {
+    ...buildEnvelope(createdAt),
+    entity: 'facility',
+    op: 'update',
+    payload: { ...edit, id },
+  };
+}
+
+export function buildFacilityDelete({ id }: Identified, createdAt?: Timestamp): Change {
+  return { ...buildEnvelope(createdAt), entity: 'facility', op: 'delete', payload: { id } };
 }
 
 export function buildThresholdUpdate(staleMinutes: number, createdAt?: Timestamp): Change {

@@ -23,6 +23,7 @@ export async function applyChanges(
   const snapshot = {
     assets: new Map(state.assets),
     moves: new Map(state.moves),
+    facilities: new Map(state.facilities),
     results: new Map(state.results),
   };
   const results = parsedChanges.map(({ change, refusal }) =>

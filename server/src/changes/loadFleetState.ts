@@ -2,6 +2,7 @@ import { type Change, type FleetState, getReferencedAssetIds, putAsset } from '@
 
 import { loadAssets } from '../assets/queries';
 import type { Database } from '../database';
+import { loadFacilities } from '../facilities/queries';
 import { loadMoves } from '../moves/queries';
 import { loadWorkspaceState } from '../workspaces/queries';
 import { loadResults, loadUsedIds } from './queries';
@@ -17,6 +18,7 @@ export async function loadFleetState(
     results: await loadResults(database, workspaceId, changes),
     usedIds: await loadUsedIds(database, changes),
     moves: await loadMoves(database, workspaceId, changes),
+    facilities: await loadFacilities(database, workspaceId, changes),
     assets: new Map(),
     assetsByNumber: new Map(),
     assetsByMmsi: new Map(),

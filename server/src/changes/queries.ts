@@ -27,6 +27,8 @@ export async function loadUsedIds(database: Database, changes: Change[]): Promis
     database,
     `SELECT id FROM assets WHERE id = ANY ($1)
      UNION ALL
+     SELECT id FROM facilities WHERE id = ANY ($1)
+     UNION ALL
      SELECT id FROM moves WHERE id = ANY ($1)`,
     [newIds],
   );

@@ -1,6 +1,7 @@
 import type { FleetState } from '@towboard/domain';
 
 import { markAssetsChanged, saveAssets } from '../assets/queries';
+import { saveFacilities } from '../facilities/queries';
 import { saveMoves } from '../moves/queries';
 import { refoldBarges } from '../moves/refoldBarges';
 import { deleteCurrentPositions, recordMmsiChange } from '../positions/queries';
@@ -8,7 +9,7 @@ import { listBargesOfDeletedVessels } from '../tows/queries';
 import { saveWorkspaceState, type WorkspaceTransaction } from '../workspaces/queries';
 import { saveResults } from './queries';
 
-type Snapshot = Pick<FleetState, 'assets' | 'moves' | 'results'>;
+type Snapshot = Pick<FleetState, 'assets' | 'moves' | 'facilities' | 'results'>;
 
 /** `applyChange` replaces the records that it changes, so identity shows the difference. */
 function getChangedRecords<Value>(
@@ -47,6 +48,7 @@ export async function saveFleetState(
     starts.map(start => start.barge_id),
   );
 
+  await saveFacilities(transaction, getChangedRecords(state.facilities, snapshot.facilities));
   await saveResults(transaction, getChangedRecords(state.results, snapshot.results));
   await saveWorkspaceState(transaction, state);
 }

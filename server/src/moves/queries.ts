@@ -2,6 +2,7 @@ import {
   type BargeState,
   type Change,
   groupByKey,
+  indexById,
   INITIAL_BARGE_STATE,
   type Move,
   type Timestamp,
@@ -52,7 +53,7 @@ export async function loadMoves(
     `SELECT ${MOVE_COLUMNS} FROM moves WHERE workspace_id = $1 AND id = ANY ($2)`,
     [workspaceId, ids],
   );
-  return new Map(moves.map(move => [move.id, move]));
+  return indexById(moves);
 }
 
 /** For each barge that is not deleted: its last stored state before `from_time`, and its later moves. */

@@ -9,6 +9,7 @@ import {
 
 import { listAssets } from '../assets/queries';
 import type { Database } from '../database';
+import { listFacilities } from '../facilities/queries';
 import { ApiError } from '../http/errors';
 import { listMembers } from '../members/queries';
 import { listModuleInterests } from '../modules/queries';
@@ -32,6 +33,7 @@ async function readWorkspaceRecords(
   return {
     workspace: await getWorkspace(database, workspaceId),
     members: await listMembers(database, workspaceId),
+    facilities: await listFacilities(database, workspaceId),
     module_interests: await listModuleInterests(database, workspaceId),
   };
 }

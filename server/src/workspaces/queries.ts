@@ -47,15 +47,20 @@ export async function incrementVersion(database: Database, workspaceId: string):
   return version;
 }
 
+/** Makes the next sync send the workspace, members, facilities and module interests. */
+export async function markRecordsChanged(database: Database, workspaceId: string): Promise<void> {
+  await database.query('UPDATE workspaces SET records_version = version WHERE id = $1', [
+    workspaceId,
+  ]);
+}
+
 /** `incrementVersion`, for a transaction that changes members or module interests. */
 export async function incrementRecordsVersion(
   database: Database,
   workspaceId: string,
 ): Promise<number> {
   const version = await incrementVersion(database, workspaceId);
-  await database.query('UPDATE workspaces SET records_version = version WHERE id = $1', [
-    workspaceId,
-  ]);
+  await markRecordsChanged(database, workspaceId);
   return version;
 }
 

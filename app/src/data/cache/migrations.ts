@@ -9,11 +9,11 @@ interface CacheFormat1 extends Omit<
   CacheState,
   'clockOffsetMs' | 'requestSizes' | 'mileMarkersVersion' | 'tables'
 > {
-  tables: Omit<CacheTables, 'waterways'>;
+  tables: Omit<CacheTables, 'waterways' | 'facilities'>;
   link: RequestSizes & { clockOffsetMs: number };
 }
 
-/** Format 1 has no `occurred_at`. It is the end of the barge's last ended assignment. */
+/** Where `occurred_at` is missing, it is the end of the barge's last ended assignment. */
 function addMoveTimes({
   lastKnownPositions,
   assignments,
@@ -23,7 +23,7 @@ function addMoveTimes({
       const releaseTimes = (assignments.get(bargeId) ?? []).flatMap(
         ({ released_at }) => released_at ?? [],
       );
-      return [bargeId, { ...position, occurred_at: releaseTimes.at(-1) ?? position.reported_at }];
+      return [bargeId, { occurred_at: releaseTimes.at(-1) ?? position.reported_at, ...position }];
     }),
   );
 }
@@ -33,9 +33,17 @@ function migrateToFormat2({ link, ...state }: CacheFormat1): CacheState {
     ...state.tables,
     lastKnownPositions: addMoveTimes(state.tables),
     waterways: new Map(),
+    facilities: new Map(),
   };
   const { clockOffsetMs, ...requestSizes } = link;
-  return { ...state, clockOffsetMs, requestSizes, mileMarkersVersion: null, tables };
+  return {
+    ...state,
+    clockOffsetMs,
+    requestSizes,
+    mileMarkersVersion: null,
+    lacksFacilities: true,
+    tables,
+  };
 }
 
 export const CACHE_MIGRATIONS: Migration[] = [migrateToFormat2];

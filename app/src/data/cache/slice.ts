@@ -1,11 +1,13 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type {
-  MileMarkersReply,
-  ModuleInterest,
-  SyncPage,
-  Timestamp,
-  Workspace,
+import {
+  type Facility,
+  indexById,
+  type MileMarkersReply,
+  type ModuleInterest,
+  type SyncPage,
+  type Timestamp,
+  type Workspace,
 } from '@towboard/domain';
 
 import { INITIAL_REQUEST_SIZES, type RequestSizes } from '../sync/requestSizes';
@@ -31,6 +33,8 @@ export interface CacheState {
   workspace: Workspace | null;
   moduleInterests: ModuleInterest[];
   mileMarkersVersion: string | null;
+  /** Set on a cache migrated from format 1, which may have synced past facilities and dropped them. */
+  lacksFacilities?: boolean;
   tables: CacheTables;
 }
 
@@ -49,6 +53,7 @@ const INITIAL_STATE: CacheState = {
 
 export const pageReceived = createAction<SyncPage>('cache/pageReceived');
 export const mileMarkersReceived = createAction<MileMarkersReply>('cache/mileMarkersReceived');
+export const facilitiesReceived = createAction<Facility[]>('cache/facilitiesReceived');
 export const clockOffsetMeasured = createAction<number>('cache/clockOffsetMeasured');
 export const requestSizesChanged = createAction<Partial<RequestSizes>>('cache/requestSizesChanged');
 export const cacheCleared = createAction<{ ownerKey: string | null }>('cache/cleared');
@@ -98,6 +103,13 @@ export function cacheReducer(state = INITIAL_STATE, action: UnknownAction): Cach
       ...state,
       mileMarkersVersion: action.payload.version,
       tables: { ...state.tables, waterways },
+    };
+  }
+  if (facilitiesReceived.match(action)) {
+    return {
+      ...state,
+      lacksFacilities: false,
+      tables: { ...state.tables, facilities: indexById(action.payload) },
     };
   }
   if (cacheCleared.match(action)) {

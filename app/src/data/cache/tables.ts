@@ -3,7 +3,9 @@ import isDeepEqual from 'fast-deep-equal';
 import {
   type Asset,
   type EncodedWaterway,
+  type Facility,
   groupByKey,
+  indexById,
   type Member,
   mergeTrackPoints,
   type Position,
@@ -13,11 +15,13 @@ import {
 } from '@towboard/domain';
 
 /**
- * Server records only. Members are keyed by user id, and the rest by asset id. Vessel positions
+ * Server records only. Members are keyed by user id, facilities by id, and the rest by asset id.
+ * Vessel positions
  * have their own table, so a routine refresh leaves every barge table untouched.
  */
 export type CacheTables = {
   members: ReadonlyMap<string, Member>;
+  facilities: ReadonlyMap<string, Facility>;
   assets: ReadonlyMap<string, Asset>;
   vesselPositions: ReadonlyMap<string, Position>;
   tracks: ReadonlyMap<string, TrackPoint[]>;
@@ -29,6 +33,7 @@ export type CacheTables = {
 
 export const EMPTY_TABLES: CacheTables = {
   members: new Map(),
+  facilities: new Map(),
   assets: new Map(),
   vesselPositions: new Map(),
   tracks: new Map(),
@@ -88,6 +93,7 @@ export function applyPageToTables(tables: CacheTables, page: SyncPage): CacheTab
     members: page.members
       ? new Map(page.members.map(member => [member.user_id, member]))
       : tables.members,
+    facilities: page.facilities ? indexById(page.facilities) : tables.facilities,
     assets: assets.table,
     vesselPositions: vesselPositions.table,
     tracks: tracks.table,

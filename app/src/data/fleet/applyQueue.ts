@@ -1,4 +1,4 @@
-import { type Asset, buildAsset } from '@towboard/domain';
+import { type Asset, buildAsset, type Facility, type FacilityChange } from '@towboard/domain';
 
 import type { QueuedChange } from '../queue/types';
 
@@ -21,4 +21,20 @@ export function applyQueueToAssets(
     if (change.op === 'update' && asset) assets.set(id, { ...asset, ...change.payload });
   }
   return assets;
+}
+
+export function applyQueueToFacilities(
+  cachedFacilities: ReadonlyMap<string, Facility>,
+  changes: readonly FacilityChange[],
+): ReadonlyMap<string, Facility> {
+  const facilities = new Map(cachedFacilities);
+  for (const { op, payload, created_at: createdAt } of changes) {
+    const facility = facilities.get(payload.id);
+    if (op === 'delete') facilities.delete(payload.id);
+    if (op === 'create' && !facility) {
+      facilities.set(payload.id, { ...payload, updated_at: createdAt });
+    }
+    if (op === 'update' && facility) facilities.set(payload.id, { ...facility, ...payload });
+  }
+  return facilities;
 }

@@ -6,6 +6,7 @@ import {
   getOpenAssignment,
   type Position,
   type SearchKey,
+  type Timestamp,
   type TowAssignment,
 } from '@towboard/domain';
 
@@ -17,7 +18,7 @@ interface IndexedAsset {
 
 export interface LastKnown {
   position: Position;
-  /** Equal for positions with the same `mmsi` and `reported_at`, which are at one coordinate. */
+  /** Equal for barges that share the report, or the stated time and coordinate, and the tow. */
   groupKey: string;
 }
 
@@ -54,6 +55,13 @@ export function sortAssetsByNumber(assets: ReadonlyMap<string, Asset>): IndexedA
   );
 }
 
+function getGroupKey(
+  { mmsi, lat, lon, reported_at }: Position,
+  towingVessel: Asset | null,
+): string {
+  return `${mmsi || `${lat},${lon}`} ${reported_at} ${towingVessel?.id ?? ''}`;
+}
+
 export function buildFleetEntries(
   sortedAssets: IndexedAsset[],
   assets: ReadonlyMap<string, Asset>,
@@ -63,13 +71,9 @@ export function buildFleetEntries(
   return sortedAssets.map(({ asset, searchKey }, index) => {
     const position = lastKnownPositions.get(asset.id) ?? null;
     const openAssignment = getOpenAssignment(assignments.get(asset.id) ?? []);
-    return {
-      asset,
-      searchKey,
-      index,
-      towingVessel: (openAssignment && assets.get(openAssignment.vessel_id)) ?? null,
-      lastKnown: position && { position, groupKey: `${position.mmsi} ${position.reported_at}` },
-    };
+    const towingVessel = (openAssignment && assets.get(openAssignment.vessel_id)) ?? null;
+    const lastKnown = position && { position, groupKey: getGroupKey(position, towingVessel) };
+    return { asset, searchKey, index, towingVessel, lastKnown };
   });
 }
 
@@ -91,4 +95,9 @@ export function getEntryLocation(
   const position = vesselPositions.get(getPositionSourceId(entry));
   if (position) return { position, isLastKnown: false };
   return entry.lastKnown && { position: entry.lastKnown.position, isLastKnown: true };
+}
+
+/** When a barge was left at the last known `position`. */
+export function getStayStart(position: Position): Timestamp {
+  return position.occurred_at ?? position.reported_at;
 }

@@ -15,8 +15,9 @@ import {
 import { formatCoordinate, formatMph, joinDetails } from '../../formatting';
 import { createAppSelector } from '../createSelector';
 import type { RootState } from '../types';
-import { type AssetLocation, getEntryLocation } from './entries';
-import { selectEntriesById, selectVesselPositions } from './selectors';
+import { type FleetEntry, getEntryLocation } from './entries';
+import { selectBargeFacility, selectFacilityFinder } from './facilities';
+import { selectEntriesById, selectFreshness, selectVesselPositions } from './selectors';
 
 export const selectWaterwayIndex = createAppSelector(
   [state => state.cache.tables.waterways],
@@ -24,7 +25,7 @@ export const selectWaterwayIndex = createAppSelector(
 );
 
 /** Computes a mile on first use, so that a start does not pay for the whole fleet. */
-const selectRiverMileFinder = createAppSelector([selectWaterwayIndex], index =>
+export const selectRiverMileFinder = createAppSelector([selectWaterwayIndex], index =>
   weakMapMemoize((coordinate: Coordinate) => findRiverMile(index, coordinate)),
 );
 
@@ -33,9 +34,14 @@ export function selectRiverMile(state: RootState, coordinate: Coordinate): River
 }
 
 /** The river mile of `coordinate`, or else its latitude and longitude. */
-export function describePlace(state: RootState, coordinate: Coordinate): string {
+export function describeRiverPlace(state: RootState, coordinate: Coordinate): string {
   const riverMile = selectRiverMile(state, coordinate);
   return riverMile ? formatRiverMile(riverMile) : formatCoordinate(coordinate);
+}
+
+/** The name of the facility at `coordinate`, or else `describeRiverPlace`. */
+export function describePlace(state: RootState, coordinate: Coordinate): string {
+  return selectFacilityFinder(state)(coordinate)?.name ?? describeRiverPlace(state, coordinate);
 }
 
 /** "stopped", or the direction where the report and the waterway give one. */
@@ -47,15 +53,20 @@ export function describeTravel(state: RootState, position: Position): string | u
   return riverMile && course !== null ? getTravelDirection(riverMile, course) : undefined;
 }
 
-/** "LMR 117.7 · upbound · 6.2 mph". A last known position has no motion. */
-export function describeLocation(
-  state: RootState,
-  { position, isLastKnown }: AssetLocation,
-): string {
-  if (isLastKnown) return describePlace(state, position);
+/**
+ * "LMR 117.7 · upbound · 6.2 mph". A last known position has only its facility or mile, and a lost
+ * one only its mile, because its course and speed are hours old.
+ */
+export function describeLocation(state: RootState, entry: FleetEntry): string | undefined {
+  const { position, isLastKnown } = getEntryLocation(entry, selectVesselPositions(state)) ?? {};
+  if (!position) return undefined;
+  if (isLastKnown) {
+    return selectBargeFacility(state, entry)?.name ?? describeRiverPlace(state, position);
+  }
+  if (selectFreshness(state, position) === 'lost') return describeRiverPlace(state, position);
   const knots = position.sog_knots ?? 0;
   return joinDetails([
-    describePlace(state, position),
+    describeRiverPlace(state, position),
     describeTravel(state, position),
     knots >= MIN_MOVING_KNOTS && formatMph(knots),
   ]);

@@ -4,6 +4,7 @@ import {
   type Asset,
   DEFAULT_STALE_MINUTES,
   type Freshness,
+  FRESHNESS_LEVELS,
   getAgeMinutes,
   getFreshness,
   groupByKey,
@@ -19,7 +20,7 @@ import { selectUserId } from '../session/selectors';
 import type { RootState } from '../types';
 import { applyQueueToAssets } from './applyQueue';
 import { buildFleetEntries, type FleetEntry, sortAssetsByNumber } from './entries';
-import { buildVesselGroups, getGroupFreshness, partitionEntries } from './groups';
+import { type AssetGroup, buildVesselGroups, getGroupFreshness, partitionEntries } from './groups';
 import {
   applyQueuedMoves,
   getVoidTimes,
@@ -28,7 +29,17 @@ import {
   type TowTables,
 } from './queuedMoves';
 
-export type PositionStatus = Freshness | 'unknown';
+/** Freshness applies to vessels and their tows. An old last known position is normal, and no alarm. */
+export const POSITION_STATUSES = [...FRESHNESS_LEVELS, 'lastKnown', 'unknown'] as const;
+export type PositionStatus = (typeof POSITION_STATUSES)[number];
+
+export function getGroupStatus(
+  group: AssetGroup,
+  nowMs: number,
+  staleMinutes: number,
+): PositionStatus {
+  return group.isLastKnown ? 'lastKnown' : getGroupFreshness(group, nowMs, staleMinutes);
+}
 
 const NO_ENTRIES: FleetEntry[] = [];
 
@@ -113,7 +124,7 @@ export const selectBarges = createAppSelector([selectEntries], entries =>
   entries.filter(entry => entry.asset.type === 'barge'),
 );
 
-const selectTows = createAppSelector([selectEntries], entries =>
+export const selectTows = createAppSelector([selectEntries], entries =>
   groupByKey(entries, entry => entry.towingVessel?.id),
 );
 
@@ -156,9 +167,15 @@ export const selectGroups = createAppSelector(
 export const selectStatusCounts = createAppSelector(
   [selectGroups, selectPartition, selectNow, selectStaleMinutes],
   (groups, { unpositionedEntries }, nowMs, staleMinutes): Record<PositionStatus, number> => {
-    const counts = { fresh: 0, stale: 0, lost: 0, unknown: unpositionedEntries.length };
+    const counts = {
+      fresh: 0,
+      stale: 0,
+      lost: 0,
+      lastKnown: 0,
+      unknown: unpositionedEntries.length,
+    };
     for (const group of groups) {
-      counts[getGroupFreshness(group, nowMs, staleMinutes)] += group.entries.length;
+      counts[getGroupStatus(group, nowMs, staleMinutes)] += group.entries.length;
     }
     return counts;
   },

@@ -23,7 +23,7 @@ export function createTimeAllocator(
     const subjectKey = getSubjectKey(draft);
     const knownTimes = [
       queuedTimes.get(subjectKey),
-      tables.assets.get(subjectKey)?.updated_at,
+      (tables.assets.get(subjectKey) ?? tables.facilities.get(subjectKey))?.updated_at,
       getLastMoveTime(
         tables.assignments.get(subjectKey),
         tables.lastKnownPositions.get(subjectKey),

@@ -4,6 +4,14 @@ import { formatQuantity } from '../../formatting';
 import { isRefusal } from './delivery';
 import { type Batch, getSubjectKey, type Notice, type QueueState } from './types';
 
+/** The fields that users know by another name. */
+const FIELD_LABELS: Record<string, string> = {
+  mmsi: 'MMSI',
+  lat: 'place',
+  lon: 'place',
+  radius_miles: 'radius',
+};
+
 export function addNotices(state: QueueState, notices: readonly Notice[]): QueueState {
   if (notices.length === 0) return state;
   const rows = notices.map(notice => [notice.id, notice] as const);
@@ -19,7 +27,9 @@ export function listReplyNotices(batch: Batch, { results }: ChangesReply): Notic
       return { ...keys, title: `${change.description}: discarded`, reason: `${result.message}.` };
     }
     if (!result?.superseded_fields) return [];
-    const fieldNames = result.superseded_fields.join(', ').replace('mmsi', 'MMSI');
+    const fieldNames = [
+      ...new Set(result.superseded_fields.map(field => FIELD_LABELS[field] ?? field)),
+    ].join(', ');
     const title = `${change.description}: ${fieldNames} discarded`;
     return { ...keys, title, reason: `${SUPERSEDED.message}.` };
   });

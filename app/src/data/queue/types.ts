@@ -73,6 +73,7 @@ export function isFleetChange(change: QueuedChange): change is QueuedFleetChange
 export function getSubjectKey(change: ChangeDraft): string {
   switch (change.entity) {
     case 'asset':
+    case 'facility':
       return change.payload.id;
     case 'tow_assignment':
     case 'tow_release':

@@ -5,6 +5,7 @@ import type { Account, MembershipReply } from '@towboard/domain';
 import type { ApiClient } from '../api/client';
 import { hasErrorCode } from '../api/errors';
 import { cacheCleared, isBeforeFirstPage } from '../cache/slice';
+import { loadMyVessel } from '../myVessel/slice';
 import { toastShown } from '../overlays/slice';
 import { migrateStoredToasts } from '../queue/migrations';
 import { EMPTY_QUEUE_STATE, queueReplaced } from '../queue/slice';
@@ -61,8 +62,8 @@ export function discardUnreadableQueue(session: Session): AppThunk<Promise<void>
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    // After a failure the toasts stay in storage, for the next start.
-    await Promise.allSettled([dispatch(migrateStoredToasts())]);
+    // The app works without either, and the next start tries again.
+    await Promise.allSettled([dispatch(migrateStoredToasts()), dispatch(loadMyVessel())]);
     const session = await loadSession(services).catch(() => null);
     if (session) return dispatch(openSession(session));
     dispatch(signedOut(null));

@@ -1,4 +1,4 @@
-import { type Asset, getOpenAssignment, isMoveChange } from '@towboard/domain';
+import { type Asset, getAssetLabel, getOpenAssignment, isMoveChange } from '@towboard/domain';
 
 import { describePlace } from '../fleet/places';
 import { isSynced } from '../queue/delivery';
@@ -7,9 +7,8 @@ import type { RootState } from '../types';
 
 function describeCachedBarge(state: RootState, barge: Asset, vesselId: string | undefined): string {
   const { assets, lastKnownPositions } = state.cache.tables;
-  if (vesselId) {
-    return `${barge.number} is with ${assets.get(vesselId)?.number ?? 'another vessel'}.`;
-  }
+  const vessel = assets.get(vesselId ?? '');
+  if (vessel) return `${barge.number} is with ${getAssetLabel(vessel)}.`;
   const position = lastKnownPositions.get(barge.id);
   return `${barge.number} is not in a tow${position ? `, at ${describePlace(state, position)}` : ''}.`;
 }

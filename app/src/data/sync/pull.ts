@@ -4,6 +4,7 @@ import { RequestError } from '../api/errors';
 import {
   type CacheState,
   clockOffsetMeasured,
+  facilitiesReceived,
   mileMarkersReceived,
   pageReceived,
   requestSizesChanged,
@@ -85,6 +86,15 @@ export function pullMileMarkers(
     const reply = await dispatch(callApi(api => api.getMileMarkers(signal))).catch(() => null);
     if (!reply) return;
     dispatch(mileMarkersReceived(reply));
+    await flushCache();
+  };
+}
+
+/** The first page of a pull from version 0 always has the facilities. */
+export function pullFacilities(signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { flushCache }) => {
+    const page = await dispatch(callApi(api => api.getSyncPage({ since: 0, limit: 1 }, signal)));
+    dispatch(facilitiesReceived(page.facilities ?? []));
     await flushCache();
   };
 }

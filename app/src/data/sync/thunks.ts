@@ -11,7 +11,7 @@ import { getOwnerKey, selectMember, selectSession } from '../session/selectors';
 import { clearMembership } from '../session/thunks';
 import type { AppThunk } from '../types';
 import { listContradictions } from './contradictions';
-import { pullMileMarkers, pullPage } from './pull';
+import { pullFacilities, pullMileMarkers, pullPage } from './pull';
 import { type PushOptions, pushQueue } from './push';
 import { selectCanSync, selectIsFleetPartial } from './selectors';
 import { deliverSignedOutQueues } from './signedOutQueues';
@@ -59,6 +59,7 @@ function pushAndPull(options: PushOptions): AppThunk<Promise<void>> {
         listContradictions(getState(), since),
       ),
     );
+    if (getState().cache.lacksFacilities) await dispatch(pullFacilities(options.signal));
     await dispatch(pullMileMarkers(mileMarkersVersion, options.signal));
   };
 }

@@ -5,13 +5,9 @@ import { v7 as generateUuid } from 'uuid';
 import { formatCsv, roundRiverMile } from '@towboard/domain';
 
 import { selectNow } from '../../data/clock/slice';
-import { getEntryLocation } from '../../data/fleet/entries';
+import { type FleetEntry, getEntryLocation } from '../../data/fleet/entries';
 import { selectRiverMile } from '../../data/fleet/places';
-import {
-  selectEntries,
-  selectIdentifierIndex,
-  selectVesselPositions,
-} from '../../data/fleet/selectors';
+import { selectIdentifierIndex, selectVesselPositions } from '../../data/fleet/selectors';
 import { enqueueChanges } from '../../data/queue/thunks';
 import type { AppThunk } from '../../data/types';
 import { mapInSlices } from '../../mapInSlices';
@@ -45,10 +41,10 @@ export function importAssets({ newRows }: ImportPlan): AppThunk<Promise<void>> {
   };
 }
 
-export function exportFleet(): AppThunk<Promise<void>> {
+export function exportFleet(entries: readonly FleetEntry[]): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services }) => {
     const state = getState();
-    const rows = await mapInSlices(selectEntries(state), entry => {
+    const rows = await mapInSlices(entries, entry => {
       const { position, isLastKnown } = getEntryLocation(entry, selectVesselPositions(state)) ?? {};
       const riverMile = position && selectRiverMile(state, position);
       return [
@@ -64,9 +60,10 @@ export function exportFleet(): AppThunk<Promise<void>> {
     });
     const fileName = `towboard-fleet-${dayjs(selectNow(state)).format('YYYY-MM-DD')}.csv`;
     // Without a byte-order mark, Excel does not read a CSV file as UTF-8.
-    await services.sharing.shareCsvFile(
+    await services.sharing.shareFile(
       fileName,
       Papa.BYTE_ORDER_MARK + formatCsv(EXPORT_COLUMNS, rows),
+      'text/csv',
     );
   };
 }

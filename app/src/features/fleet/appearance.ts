@@ -9,10 +9,13 @@ export const ASSET_TILES: Record<AssetType, Tile> = {
   barge: { icon: 'tray-full', tint: 'teal' },
 };
 
+export const FACILITY_TILE: Tile = { icon: 'anchor', tint: 'indigo' };
+
 export const STATUS_STYLES: Record<PositionStatus, StatusStyle> = {
   fresh: { label: 'Fresh', icon: 'check-bold', color: 'fresh' },
   stale: { label: 'Stale', icon: 'clock-outline', color: 'stale' },
   lost: { label: 'Lost', icon: 'exclamation-thick', color: 'lost' },
+  lastKnown: { label: 'Last known', icon: 'anchor', color: 'primary' },
   unknown: { label: 'No position', icon: 'map-marker-off-outline', color: 'unknown' },
 };
 

@@ -1,10 +1,12 @@
-import { flattenLists, FRESHNESS_LEVELS, groupByKey, searchItems } from '@towboard/domain';
+import { flattenLists, groupByKey, searchItems } from '@towboard/domain';
 
 import { selectNow } from '../../data/clock/slice';
 import { createAppSelector } from '../../data/createSelector';
 import type { FleetEntry } from '../../data/fleet/entries';
-import { getGroupFreshness, listGroupEntries } from '../../data/fleet/groups';
+import { listGroupEntries } from '../../data/fleet/groups';
 import {
+  getGroupStatus,
+  POSITION_STATUSES,
   selectEntries,
   selectGroups,
   selectPartition,
@@ -20,7 +22,7 @@ export interface SortOrder {
   isReversed: boolean;
 }
 
-const NO_POSITION_RANK = FRESHNESS_LEVELS.length;
+const NO_POSITION_RANK = POSITION_STATUSES.indexOf('unknown');
 
 const selectEntriesByType = createAppSelector([selectEntries], entries => {
   const entriesByType = groupByKey(entries, entry => entry.asset.type);
@@ -32,7 +34,7 @@ const selectEntriesByFreshness = createAppSelector(
   (entries, groups, nowMs, staleMinutes) => {
     const ranks = entries.map((): number => NO_POSITION_RANK);
     for (const group of groups) {
-      const rank = FRESHNESS_LEVELS.indexOf(getGroupFreshness(group, nowMs, staleMinutes));
+      const rank = POSITION_STATUSES.indexOf(getGroupStatus(group, nowMs, staleMinutes));
       for (const entry of group.entries) ranks[entry.index] = rank;
     }
     const entriesByRank = Array.from({ length: NO_POSITION_RANK + 1 }, (): FleetEntry[] => []);
@@ -56,12 +58,23 @@ const SELECTORS_BY_FIELD: Record<SortField, (state: RootState) => FleetEntry[]> 
   lastUpdate: selectEntriesByLastUpdate,
 };
 
+/** The assets without a position end these two orders, and stay last when they are reversed. */
+function selectUnsortableCount(state: RootState, { field }: SortOrder): number {
+  const isByPosition = field === 'freshness' || field === 'lastUpdate';
+  return isByPosition ? selectPartition(state).unpositionedEntries.length : 0;
+}
+
 export const selectOrderedEntries = createAppSelector(
   [
     (state, order: SortOrder) => SELECTORS_BY_FIELD[order.field](state),
     (_state, order: SortOrder) => order.isReversed,
+    selectUnsortableCount,
   ],
-  (entries, isReversed) => (isReversed ? [...entries].reverse() : entries),
+  (entries, isReversed, unsortableCount) => {
+    if (!isReversed) return entries;
+    const sortedCount = entries.length - unsortableCount;
+    return entries.slice(0, sortedCount).reverse().concat(entries.slice(sortedCount));
+  },
 );
 
 /** The rows of the Fleet List. A search puts its best matches first, each kind in `order`. */

@@ -1,15 +1,23 @@
-import { type Asset, type AssetType, formatCount, type Freshness } from '@towboard/domain';
+import {
+  type Asset,
+  type Coordinate,
+  type Freshness,
+  FRESHNESS_LEVELS,
+  getAssetLabel,
+  MIN_MOVING_KNOTS,
+} from '@towboard/domain';
 
 import { type AssetGroup, getGroupFreshness } from '../../data/fleet/groups';
-import type { Cluster } from './clusters';
+import { formatQuantity } from '../../formatting';
+import type { Cluster, MapItem } from './clusters';
 
 export interface MarkerAppearance {
-  shape: AssetType | 'cluster';
-  freshness: Freshness;
-  /** Draws the marker hollow. */
-  isLastKnown: boolean;
-  assetCount: number;
-  label: string | null;
+  /** `barge` is a barge in a tow, which has its own marker only as a search match. */
+  shape: 'vessel' | 'barge' | 'vesselCluster' | 'lastKnown' | 'facility';
+  /** Counts vessels, or last known barges. Barges at a facility have no freshness colour. */
+  freshnessCounts: Record<Freshness, number>;
+  bargeCount: number;
+  captions: string[];
   /** Null unless the asset is under way. */
   courseDegrees: number | null;
 }
@@ -17,23 +25,34 @@ export interface MarkerAppearance {
 export interface FleetMarker {
   id: string;
   cluster: Cluster;
-  /** The asset that a tap opens. Null when the user has to zoom in or choose. */
+  /** Differs from the cluster's coordinate where the marker would cover another. */
+  coordinate: Coordinate;
+  /** The asset that a tap opens. Null for a facility, and when the user has to zoom in or choose. */
   assetId: string | null;
   appearance: MarkerAppearance;
   accessibilityLabel: string;
 }
 
-/** Below this, a reported course is GPS drift. */
-const MIN_UNDER_WAY_KNOTS = 0.5;
-
 /** A native marker is redrawn whenever its look changes, so the course is rounded. */
-const COURSE_STEP_DEGREES = 5;
+const COURSE_STEP_DEGREES = 15;
+
+const MAX_NAMED_VESSEL_COUNT = 3;
+
+export function listFreshnessLevels({ freshnessCounts }: MarkerAppearance): Freshness[] {
+  return FRESHNESS_LEVELS.filter(level => freshnessCounts[level] > 0);
+}
+
+export function isTiedUpMarker({ shape }: MarkerAppearance): boolean {
+  return shape === 'lastKnown' || shape === 'facility';
+}
+
+export function isSilentVesselMarker(appearance: MarkerAppearance): boolean {
+  return !isTiedUpMarker(appearance) && appearance.freshnessCounts.lost > 0;
+}
 
 function getCourseDegrees({ position, isLastKnown }: AssetGroup): number | null {
   const course = position.cog_deg ?? position.heading_deg ?? null;
-  if (isLastKnown || course === null || (position.sog_knots ?? 0) < MIN_UNDER_WAY_KNOTS) {
-    return null;
-  }
+  if (isLastKnown || course === null || (position.sog_knots ?? 0) < MIN_MOVING_KNOTS) return null;
   return Math.round(course / COURSE_STEP_DEGREES) * COURSE_STEP_DEGREES;
 }
 
@@ -43,15 +62,49 @@ function getLabelledAsset({ entries }: AssetGroup, isSearching: boolean): Asset 
   return (vessel ?? entries[0]).asset;
 }
 
-function describeAppearance({
-  label,
-  assetCount,
-  freshness,
-  isLastKnown,
-}: MarkerAppearance): string {
-  if (!label) return `${formatCount(assetCount)} assets, oldest ${freshness}`;
-  const subject = assetCount === 1 ? label : `${label} and ${formatCount(assetCount - 1)} more`;
-  return `${subject}, ${freshness}${isLastKnown ? ', last known' : ''}`;
+function countBarges({ group, entries }: MapItem): number {
+  const hasVessel =
+    group?.isLastKnown === false && entries.some(entry => entry.asset.type === 'vessel');
+  return entries.length - (hasVessel ? 1 : 0);
+}
+
+function getIdentity(
+  { items }: Cluster,
+  isSearching: boolean,
+): Pick<MarkerAppearance, 'shape' | 'captions'> {
+  const [{ group, facility }] = items;
+  const isSingle = items.length === 1;
+  if (facility && isSingle) return { shape: 'facility', captions: [facility.name] };
+  if (!group || group.isLastKnown) {
+    const facilityCount = items.filter(item => item.facility).length;
+    if (facilityCount > 0) {
+      return { shape: 'facility', captions: [formatQuantity(facilityCount, 'location')] };
+    }
+    const number =
+      group && isSingle && (isSearching || group.entries.length === 1)
+        ? [group.entries[0].asset.number]
+        : [];
+    return { shape: 'lastKnown', captions: [...number, 'last known'] };
+  }
+  const namedGroups =
+    items.length <= MAX_NAMED_VESSEL_COUNT ? items.flatMap(item => item.group ?? []) : [];
+  return {
+    shape: isSingle ? getLabelledAsset(group, isSearching).type : 'vesselCluster',
+    captions: namedGroups.map(each => getAssetLabel(getLabelledAsset(each, isSearching))),
+  };
+}
+
+function describeAppearance(appearance: MarkerAppearance): string {
+  const { shape, captions, bargeCount, freshnessCounts } = appearance;
+  const levels = listFreshnessLevels(appearance).map(level =>
+    shape === 'vesselCluster' ? formatQuantity(freshnessCounts[level], `${level} vessel`) : level,
+  );
+  const minStatedCount = shape === 'barge' || shape === 'lastKnown' ? 2 : 1;
+  return [
+    ...captions,
+    ...(bargeCount >= minStatedCount ? [formatQuantity(bargeCount, 'barge')] : []),
+    ...levels,
+  ].join(', ');
 }
 
 export function buildMarker(
@@ -60,20 +113,31 @@ export function buildMarker(
   staleMinutes: number,
   isSearching = false,
 ): FleetMarker {
-  const { groups, assetCount, isLastKnown } = cluster;
-  const asset = groups.length === 1 ? getLabelledAsset(groups[0], isSearching) : null;
-  const appearance: MarkerAppearance = {
-    shape: asset?.type ?? 'cluster',
-    freshness: getGroupFreshness(cluster, nowMs, staleMinutes),
-    isLastKnown,
-    assetCount,
-    label: asset && asset.number,
-    courseDegrees: asset && getCourseDegrees(groups[0]),
+  const { items, coordinate } = cluster;
+  const freshnessCounts = { fresh: 0, stale: 0, lost: 0 };
+  let bargeCount = 0;
+  for (const item of items) {
+    bargeCount += countBarges(item);
+    if (!item.group) continue;
+    freshnessCounts[getGroupFreshness(item.group, nowMs, staleMinutes)] += item.group.isLastKnown
+      ? item.entries.length
+      : 1;
+  }
+  const group = items.length === 1 ? items[0].group : undefined;
+  const asset = group && getLabelledAsset(group, isSearching);
+  // The course of a report that is hours old says nothing about the present.
+  const courseDegrees = group && freshnessCounts.lost === 0 ? getCourseDegrees(group) : null;
+  const appearance = {
+    ...getIdentity(cluster, isSearching),
+    freshnessCounts,
+    bargeCount,
+    courseDegrees,
   };
   return {
-    id: groups[0].id,
+    id: items[0].id,
     cluster,
-    assetId: asset && (asset.type === 'vessel' || assetCount === 1) ? asset.id : null,
+    coordinate,
+    assetId: asset && (asset.type === 'vessel' || group.entries.length === 1) ? asset.id : null,
     appearance,
     accessibilityLabel: describeAppearance(appearance),
   };

@@ -1,13 +1,9 @@
 import { searchItems } from '@towboard/domain';
 
 import { selectNow } from '../../data/clock/slice';
-import { createAppSelector, createListSelector } from '../../data/createSelector';
-import {
-  type AssetGroup,
-  buildVesselGroups,
-  getGroupFreshness,
-  partitionEntries,
-} from '../../data/fleet/groups';
+import { createAppSelector } from '../../data/createSelector';
+import { selectFacilities, selectFacilityOccupancy } from '../../data/fleet/facilities';
+import { buildVesselGroups, getGroupFreshness, partitionEntries } from '../../data/fleet/groups';
 import {
   type PositionStatus,
   selectEntries,
@@ -17,12 +13,26 @@ import {
   selectVesselPositions,
 } from '../../data/fleet/selectors';
 import type { RootState } from '../../data/types';
-import { createCluster, getVisibleClusters, mergeClusters } from './clusters';
+import {
+  type Cluster,
+  createFacilityCluster,
+  createGroupCluster,
+  getVisibleClusters,
+  mergeClusters,
+} from './clusters';
+import { layOutMarkers } from './markerLayout';
 import { buildMarker } from './markers';
-import type { Viewport } from './viewport';
+import { MAX_NATIVE_MARKER_COUNT, type Viewport } from './viewport';
 
-// Dropped barges are most of the points and rarely change, so they are clustered once for each zoom
-// level. A refresh or a pan only merges the visible vessels with the visible barge clusters.
+// The map has three layers, which never merge: silent vessels, other vessels, and tied-up barges.
+// The last has most of the points and rarely changes, so neither a refresh nor a pan reclusters it.
+
+const MAX_SILENT_MARKER_COUNT = 25;
+const MAX_VESSEL_MARKER_COUNT = 65;
+
+/** Leaves one marker for the "you are here" dot. */
+const MAX_TIED_UP_MARKER_COUNT =
+  MAX_NATIVE_MARKER_COUNT - MAX_SILENT_MARKER_COUNT - MAX_VESSEL_MARKER_COUNT - 1;
 
 export interface MapOptions {
   /** Empty when the user is not searching. */
@@ -35,14 +45,12 @@ function selectStatusFilter(_state: RootState, options: MapOptions): PositionSta
   return options.statusFilter;
 }
 
-function filterGroups(
-  groups: AssetGroup[],
-  statusFilter: PositionStatus | null,
-  nowMs: number,
-  staleMinutes: number,
-): AssetGroup[] {
-  if (!statusFilter) return [...groups];
-  return groups.filter(group => getGroupFreshness(group, nowMs, staleMinutes) === statusFilter);
+function selectZoom(_state: RootState, options: MapOptions): number {
+  return options.viewport.zoom;
+}
+
+function selectIsSearching(_state: RootState, options: MapOptions): boolean {
+  return options.query !== '';
 }
 
 /** Null when the user is not searching. */
@@ -56,44 +64,72 @@ const selectMatchingPartition = createAppSelector(
   (matches, partition, vesselIds) => (matches ? partitionEntries(matches, vesselIds) : partition),
 );
 
-const selectLastKnownGroups = createListSelector(
+/** During a search, matching barges are shown where they lie, and not as part of their facility. */
+const selectTiedUpClusters = createAppSelector(
   [
-    (state, options: MapOptions) => selectMatchingPartition(state, options).lastKnownGroups,
+    selectMatchingPartition,
+    selectFacilityOccupancy,
+    selectFacilities,
+    selectIsSearching,
+    selectStatusFilter,
+    selectZoom,
+  ],
+  (
+    { lastKnownGroups },
+    { bargesByFacility, otherGroups },
+    facilities,
+    isSearching,
+    statusFilter,
+    zoom,
+  ) => {
+    if (isSearching) return mergeClusters(lastKnownGroups.map(createGroupCluster), zoom);
+    if (statusFilter && statusFilter !== 'lastKnown') return [];
+    const facilityClusters = [...facilities.values()]
+      .filter(({ id }) => !statusFilter || bargesByFacility.has(id))
+      .map(facility => createFacilityCluster(facility, bargesByFacility.get(facility.id) ?? []));
+    return mergeClusters(facilityClusters.concat(otherGroups.map(createGroupCluster)), zoom);
+  },
+);
+
+const selectVesselClusters = createAppSelector(
+  [
+    selectMatchingPartition,
+    selectVesselPositions,
     selectStatusFilter,
     selectNow,
     selectStaleMinutes,
+    selectZoom,
   ],
-  filterGroups,
-);
-
-const selectVesselGroups = createListSelector(
-  [
-    createAppSelector([selectMatchingPartition, selectVesselPositions], buildVesselGroups),
-    selectStatusFilter,
-    selectNow,
-    selectStaleMinutes,
-  ],
-  filterGroups,
-);
-
-const selectLastKnownClusters = createAppSelector(
-  [selectLastKnownGroups, (_state, options: MapOptions) => options.viewport.zoom],
-  (groups, zoom) => mergeClusters(groups.map(createCluster), zoom),
-);
-
-const selectVisibleClusters = createAppSelector(
-  [selectVesselGroups, selectLastKnownClusters, (_state, options: MapOptions) => options.viewport],
-  (vesselGroups, lastKnownClusters, viewport) =>
-    getVisibleClusters(lastKnownClusters.concat(vesselGroups.map(createCluster)), viewport),
+  (partition, vesselPositions, statusFilter, nowMs, staleMinutes, zoom) => {
+    const silent: Cluster[] = [];
+    const reporting: Cluster[] = [];
+    for (const group of buildVesselGroups(partition, vesselPositions)) {
+      const freshness = getGroupFreshness(group, nowMs, staleMinutes);
+      if (statusFilter && statusFilter !== freshness) continue;
+      (freshness === 'lost' ? silent : reporting).push(createGroupCluster(group));
+    }
+    return { silent: mergeClusters(silent, zoom), reporting: mergeClusters(reporting, zoom) };
+  },
 );
 
 export const selectMarkers = createAppSelector(
   [
-    selectVisibleClusters,
+    selectVesselClusters,
+    selectTiedUpClusters,
+    (_state, options: MapOptions) => options.viewport,
     selectNow,
     selectStaleMinutes,
-    (_state, options: MapOptions) => options.query !== '',
+    selectIsSearching,
   ],
-  (clusters, nowMs, staleMinutes, isSearching) =>
-    clusters.map(cluster => buildMarker(cluster, nowMs, staleMinutes, isSearching)),
+  ({ silent, reporting }, tiedUp, viewport, nowMs, staleMinutes, isSearching) => {
+    const clusters = [
+      ...getVisibleClusters(silent, viewport, MAX_SILENT_MARKER_COUNT),
+      ...getVisibleClusters(reporting, viewport, MAX_VESSEL_MARKER_COUNT),
+      ...getVisibleClusters(tiedUp, viewport, MAX_TIED_UP_MARKER_COUNT),
+    ];
+    return layOutMarkers(
+      clusters.map(cluster => buildMarker(cluster, nowMs, staleMinutes, isSearching)),
+      viewport.zoom,
+    );
+  },
 );

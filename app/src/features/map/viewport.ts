@@ -1,10 +1,13 @@
 import {
   type Bounds,
+  clampNumber,
   type Coordinate,
   getBounds,
   MILES_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '@towboard/domain';
+
+import { getWorldSizeDp, projectCoordinate, unprojectPoint } from './projection';
 
 export interface Viewport {
   bounds: Bounds;
@@ -13,7 +16,7 @@ export interface Viewport {
 }
 
 export const MAX_NATIVE_MARKER_COUNT = 150;
-export const TILE_SIZE_DP = 256;
+
 const MAX_ZOOM = 20;
 const ZOOM_STEP = 0.5;
 
@@ -23,13 +26,13 @@ export const DEFAULT_BOUNDS: Bounds = { west: -96, south: 28.5, east: -82, north
 /** About three miles: a vessel with the river around it. */
 const DEFAULT_MIN_SPAN_DEGREES = 0.05;
 
-/** Keeps the markers at the edge, and their labels, clear of the map's controls. */
+/** Keeps the markers at the edge, and their captions, inside a map that has no controls. */
 const FRAME_MARGIN_RATIO = 0.33;
 
 export function createViewport(bounds: Bounds, widthDp: number): Viewport {
-  const exactZoom = Math.log2((360 * widthDp) / (TILE_SIZE_DP * (bounds.east - bounds.west)));
+  const exactZoom = Math.log2((360 * widthDp) / (getWorldSizeDp(0) * (bounds.east - bounds.west)));
   const zoom = Math.floor(exactZoom / ZOOM_STEP) * ZOOM_STEP;
-  return { bounds, zoom: Math.min(Math.max(zoom, 0), MAX_ZOOM) };
+  return { bounds, zoom: clampNumber(zoom, 0, MAX_ZOOM) };
 }
 
 export function expandBounds(bounds: Bounds, marginRatio: number, minSpanDegrees = 0): Bounds {
@@ -63,10 +66,37 @@ export function getMountedBounds({ bounds }: Viewport): Bounds {
 
 export function getMilesPerDp({ bounds, zoom }: Viewport): number {
   const lonScale = Math.cos(((bounds.south + bounds.north) / 2) * RADIANS_PER_DEGREE);
-  return (360 * MILES_PER_DEGREE * lonScale) / (TILE_SIZE_DP * 2 ** zoom);
+  return (360 * MILES_PER_DEGREE * lonScale) / getWorldSizeDp(zoom);
 }
 
-/** Bounds that put `coordinate` in the upper part of the map, clear of the quick view. */
-export function frameAboveSheet({ lat, lon }: Coordinate): Bounds {
-  return frameCoordinates([{ lat: lat - DEFAULT_MIN_SPAN_DEGREES / 4, lon }]);
+/** A map's size, and the margins that its controls cover, in dp. */
+export interface MapFrame {
+  width: number;
+  height: number;
+  top: number;
+  bottom: number;
+  side: number;
+}
+
+/** The bounds of the whole map when `coordinates` fill the part of `frame` inside its margins. */
+export function fitCoordinates(
+  coordinates: readonly Coordinate[],
+  frame: MapFrame,
+  minSpanDegrees = DEFAULT_MIN_SPAN_DEGREES,
+): Bounds {
+  const bounds = getBounds(coordinates);
+  if (!bounds) return DEFAULT_BOUNDS;
+  const { west, south, east, north } = expandBounds(bounds, 0, minSpanDegrees);
+  const topLeft = projectCoordinate({ lat: north, lon: west }, 0);
+  const bottomRight = projectCoordinate({ lat: south, lon: east }, 0);
+  const freeHeight = Math.max(frame.height - frame.top - frame.bottom, frame.height / 8);
+  const scale = Math.max(
+    (bottomRight.x - topLeft.x) / (frame.width - 2 * frame.side),
+    (bottomRight.y - topLeft.y) / freeHeight,
+  );
+  const x = (topLeft.x + bottomRight.x - frame.width * scale) / 2;
+  const y = (topLeft.y + bottomRight.y - freeHeight * scale) / 2 - frame.top * scale;
+  const northWest = unprojectPoint({ x, y }, 0);
+  const southEast = unprojectPoint({ x: x + frame.width * scale, y: y + frame.height * scale }, 0);
+  return { west: northWest.lon, south: southEast.lat, east: southEast.lon, north: northWest.lat };
 }

@@ -17,7 +17,7 @@ import { allocateStatedTime } from './statedTimes';
 import type { MoveDetails } from './types';
 
 function getAssetReference(state: RootState, id: string): AssetReference {
-  return selectAssets(state).get(id) ?? { id, number: 'a deleted asset' };
+  return selectAssets(state).get(id) ?? { id, type: 'vessel', number: 'a deleted asset' };
 }
 
 function buildVoidDrafts(state: RootState, moves: readonly Move[]): ChangeDraft[] {

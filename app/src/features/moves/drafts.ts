@@ -1,11 +1,18 @@
 import { v7 as generateUuid } from 'uuid';
 
-import type { Asset, Coordinate, Move, MoveChange, Timestamp } from '@towboard/domain';
+import {
+  type Asset,
+  type Coordinate,
+  getAssetLabel,
+  type Move,
+  type MoveChange,
+  type Timestamp,
+} from '@towboard/domain';
 
 import type { ChangeDraft } from '../../data/queue/types';
 import type { MoveDetails } from './types';
 
-export type AssetReference = Pick<Asset, 'id' | 'number'>;
+export type AssetReference = Pick<Asset, 'id' | 'type' | 'number' | 'name'>;
 type MoveDraft = Extract<ChangeDraft, { entity: MoveChange['entity'] }>;
 
 export function buildAssignmentDraft(
@@ -22,7 +29,7 @@ export function buildAssignmentDraft(
       vessel_id: vessel.id,
       occurred_at: occurredAt,
     },
-    description: `Assign ${barge.number} to ${vessel.number}`,
+    description: `Assign ${barge.number} to ${getAssetLabel(vessel)}`,
   };
 }
 
@@ -41,7 +48,7 @@ export function buildReleaseDraft(
       lat: place?.lat,
       lon: place?.lon,
     },
-    description: `Drop ${barge.number} from ${vessel.number}`,
+    description: `Drop ${barge.number} from ${getAssetLabel(vessel)}`,
   };
 }
 

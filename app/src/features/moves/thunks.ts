@@ -1,4 +1,10 @@
-import { type Asset, type Coordinate, formatCount, type Timestamp } from '@towboard/domain';
+import {
+  type Asset,
+  type Coordinate,
+  formatCount,
+  getAssetLabel,
+  type Timestamp,
+} from '@towboard/domain';
 
 import type { FleetEntry } from '../../data/fleet/entries';
 import { listQueuedMoves } from '../../data/fleet/queuedMoves';
@@ -33,7 +39,7 @@ export function assignBarges(
 ): AppThunk<Promise<void>> {
   return recordMoves(
     barges.map(barge => buildAssignmentDraft(barge.asset, vessel, occurredAt)),
-    `Added ${nameBarges(barges)} to ${vessel.number}`,
+    `Added ${nameBarges(barges)} to ${getAssetLabel(vessel)}`,
   );
 }
 
@@ -45,7 +51,9 @@ export function dropBarges(
   return (dispatch, getState) => {
     const allocatedDetails = allocateStatedTime(getState(), details);
     const drafts = barges.map(barge => buildReleaseDraft(barge.asset, vessel, allocatedDetails));
-    return dispatch(recordMoves(drafts, `Dropped ${nameBarges(barges)} from ${vessel.number}`));
+    return dispatch(
+      recordMoves(drafts, `Dropped ${nameBarges(barges)} from ${getAssetLabel(vessel)}`),
+    );
   };
 }
 

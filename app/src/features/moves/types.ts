@@ -1,5 +1,7 @@
 import type { Asset, Coordinate, Timestamp } from '@towboard/domain';
 
+import type { FleetEntry } from '../../data/fleet/entries';
+
 /** What the user chose in When and Where. */
 export interface MoveDetails {
   /** Undefined means now. */
@@ -20,4 +22,6 @@ export interface MoveAction {
   vessel?: Asset;
   /** Set when the action is for this barge alone, so that the picker is skipped. */
   barge?: Asset;
+  /** The picker lists these first. */
+  suggestedBarges?: readonly FleetEntry[];
 }

@@ -1,6 +1,7 @@
 import {
   type Asset,
   formatCount,
+  getAssetLabel,
   groupByKey,
   REPORT_WINDOW_MS,
   type Timestamp,
@@ -34,8 +35,8 @@ function listTowWarnings(
     ({ towingVessel }) => towingVessel && towingVessel.id !== expectedVesselId,
   );
   return Array.from(
-    groupByKey(towedBarges, barge => barge.towingVessel?.number),
-    ([vesselNumber, tow]) => `${describeBarges(tow)} with ${vesselNumber}.`,
+    groupByKey(towedBarges, barge => barge.towingVessel && getAssetLabel(barge.towingVessel)),
+    ([vesselLabel, tow]) => `${describeBarges(tow)} with ${vesselLabel}.`,
   );
 }
 
@@ -55,7 +56,7 @@ function listDistanceWarnings(
   bargesByDistance.delete(null);
   return Array.from(
     bargesByDistance,
-    ([distance, group]) => `${describeBarges(group)} ${distance} from ${vessel.number}.`,
+    ([distance, group]) => `${describeBarges(group)} ${distance} from ${getAssetLabel(vessel)}.`,
   );
 }
 
@@ -85,9 +86,9 @@ export function selectOldReportNote(
   const nowMs = selectNow(state);
   const position = selectPosition(state, vessel.id);
   if (!position) {
-    return `This phone has no report from ${vessel.number}. Tap Where to say where it is.`;
+    return `This phone has no report from ${getAssetLabel(vessel)}. Tap Where to say where it is.`;
   }
   const dropMs = occurredAt ? Date.parse(occurredAt) : nowMs;
   if (dropMs - Date.parse(position.reported_at) <= REPORT_WINDOW_MS) return undefined;
-  return `The last report from ${vessel.number} on this phone was ${formatAge(position.reported_at, nowMs)}, so the place may be approximate.`;
+  return `The last report from ${getAssetLabel(vessel)} on this phone was ${formatAge(position.reported_at, nowMs)}, so the place may be approximate.`;
 }

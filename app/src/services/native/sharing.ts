@@ -3,7 +3,7 @@ import { Dirs, FileSystem } from 'react-native-file-access';
 import Clipboard from '@react-native-clipboard/clipboard';
 
 import type { Sharing } from '../types';
-import { shareCsvUrl } from './shareCsvUrl';
+import { shareFileUrl } from './shareFileUrl';
 
 /** Characters that would change the meaning of a path or of a file URL. */
 const UNSAFE_FILE_NAME_PATTERN = /[^\w.-]+/g;
@@ -13,11 +13,11 @@ export const sharing: Sharing = {
     await Share.share({ message: text });
   },
 
-  async shareCsvFile(fileName, content) {
+  async shareFile(fileName, content, mimeType) {
     // The file is not deleted here: on Android the receiving app reads it after the sheet closes.
     const path = `${Dirs.CacheDir}/${fileName.replace(UNSAFE_FILE_NAME_PATTERN, '-')}`;
     await FileSystem.writeFile(path, content, 'utf8');
-    await shareCsvUrl(`file://${path}`);
+    await shareFileUrl(`file://${path}`, mimeType);
   },
 
   copyText: text => Clipboard.setString(text),

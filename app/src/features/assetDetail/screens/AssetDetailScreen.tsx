@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 
+import { getAssetLabel } from '@towboard/domain';
+
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { ListBlock, ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
-import { PagedListGroup } from '../../../components/PagedListGroup';
-import { HEADER_MAX_FONT_SCALE, StackHeader } from '../../../components/ScreenHeader';
+import { StackHeader } from '../../../components/ScreenHeader';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import type { FleetEntry } from '../../../data/fleet/entries';
 import { selectEntriesById, selectTow } from '../../../data/fleet/selectors';
-import { capitalizeText } from '../../../formatting';
 import { usePermission } from '../../../hooks/usePermission';
 import { useAppSelector } from '../../../hooks/useStore';
-import { useAppNavigation, useOpenAsset } from '../../../navigation/hooks';
+import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
-import { AssetRow } from '../../fleet/components/AssetRow';
 import { AssetSummary } from '../../fleet/components/AssetSummary';
 import { DeletedAssetMessage } from '../../fleet/components/DeletedAssetMessage';
 import { PositionRows } from '../../fleet/components/PositionRows';
@@ -22,22 +21,25 @@ import { useAssetStatus } from '../../fleet/hooks/useAssetStatus';
 import { TrackMap } from '../../map/components/TrackMap';
 import { BargeTowGroup } from '../../moves/components/BargeTowGroup';
 import { VesselTowGroup } from '../../moves/components/VesselTowGroup';
+import { ShareButton } from '../../sharing/ShareButton';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { DeleteAssetGroup } from '../components/DeleteAssetGroup';
+import { FacilityGroup } from '../components/FacilityGroup';
 import { NearbyGroup } from '../components/NearbyGroup';
+import { TowGrid } from '../components/TowGrid';
 
 function AssetDetails({ entry }: { entry: FleetEntry }): ReactElement {
   const { asset } = entry;
-  const openAsset = useOpenAsset();
   const canDelete = usePermission('deleteAssets');
-  const tow = useAppSelector(state => selectTow(state, asset.id));
   const { position, isLastKnown = false } = useAssetStatus(entry);
   const TowGroup = asset.type === 'vessel' ? VesselTowGroup : BargeTowGroup;
 
   return (
     <>
       <AssetSummary entry={entry} />
+      <FacilityGroup entry={entry} />
       <TowGroup entry={entry} />
+      <TowGrid vesselId={asset.id} />
       <ListGroup header={position ? 'Position and 24-hour track' : 'Position'}>
         {position && <TrackMap entry={entry} location={{ position, isLastKnown }} />}
         <PositionRows entry={entry} />
@@ -57,11 +59,7 @@ function AssetDetails({ entry }: { entry: FleetEntry }): ReactElement {
           </ListBlock>
         </ListGroup>
       )}
-      <PagedListGroup
-        header="Barges in this tow"
-        items={tow}
-        renderItem={barge => <AssetRow key={barge.asset.id} entry={barge} onPress={openAsset} />}
-      />
+
       {position && <NearbyGroup entry={entry} origin={position} />}
       {canDelete && <DeleteAssetGroup asset={asset} />}
     </>
@@ -74,13 +72,15 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>): ReactE
   const canEdit = usePermission('editAssets');
   const entry = useAppSelector(state => selectEntriesById(state).get(assetId));
 
+  const tow = useAppSelector(state => selectTow(state, assetId));
+
   const header = (
-    <StackHeader title={capitalizeText(entry?.asset.type ?? 'asset')}>
+    <StackHeader title={entry ? getAssetLabel(entry.asset) : 'Asset'}>
+      {entry && <ShareButton title={getAssetLabel(entry.asset)} entries={[entry, ...tow]} />}
       {entry && canEdit && (
-        <Button
+        <IconButton
+          icon="pencil"
           label="Edit"
-          variant="plain"
-          maxFontScale={HEADER_MAX_FONT_SCALE}
           onPress={() => navigation.navigate('AssetForm', { assetId })}
         />
       )}

@@ -2,21 +2,15 @@ import type { ReactElement } from 'react';
 import { FlatList, type RefreshControlProps, StyleSheet } from 'react-native';
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 
-import type { Asset, Coordinate } from '@towboard/domain';
-
 import { ListSeparator } from '../../../components/ListGroup';
-import type { RowSelection } from '../../../components/ListRow';
 import type { FleetEntry } from '../../../data/fleet/entries';
 import { usePalette } from '../../../hooks/usePalette';
 import { CORNER_RADIUS } from '../../../theme';
-import { AssetRow } from './AssetRow';
+import { AssetRow, type AssetRowOptions } from './AssetRow';
 
-interface Props {
+interface Props extends AssetRowOptions {
   entries: readonly FleetEntry[];
-  onPress: (asset: Asset) => void;
-  origin?: Coordinate;
   selectedIds?: ReadonlySet<string>;
-  selectionRole?: RowSelection['role'];
   /** The list returns to its top when this changes. */
   scrollKey?: string;
   header?: ReactElement;
@@ -28,15 +22,13 @@ interface Props {
 /** A virtualized group of asset rows. */
 export function AssetList({
   entries,
-  onPress,
-  origin,
   selectedIds,
-  selectionRole,
   scrollKey,
   header,
   emptyState,
   refreshControl,
   isInSheet,
+  ...rowOptions
 }: Props): ReactElement {
   const palette = usePalette();
   const listProps = {
@@ -44,13 +36,7 @@ export function AssetList({
     data: entries,
     keyExtractor: (entry: FleetEntry): string => entry.asset.id,
     renderItem: ({ item }: { item: FleetEntry }): ReactElement => (
-      <AssetRow
-        entry={item}
-        origin={origin}
-        isSelected={selectedIds?.has(item.asset.id)}
-        selectionRole={selectionRole}
-        onPress={onPress}
-      />
+      <AssetRow entry={item} isSelected={selectedIds?.has(item.asset.id)} {...rowOptions} />
     ),
     ItemSeparatorComponent: ListSeparator,
     ListHeaderComponent: header,

@@ -1,35 +1,31 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import type { Asset, Coordinate } from '@towboard/domain';
+import { type Asset, type Coordinate, getAssetLabel } from '@towboard/domain';
 
-import { AppText } from '../../../components/AppText';
 import { ListRow, type RowSelection } from '../../../components/ListRow';
 import { StatusLabel } from '../../../components/StatusLabel';
 import type { FleetEntry } from '../../../data/fleet/entries';
 import { measureMiles } from '../../../data/fleet/places';
 import { selectTow } from '../../../data/fleet/selectors';
 import { formatMiles, formatQuantity, joinDetails } from '../../../formatting';
-import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useAppSelector } from '../../../hooks/useStore';
-import { ASSET_TILES, STATUS_STYLES, UNSENT_STYLE } from '../appearance';
+import { ASSET_TILES, UNSENT_STYLE } from '../appearance';
 import { useAssetStatus } from '../hooks/useAssetStatus';
+import { FreshnessLabel } from './FreshnessLabel';
 
-interface Props {
-  entry: FleetEntry;
+export interface AssetRowOptions {
   onPress: (asset: Asset) => void;
   /** Shows the distance from here. */
   origin?: Coordinate;
-  /** Makes the row selectable. */
-  isSelected?: boolean;
   selectionRole?: RowSelection['role'];
+  /** Set when all rows of the list are in one tow or at one facility, which they then omit. */
+  hasSharedPlace?: boolean;
 }
 
-function describeTow({ asset, towingVessel }: FleetEntry, towSize: number): string {
-  if (asset.type === 'vessel') {
-    return towSize > 0 ? `${formatQuantity(towSize, 'barge')} in tow` : 'No tow';
-  }
-  return towingVessel ? `With ${towingVessel.number}` : 'Not in a tow';
+interface Props extends AssetRowOptions {
+  entry: FleetEntry;
+  /** Makes the row selectable. */
+  isSelected?: boolean;
 }
 
 export const AssetRow = memo(function AssetRow({
@@ -38,48 +34,50 @@ export const AssetRow = memo(function AssetRow({
   origin,
   isSelected,
   selectionRole = 'checkbox',
+  hasSharedPlace,
 }: Props): ReactElement {
-  const { asset } = entry;
+  const { asset, towingVessel } = entry;
   const { status, position, isLastKnown, age, locationText, hasUnsentChanges } =
     useAssetStatus(entry);
   const distance = useAppSelector(
     state => origin && position && formatMiles(measureMiles(state, origin, position)),
   );
   const towSize = useAppSelector(state => selectTow(state, asset.id).length);
-  const hasLargeText = useHasLargeText();
-  const isSelectable = isSelected !== undefined;
-  const isDropped = isLastKnown && !entry.towingVessel;
+  const label = getAssetLabel(asset);
+  const bargeName = asset.type === 'barge' && asset.name;
+  const approximation = position?.is_approximate && 'approximate';
+  const rowProps = {
+    label,
+    labelVariant: label === asset.number ? ('number' as const) : ('strong' as const),
+    status: hasUnsentChanges && <StatusLabel {...UNSENT_STYLE} />,
+    selection:
+      isSelected === undefined ? undefined : { role: selectionRole, isChecked: isSelected },
+    onPress: (): void => onPress(asset),
+  };
 
+  if (hasSharedPlace) {
+    return (
+      <ListRow
+        {...rowProps}
+        detail={joinDetails([bargeName, approximation])}
+        value={towingVessel ? undefined : age}
+      />
+    );
+  }
   return (
     <ListRow
-      label={asset.number}
-      labelVariant="number"
+      {...rowProps}
+      tile={rowProps.selection ? undefined : ASSET_TILES[asset.type]}
       detail={joinDetails([
         locationText,
-        distance,
-        asset.name,
-        !isDropped && describeTow(entry, towSize),
-        isLastKnown && (position?.is_approximate ? 'Last known, approximate' : 'Last known'),
+        approximation,
+        isLastKnown && `last known · ${age}`,
+        distance && `${distance} away`,
+        towSize > 0 && formatQuantity(towSize, 'barge'),
+        towingVessel && `With ${getAssetLabel(towingVessel)}`,
+        bargeName,
       ])}
-      status={hasUnsentChanges && <StatusLabel {...UNSENT_STYLE} />}
-      tile={isSelectable ? undefined : ASSET_TILES[asset.type]}
-      selection={isSelectable ? { role: selectionRole, isChecked: isSelected } : undefined}
-      accessory={
-        <View style={hasLargeText ? styles.inlineStatus : styles.status}>
-          <StatusLabel {...STATUS_STYLES[status]} />
-          {age !== undefined && (
-            <AppText variant="small" color="secondaryText">
-              {age}
-            </AppText>
-          )}
-        </View>
-      }
-      onPress={() => onPress(asset)}
+      accessory={!isLastKnown && <FreshnessLabel status={status} age={age} />}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  inlineStatus: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  status: { alignItems: 'flex-end', gap: 3 },
 });

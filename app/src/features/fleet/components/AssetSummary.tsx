@@ -1,13 +1,18 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { type Asset, deriveVesselNumber } from '@towboard/domain';
+
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { StatusLabel } from '../../../components/StatusLabel';
 import type { FleetEntry } from '../../../data/fleet/entries';
+import { selectBargeFacility } from '../../../data/fleet/facilities';
+import { selectRiverMile } from '../../../data/fleet/places';
 import { capitalizeText, joinDetails } from '../../../formatting';
 import { useServices } from '../../../hooks/useServices';
+import { useAppSelector } from '../../../hooks/useStore';
 import { ASSET_TILES, STATUS_STYLES, UNSENT_STYLE } from '../appearance';
 import { useAssetStatus } from '../hooks/useAssetStatus';
 
@@ -37,24 +42,31 @@ function CopyNumberButton({ number }: { number: string }): ReactElement {
   );
 }
 
-/** The heading of the quick view and of Asset Detail. */
+/** What the title does not already say: a barge's name, or a vessel's number unless it repeats the name. */
+function getSecondaryName({ type, name, number }: Asset): string | null | undefined {
+  if (type === 'barge') return name;
+  return name && deriveVesselNumber(name) !== number ? number : null;
+}
+
+/** Follows the title of the quick view and of Asset Detail. */
 export function AssetSummary({ entry }: { entry: FleetEntry }): ReactElement {
   const { asset } = entry;
-  const { status, age, isLastKnown, hasUnsentChanges } = useAssetStatus(entry);
+  const { status, age, position, locationText, hasUnsentChanges } = useAssetStatus(entry);
+  const hasNamedPlace = useAppSelector(state =>
+    Boolean(position && (selectBargeFacility(state, entry) ?? selectRiverMile(state, position))),
+  );
   const statusStyle = STATUS_STYLES[status];
   return (
     <View style={styles.summary}>
       <IconTile tile={ASSET_TILES[asset.type]} size={48} />
       <View style={styles.text}>
-        <AppText variant="largeNumber" role="heading" maxFontSizeMultiplier={1.4}>
-          {asset.number}
-        </AppText>
+        {hasNamedPlace && <AppText variant="strong">{locationText}</AppText>}
         <AppText color="secondaryText">
-          {joinDetails([capitalizeText(asset.type), asset.name])}
+          {joinDetails([capitalizeText(asset.type), getSecondaryName(asset)])}
         </AppText>
         <StatusLabel
           {...statusStyle}
-          label={joinDetails([statusStyle.label, age, isLastKnown && 'last known'])}
+          label={joinDetails([statusStyle.label, age, position?.is_approximate && 'approximate'])}
         />
         {hasUnsentChanges && <StatusLabel {...UNSENT_STYLE} />}
       </View>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import type { Asset } from '@towboard/domain';
+import { type Asset, getAssetLabel } from '@towboard/domain';
 
 import { ListRow } from '../../../components/ListRow';
 import { selectNow } from '../../../data/clock/slice';
 import { selectAssets, selectAssignments } from '../../../data/fleet/selectors';
 import { selectMemberName } from '../../../data/session/selectors';
-import { capitalizeText, formatTime, joinDetails } from '../../../formatting';
+import { capitalizeText, formatTime } from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
 import { ASSET_TILES, MOVE_TILES } from '../appearance';
 
@@ -28,14 +28,11 @@ export function BargeTowRow({ bargeId, onVesselPress }: Props): ReactElement {
   if (!assignment) return <ListRow tile={MOVE_TILES.release} label="Not in a tow" />;
 
   const link = vessel && { hasChevron: true, onPress: (): void => onVesselPress(vessel) };
-  const vesselNumber = vessel?.number ?? 'a deleted vessel';
+  const vesselLabel = vessel ? getAssetLabel(vessel) : 'a deleted vessel';
   if (!assignment.released_at) {
-    const detail = joinDetails([
-      vessel?.name,
-      `Since ${formatTime(assignment.assigned_at, nowMs)}`,
-    ]);
+    const detail = `Since ${formatTime(assignment.assigned_at, nowMs)}`;
     return (
-      <ListRow tile={ASSET_TILES.vessel} label={`With ${vesselNumber}`} detail={detail} {...link} />
+      <ListRow tile={ASSET_TILES.vessel} label={`With ${vesselLabel}`} detail={detail} {...link} />
     );
   }
 
@@ -44,7 +41,7 @@ export function BargeTowRow({ bargeId, onVesselPress }: Props): ReactElement {
   return (
     <ListRow
       tile={MOVE_TILES.release}
-      label={`Dropped from ${vesselNumber}`}
+      label={`Dropped from ${vesselLabel}`}
       detail={detail}
       {...link}
     />

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { MINUTE_MS, type Position, REPORT_WINDOW_MS } from '@towboard/domain';
+import { getAssetLabel, MINUTE_MS, type Position, REPORT_WINDOW_MS } from '@towboard/domain';
 
 import { ListSeparator } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { selectNow } from '../../../data/clock/slice';
 import type { FleetEntry } from '../../../data/fleet/entries';
-import { selectRiverMile } from '../../../data/fleet/places';
 import { selectMemberName } from '../../../data/session/selectors';
 import { formatCoordinate, formatMph, formatTime, joinDetails } from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -18,7 +17,7 @@ function explainApproximation({ reported_at: reportedAt }: Position, nowMs: numb
 
 function explainMissingPosition({ asset, towingVessel }: FleetEntry): string {
   if (asset.type === 'vessel') return `No AIS report has arrived for MMSI ${asset.mmsi}.`;
-  if (towingVessel) return `${towingVessel.number} hasn’t reported a position.`;
+  if (towingVessel) return `${getAssetLabel(towingVessel)} hasn’t reported a position.`;
   return 'Set its location, or assign it to a vessel.';
 }
 
@@ -39,10 +38,7 @@ function describeDirection({
 
 export function PositionRows({ entry }: { entry: FleetEntry }): ReactElement {
   const nowMs = useAppSelector(selectNow);
-  const { position, isLastKnown, locationText = '' } = useAssetStatus(entry);
-  const isOnRiver = useAppSelector(
-    state => position !== undefined && selectRiverMile(state, position) !== null,
-  );
+  const { position, isLastKnown } = useAssetStatus(entry);
   const reporterName = useAppSelector(
     state => position?.reported_by && selectMemberName(state, position.reported_by),
   );
@@ -57,16 +53,6 @@ export function PositionRows({ entry }: { entry: FleetEntry }): ReactElement {
   }
   return (
     <>
-      {isOnRiver && (
-        <>
-          <ListRow
-            tile={{ icon: 'waves', tint: 'teal' }}
-            label={locationText}
-            labelVariant="strong"
-          />
-          <ListSeparator />
-        </>
-      )}
       <ListRow
         tile={{ icon: 'map-marker', tint: 'blue' }}
         label={formatCoordinate(position)}

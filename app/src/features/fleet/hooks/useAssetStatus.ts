@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import type { Position } from '@towboard/domain';
 
 import { selectNow } from '../../../data/clock/slice';
-import { type FleetEntry, getEntryLocation } from '../../../data/fleet/entries';
+import { type FleetEntry, getEntryLocation, getStayStart } from '../../../data/fleet/entries';
 import { describeLocation } from '../../../data/fleet/places';
 import {
   type PositionStatus,
@@ -11,7 +11,7 @@ import {
   selectVesselPositions,
 } from '../../../data/fleet/selectors';
 import { selectUnsentSubjectKeys } from '../../../data/queue/selectors';
-import { formatAge } from '../../../formatting';
+import { formatAge, formatStay } from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
 
 interface AssetStatus {
@@ -19,6 +19,7 @@ interface AssetStatus {
   hasUnsentChanges: boolean;
   position?: Position;
   isLastKnown?: boolean;
+  /** The age of the report, or for a last known position the length of the stay. */
   age?: string;
   /** See `describeLocation`. */
   locationText?: string;
@@ -30,14 +31,16 @@ export function useAssetStatus(entry: FleetEntry): AssetStatus {
     const hasUnsentChanges = selectUnsentSubjectKeys(state).has(entry.asset.id);
     const location = getEntryLocation(entry, selectVesselPositions(state));
     if (!location) return { status: 'unknown', hasUnsentChanges };
-    const { reported_at: reportedAt } = location.position;
-    const status = selectFreshness(state, location.position);
+    const { position, isLastKnown } = location;
+    const nowMs = selectNow(state);
     return {
       ...location,
-      status,
+      status: isLastKnown ? 'lastKnown' : selectFreshness(state, position),
       hasUnsentChanges,
-      locationText: describeLocation(state, location),
-      age: formatAge(reportedAt, selectNow(state)),
+      locationText: describeLocation(state, entry),
+      age: isLastKnown
+        ? formatStay(getStayStart(position), nowMs)
+        : formatAge(position.reported_at, nowMs),
     };
   }, shallowEqual);
 }

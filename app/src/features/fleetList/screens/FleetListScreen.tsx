@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl } from 'react-native';
 
 import { searchItems } from '@towboard/domain';
 
@@ -15,7 +15,6 @@ import { useSearchText } from '../../../hooks/useSearchText';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTask } from '../../../hooks/useTask';
 import { useAppNavigation, useOpenAsset } from '../../../navigation/hooks';
-import { PAGE_MARGIN } from '../../../theme';
 import { exportFleet } from '../../csv/thunks';
 import { AssetList } from '../../fleet/components/AssetList';
 import { EmptyFleetMessage } from '../../fleet/components/EmptyFleetMessage';
@@ -54,11 +53,11 @@ export function FleetListScreen(): ReactElement {
           onPress={() => setIsPlacing(true)}
         />
       )}
-      {hasAssets && !isFleetPartial && (
+      {entries.length > 0 && !isFleetPartial && (
         <IconButton
           icon="export-variant"
           label="Export CSV"
-          onPress={() => exportTask.runTask(() => dispatch(exportFleet()))}
+          onPress={() => exportTask.runTask(() => dispatch(exportFleet(entries)))}
         />
       )}
       {canEdit && (
@@ -80,31 +79,26 @@ export function FleetListScreen(): ReactElement {
 
   return (
     <ScreenLayout header={header} hasOwnList>
-      <View style={styles.content}>
-        <ErrorText message={exportTask.errorMessage} />
-        <SyncBanner />
-        {hasAssets && (
-          <SearchField label="Search the fleet" search={search} onSubmit={openFirstMatch} />
-        )}
-        {hasAssets && <SortBar order={order} onChange={setOrder} />}
-        <AssetList
-          scrollKey={[order.field, order.isReversed, search.query].join()}
-          entries={entries}
-          onPress={openAsset}
-          emptyState={hasAssets ? <NoMatchMessage query={search.query} /> : <EmptyFleetMessage />}
-          refreshControl={
-            <RefreshControl
-              refreshing={refreshTask.isRunning}
-              onRefresh={() => refreshTask.runTask(() => dispatch(runManualSync()))}
-            />
-          }
-        />
-      </View>
+      <ErrorText message={exportTask.errorMessage} />
+      <SyncBanner />
+      {hasAssets && (
+        <SearchField label="Search the fleet" search={search} onSubmit={openFirstMatch} />
+      )}
+      {hasAssets && <SortBar order={order} onChange={setOrder} />}
+      <AssetList
+        scrollKey={[order.field, order.isReversed, search.query].join()}
+        entries={entries}
+        onPress={openAsset}
+        emptyState={hasAssets ? <NoMatchMessage query={search.query} /> : <EmptyFleetMessage />}
+        refreshControl={
+          <RefreshControl
+            refreshing={refreshTask.isRunning}
+            onRefresh={() => refreshTask.runTask(() => dispatch(runManualSync()))}
+          />
+        }
+      />
+
       {isPlacing && <MoveSheet action={{ kind: 'place' }} onClose={() => setIsPlacing(false)} />}
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1, gap: 8, paddingHorizontal: PAGE_MARGIN, paddingBottom: 8 },
-});

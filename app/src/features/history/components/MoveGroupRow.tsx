@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { getAssetLabel } from '@towboard/domain';
+
 import { ListRow } from '../../../components/ListRow';
 import { StatusLabel, type StatusStyle } from '../../../components/StatusLabel';
 import { selectNow } from '../../../data/clock/slice';
@@ -43,9 +45,10 @@ function selectRowText(
   ]);
   if (!move.vessel_id) return { label: 'Location set', detail: facts };
   if (move.barge_id === assetId) {
-    const vesselNumber = assets.get(move.vessel_id)?.number ?? 'a deleted vessel';
+    const vessel = assets.get(move.vessel_id);
+    const vesselLabel = vessel ? getAssetLabel(vessel) : 'a deleted vessel';
     return {
-      label: `${move.type === 'release' ? 'Dropped from' : 'Picked up by'} ${vesselNumber}`,
+      label: `${move.type === 'release' ? 'Dropped from' : 'Picked up by'} ${vesselLabel}`,
       detail: facts,
     };
   }

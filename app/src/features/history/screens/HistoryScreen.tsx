@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { getAssetLabel } from '@towboard/domain';
+
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/ErrorText';
@@ -23,7 +25,7 @@ function isCorrectable([move]: MoveGroup): boolean {
 
 export function HistoryScreen({ route }: ScreenProps<'History'>): ReactElement {
   const { assetId } = route.params;
-  const number = useAppSelector(state => selectAssets(state).get(assetId)?.number);
+  const asset = useAppSelector(state => selectAssets(state).get(assetId));
   const { groups, isOffline, isLoading, hasOlderMoves, errorMessage, loadMore } =
     useMoveHistory(assetId);
   const [openMoveId, setOpenMoveId] = useState<string | null>(null);
@@ -31,7 +33,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>): ReactElement {
     .filter(isCorrectable)
     .find(group => group.some(move => move.id === openMoveId));
 
-  if (!number) {
+  if (!asset) {
     return (
       <ScreenLayout header={<StackHeader title="History" />}>
         <DeletedAssetMessage assetId={assetId} />
@@ -39,7 +41,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>): ReactElement {
     );
   }
   return (
-    <ScreenLayout header={<StackHeader title={`History of ${number}`} />}>
+    <ScreenLayout header={<StackHeader title={`History of ${getAssetLabel(asset)}`} />}>
       <SyncBanner />
       {isOffline && (
         <AppText color="secondaryText">

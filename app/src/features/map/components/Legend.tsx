@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { formatCount, FRESHNESS_LEVELS } from '@towboard/domain';
+import { formatCount } from '@towboard/domain';
 
 import { AppText } from '../../../components/AppText';
 import { FloatingCard } from '../../../components/FloatingCard';
 import { Icon } from '../../../components/Icon';
-import { type PositionStatus, selectStatusCounts } from '../../../data/fleet/selectors';
+import {
+  POSITION_STATUSES,
+  type PositionStatus,
+  selectStatusCounts,
+} from '../../../data/fleet/selectors';
 import { usePalette } from '../../../hooks/usePalette';
 import { useAppSelector } from '../../../hooks/useStore';
 import { STATUS_STYLES } from '../../fleet/appearance';
 
-const STATUSES: PositionStatus[] = [...FRESHNESS_LEVELS, 'unknown'];
-
-/** Four columns have to fit in 360 dp. */
+/** Five columns have to fit in 360 dp. */
 const MAX_FONT_SCALE = 1.15;
 
 interface Props {
@@ -27,10 +29,10 @@ export function Legend({ filter, onFilterChange }: Props): ReactElement {
   const counts = useAppSelector(selectStatusCounts);
   return (
     <FloatingCard style={styles.legend}>
-      {STATUSES.map(status => {
-        const { label, icon } = STATUS_STYLES[status];
+      {POSITION_STATUSES.map(status => {
+        const { label, icon, color: statusColor } = STATUS_STYLES[status];
         const isSelected = status === filter;
-        const color = isSelected ? 'onFill' : status;
+        const color = isSelected ? 'onFill' : statusColor;
         return (
           <Pressable
             key={status}
@@ -40,7 +42,7 @@ export function Legend({ filter, onFilterChange }: Props): ReactElement {
             onPress={() => onFilterChange(isSelected ? null : status)}
             style={({ pressed }) => [
               styles.item,
-              isSelected && { backgroundColor: palette[status] },
+              isSelected && { backgroundColor: palette[statusColor] },
               pressed && styles.pressed,
             ]}
           >

@@ -1,95 +1,67 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { formatCount } from '@towboard/domain';
-
 import { Icon } from '../../../components/Icon';
 import { usePalette } from '../../../hooks/usePalette';
 import { FONTS } from '../../../theme';
-import { STATUS_STYLES } from '../../fleet/appearance';
-import type { MarkerAppearance } from '../markers';
+import { isTiedUpMarker, listFreshnessLevels, type MarkerAppearance } from '../markers';
+import { CAPTION_LINE_HEIGHT, getCaptionOffset, getMarkerSize, SYMBOL_SIZE } from '../markerSizes';
+import { TiedUpBody, VesselBody } from './MarkerBodies';
 
-const BODY_SIZE = 28;
-/** The body with the ring in which the course arrow turns. */
-const SYMBOL_SIZE = 52;
 const BADGE_OFFSET = 7;
-const CAPTION_LINE_HEIGHT = 13;
-const CHARACTER_WIDTH = 7;
-const LAST_KNOWN_CAPTION = 'last known';
-
-function getCaptions({ label, isLastKnown }: MarkerAppearance): string[] {
-  if (label === null) return [];
-  return isLastKnown ? [label, LAST_KNOWN_CAPTION] : [label];
-}
-
-/** The space under the symbol is repeated above it, so that the view's centre is the position. */
-export function getMarkerSize(appearance: MarkerAppearance): { width: number; height: number } {
-  const captions = getCaptions(appearance);
-  const countWidth = SYMBOL_SIZE + formatCount(appearance.assetCount).length * CHARACTER_WIDTH;
-  return {
-    width: Math.max(countWidth, ...captions.map(caption => caption.length * CHARACTER_WIDTH + 10)),
-    height: SYMBOL_SIZE + 2 * captions.length * CAPTION_LINE_HEIGHT,
-  };
-}
 
 export function MarkerView({ appearance }: { appearance: MarkerAppearance }): ReactElement {
-  const { shape, freshness, isLastKnown, assetCount, courseDegrees } = appearance;
+  const { shape, bargeCount, captions, courseDegrees } = appearance;
   const palette = usePalette();
   const size = getMarkerSize(appearance);
-  const captions = getCaptions(appearance);
-  // The count goes on the side that the course arrow does not point to.
+  const isTiedUp = isTiedUpMarker(appearance);
+  const hasBadge = (shape === 'vessel' && bargeCount > 0) || (shape === 'barge' && bargeCount > 1);
+  // The badge goes on the side that the course arrow does not point to.
   const badgeAnchor = courseDegrees !== null && courseDegrees < 180 ? 'right' : 'left';
-  const contentColor = isLastKnown ? freshness : 'onFill';
-  const bodyColors = isLastKnown
-    ? { backgroundColor: palette.surface, borderColor: palette[freshness] }
-    : { backgroundColor: palette[freshness], borderColor: palette.surface };
+  const badgePosition = {
+    [badgeAnchor]: size.width / 2 + BADGE_OFFSET,
+    bottom: size.height / 2 + BADGE_OFFSET,
+  };
+  const captionStyle = {
+    color: palette.text,
+    fontFamily: isTiedUp ? FONTS.regular : FONTS.semiBold,
+  };
 
   return (
     <View style={[styles.marker, size]}>
-      {courseDegrees !== null && (
-        <View style={[styles.courseRing, { transform: [{ rotate: `${courseDegrees}deg` }] }]}>
-          <Icon name="navigation" size={14} color={freshness} />
-        </View>
-      )}
-      <View style={[styles.body, styles[shape], bodyColors]}>
-        <Icon name={STATUS_STYLES[freshness].icon} size={15} color={contentColor} />
-        {shape === 'cluster' && (
-          <Text
-            allowFontScaling={false}
-            style={[styles.clusterCount, { color: palette[contentColor] }]}
-          >
-            {formatCount(assetCount)}
-          </Text>
-        )}
-      </View>
-      {shape !== 'cluster' && assetCount > 1 && (
+      {captions.length > 0 && (
         <View
           style={[
-            styles.badge,
+            styles.captions,
             {
-              backgroundColor: palette.text,
-              [badgeAnchor]: size.width / 2 + BADGE_OFFSET,
-              bottom: size.height / 2 + BADGE_OFFSET,
+              top: size.height / 2 + getCaptionOffset(appearance),
+              backgroundColor: palette.surface,
             },
           ]}
         >
-          <Text allowFontScaling={false} style={[styles.badgeText, { color: palette.surface }]}>
-            {assetCount}
-          </Text>
-        </View>
-      )}
-      {captions.length > 0 && (
-        <View style={[styles.captions, { backgroundColor: palette.surface }]}>
-          {captions.map(caption => (
+          {captions.map((caption, index) => (
             <Text
-              key={caption}
+              key={index}
               allowFontScaling={false}
               numberOfLines={1}
-              style={[styles.caption, { color: palette.text }]}
+              style={[styles.caption, captionStyle]}
             >
               {caption}
             </Text>
           ))}
+        </View>
+      )}
+      {courseDegrees !== null && (
+        <View style={[styles.courseRing, { transform: [{ rotate: `${courseDegrees}deg` }] }]}>
+          <Icon name="navigation" size={14} color={listFreshnessLevels(appearance)[0]} />
+        </View>
+      )}
+      {isTiedUp ? <TiedUpBody appearance={appearance} /> : <VesselBody appearance={appearance} />}
+      {hasBadge && (
+        <View style={[styles.badge, badgePosition, { backgroundColor: palette.text }]}>
+          <Text allowFontScaling={false} style={[styles.badgeText, { color: palette.surface }]}>
+            {bargeCount}
+          </Text>
         </View>
       )}
     </View>
@@ -104,18 +76,6 @@ const styles = StyleSheet.create({
     height: SYMBOL_SIZE,
     alignItems: 'center',
   },
-  body: {
-    minWidth: BODY_SIZE,
-    height: BODY_SIZE,
-    borderWidth: 2,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  vessel: { borderRadius: BODY_SIZE / 2 },
-  barge: { borderRadius: 6 },
-  cluster: { height: 32, borderRadius: 16, paddingLeft: 5, paddingRight: 8, gap: 1 },
-  clusterCount: { fontFamily: FONTS.bold, fontSize: 13 },
   badge: {
     position: 'absolute',
     minWidth: 16,
@@ -126,10 +86,10 @@ const styles = StyleSheet.create({
   badgeText: { fontFamily: FONTS.bold, fontSize: 10, lineHeight: 16 },
   captions: {
     position: 'absolute',
-    bottom: 0,
+    maxWidth: '100%',
     paddingHorizontal: 3,
     borderRadius: 4,
     alignItems: 'center',
   },
-  caption: { fontFamily: FONTS.mono, fontSize: 11, lineHeight: CAPTION_LINE_HEIGHT },
+  caption: { maxWidth: '100%', fontSize: 11, lineHeight: CAPTION_LINE_HEIGHT },
 });

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import type { Asset } from '@towboard/domain';
+import { type Asset, getAssetLabel } from '@towboard/domain';
 
 import { Button } from '../../../components/Button';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
-import { ContentSheet } from '../../../components/Sheet';
+import { ContentSheet, SheetHeader } from '../../../components/Sheet';
 import { selectEntriesById, selectTow } from '../../../data/fleet/selectors';
-import { formatQuantity } from '../../../formatting';
+import { formatQuantity, joinAssetNumbers } from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
 import { ASSET_TILES } from '../../fleet/appearance';
 import { AssetSummary } from '../../fleet/components/AssetSummary';
@@ -30,7 +30,7 @@ function VesselTowRow({ vesselId }: { vesselId: string }): ReactElement {
     <ListRow
       tile={ASSET_TILES.barge}
       label={tow.length > 0 ? `${formatQuantity(tow.length, 'barge')} in tow` : 'No barges in tow'}
-      detail={numbers.join(', ') + (tow.length > numbers.length ? ', …' : '')}
+      detail={joinAssetNumbers(numbers) + (tow.length > numbers.length ? ', …' : '')}
     />
   );
 }
@@ -38,7 +38,8 @@ function VesselTowRow({ vesselId }: { vesselId: string }): ReactElement {
 export function QuickView({ assetId, onOpenAsset, onClose }: Props): ReactElement {
   const entry = useAppSelector(state => selectEntriesById(state).get(assetId));
   return (
-    <ContentSheet onClose={onClose}>
+    <ContentSheet hasBackdrop={false} onClose={onClose}>
+      <SheetHeader title={entry ? getAssetLabel(entry.asset) : 'Asset'} onClose={onClose} />
       {entry ? (
         <>
           <AssetSummary entry={entry} />

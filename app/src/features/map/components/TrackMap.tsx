@@ -8,7 +8,7 @@ import { useIsDark } from '../../../hooks/usePalette';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { MapViewHandle } from '../../../services/mapTypes';
-import { createCluster } from '../clusters';
+import { createGroupCluster } from '../clusters';
 import { buildMarker } from '../markers';
 import { getTrackCoordinates } from '../track';
 import { frameCoordinates } from '../viewport';
@@ -39,7 +39,7 @@ export function TrackMap({
     nowMs,
   );
   const { west, south, east, north } = frameCoordinates(coordinates);
-  const cluster = createCluster({
+  const cluster = createGroupCluster({
     ...location,
     id: entry.asset.id,
     reportedAtMs: Date.parse(reportedAt),

@@ -4,24 +4,35 @@ import type { Coordinate } from '@towboard/domain';
 
 import type { MapViewMarker } from '../../../services/mapTypes';
 import { LIGHT_PALETTE, TINTS } from '../../../theme';
-import type { FleetMarker } from '../markers';
-import { getMarkerSize, MarkerView } from './MarkerView';
+import {
+  type FleetMarker,
+  isSilentVesselMarker,
+  isTiedUpMarker,
+  type MarkerAppearance,
+} from '../markers';
+import { getMarkerSize } from '../markerSizes';
+import { MarkerView } from './MarkerView';
 
 const DOT_SIZE = 18;
 const HALO_SIZE = 52;
 
+function getZIndex(appearance: MarkerAppearance): number {
+  if (isTiedUpMarker(appearance)) return 1;
+  return isSilentVesselMarker(appearance) ? 3 : 2;
+}
+
 export function toMapViewMarker(
-  { id, cluster, appearance, accessibilityLabel }: FleetMarker,
+  { id, coordinate, appearance, accessibilityLabel }: FleetMarker,
   isDark: boolean,
 ): MapViewMarker {
   return {
     id,
-    coordinate: cluster.coordinate,
+    coordinate,
     view: <MarkerView appearance={appearance} />,
     ...getMarkerSize(appearance),
     appearanceKey: JSON.stringify([appearance, isDark]),
     accessibilityLabel,
-    zIndex: appearance.isLastKnown ? 1 : 2,
+    zIndex: getZIndex(appearance),
   };
 }
 

@@ -1,25 +1,42 @@
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Bounds, Coordinate } from '@towboard/domain';
 
 import { selectGroups } from '../../../data/fleet/selectors';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { MapViewHandle } from '../../../services/mapTypes';
-import { createViewport, frameCoordinates, type Viewport } from '../viewport';
+import { TAB_BAR_HEIGHT } from '../../../theme';
+import { createViewport, fitCoordinates, type MapFrame, type Viewport } from '../viewport';
+
+/** The search field and the tallest banner, which can appear after the map was fitted. */
+const TOP_CONTROLS_DP = 180;
+const LEGEND_DP = 150;
+const QUICK_VIEW_DP = 420;
+const SIDE_MARGIN_DP = 56;
 
 interface MapCamera {
   mapRef: RefObject<MapViewHandle | null>;
   initialBounds: Bounds;
   viewport: Viewport;
   handleViewportChange: (bounds: Bounds) => void;
-  showBounds: (bounds: Bounds) => void;
+  showCoordinates: (coordinates: readonly Coordinate[], minSpanDegrees?: number) => void;
+  showAboveQuickView: (coordinate: Coordinate) => void;
   showFleet: () => void;
 }
 
 /** Fits the fleet when the user first sees positions. After that, no sync moves the map. */
 export function useMapCamera(focus: Coordinate | undefined): MapCamera {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const frame: MapFrame = {
+    width,
+    height: height - TAB_BAR_HEIGHT - insets.bottom,
+    top: insets.top + TOP_CONTROLS_DP,
+    bottom: LEGEND_DP,
+    side: SIDE_MARGIN_DP,
+  };
   const groups = useAppSelector(selectGroups);
   const hasPositions = groups.length > 0;
   const isCovered = useAppSelector(
@@ -31,7 +48,14 @@ export function useMapCamera(focus: Coordinate | undefined): MapCamera {
   const [viewport, setViewport] = useState(() => createViewport(initialBounds, width));
 
   function getFleetBounds(): Bounds {
-    return frameCoordinates(groups.map(group => group.position));
+    return fitCoordinates(
+      groups.map(group => group.position),
+      frame,
+    );
+  }
+
+  function showCoordinates(coordinates: readonly Coordinate[], minSpanDegrees?: number): void {
+    mapRef.current?.showBounds(fitCoordinates(coordinates, frame, minSpanDegrees));
   }
 
   function showFleet(): void {
@@ -43,8 +67,9 @@ export function useMapCamera(focus: Coordinate | undefined): MapCamera {
   useEffect(() => {
     if (hasPositions && !isCovered && !wasFitted.current) handleFirstPositions();
   }, [hasPositions, isCovered]);
+  const showFocus = useEffectEvent(showCoordinates);
   useEffect(() => {
-    if (focus) mapRef.current?.showBounds(frameCoordinates([focus]));
+    if (focus) showFocus([focus]);
   }, [focus]);
 
   return {
@@ -52,7 +77,9 @@ export function useMapCamera(focus: Coordinate | undefined): MapCamera {
     initialBounds,
     viewport,
     handleViewportChange: bounds => setViewport(createViewport(bounds, width)),
-    showBounds: bounds => mapRef.current?.showBounds(bounds),
+    showCoordinates,
+    showAboveQuickView: coordinate =>
+      mapRef.current?.showBounds(fitCoordinates([coordinate], { ...frame, bottom: QUICK_VIEW_DP })),
     showFleet,
   };
 }

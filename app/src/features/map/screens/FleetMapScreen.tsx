@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from '@react-navigation/native';
 
 import { type Asset, searchItems } from '@towboard/domain';
 
@@ -8,18 +9,25 @@ import { FloatingCard } from '../../../components/FloatingCard';
 import { IconButton } from '../../../components/IconButton';
 import { SearchField } from '../../../components/SearchField';
 import { SheetHeader, TallSheet } from '../../../components/Sheet';
+import { selectNow } from '../../../data/clock/slice';
 import { type FleetEntry, getEntryLocation } from '../../../data/fleet/entries';
-import { listGroupEntries } from '../../../data/fleet/groups';
-import { selectEntries, selectVesselPositions } from '../../../data/fleet/selectors';
+import {
+  getGroupStatus,
+  type PositionStatus,
+  selectEntries,
+  selectGroups,
+  selectStaleMinutes,
+  selectVesselPositions,
+} from '../../../data/fleet/selectors';
 import { formatQuantity } from '../../../formatting';
 import { useIsDark } from '../../../hooks/usePalette';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useThrottledValue } from '../../../hooks/useThrottledValue';
-import { useOpenAsset } from '../../../navigation/hooks';
+import { useAppNavigation, useOpenAsset } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { AssetList } from '../../fleet/components/AssetList';
 import { SyncBanner } from '../../sync/components/SyncBanner';
-import { getExpansionBounds } from '../clusters';
+import { canZoomSplit, MIN_SEPARABLE_SPAN_DEGREES } from '../clusters';
 import { Legend } from '../components/Legend';
 import { MapResults } from '../components/MapResults';
 import { createDotMarker, toMapViewMarker } from '../components/mapViewMarkers';
@@ -29,7 +37,6 @@ import { useMapCamera } from '../hooks/useMapCamera';
 import { useMapFilters } from '../hooks/useMapFilters';
 import { useUserLocation } from '../hooks/useUserLocation';
 import { selectMarkers } from '../selectors';
-import { frameAboveSheet, frameCoordinates } from '../viewport';
 
 const CONTROL_MARGIN = 12;
 const MARKER_THROTTLE_MS = 100;
@@ -37,6 +44,8 @@ const MARKER_THROTTLE_MS = 100;
 type OpenSheet = { assetId: string } | { entries: FleetEntry[] } | null;
 
 export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement {
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const openAsset = useOpenAsset();
   const insets = useSafeAreaInsets();
   const isDark = useIsDark();
@@ -49,6 +58,9 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
   const [completedSearchText, setCompletedSearchText] = useState<string | null>(null);
 
   const entries = useAppSelector(selectEntries);
+  const groups = useAppSelector(selectGroups);
+  const nowMs = useAppSelector(selectNow);
+  const staleMinutes = useAppSelector(selectStaleMinutes);
   const vesselPositions = useAppSelector(selectVesselPositions);
   const markers = useThrottledValue(
     useAppSelector(state => selectMarkers(state, options)),
@@ -59,10 +71,23 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
     [markers, isDark],
   );
 
+  // The quick view has no backdrop, so the user can leave the screen while it is open.
+  if (sheet && !isFocused) setSheet(null);
+
+  function showStatus(status: PositionStatus | null): void {
+    applyStatusFilter(status);
+    const matchingGroups = groups.filter(
+      group => getGroupStatus(group, nowMs, staleMinutes) === status,
+    );
+    if (matchingGroups.length > 0) {
+      camera.showCoordinates(matchingGroups.map(group => group.position));
+    }
+  }
+
   function showAsset(asset: Asset): void {
     const entry = entries.find(candidate => candidate.asset.id === asset.id);
     const location = entry && getEntryLocation(entry, vesselPositions);
-    if (location) camera.showBounds(frameAboveSheet(location.position));
+    if (location) camera.showAboveQuickView(location.position);
     setSheet({ assetId: asset.id });
     setCompletedSearchText(search.text || null);
   }
@@ -75,10 +100,19 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
   function handleMarkerPress(markerId: string): void {
     const marker = markers.find(({ id }) => id === markerId);
     if (!marker) return;
-    const expansionBounds = getExpansionBounds(marker.cluster);
-    if (expansionBounds) camera.showBounds(expansionBounds);
-    else if (marker.assetId) setSheet({ assetId: marker.assetId });
-    else setSheet({ entries: listGroupEntries(marker.cluster.groups) });
+    const { items } = marker.cluster;
+    if (canZoomSplit(marker.cluster)) {
+      camera.showCoordinates(
+        items.map(item => item.coordinate),
+        MIN_SEPARABLE_SPAN_DEGREES,
+      );
+    } else if (marker.assetId) {
+      setSheet({ assetId: marker.assetId });
+    } else if (items.length === 1 && items[0].facility) {
+      navigation.push('Facility', { facilityId: items[0].id });
+    } else {
+      setSheet({ entries: items.flatMap(item => item.entries) });
+    }
   }
 
   function openAssetDetail(asset: Asset): void {
@@ -121,7 +155,7 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
               isFloating
               icon="crosshairs-gps"
               label="Go to my location"
-              onPress={() => camera.showBounds(frameCoordinates([userLocation]))}
+              onPress={() => camera.showCoordinates([userLocation])}
             />
           )}
           <IconButton
@@ -131,9 +165,7 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
             onPress={camera.showFleet}
           />
         </View>
-        {entries.length > 0 && (
-          <Legend filter={options.statusFilter} onFilterChange={applyStatusFilter} />
-        )}
+        {entries.length > 0 && <Legend filter={options.statusFilter} onFilterChange={showStatus} />}
       </View>
       {sheet && 'assetId' in sheet && (
         <QuickView

@@ -27,7 +27,7 @@ export function TrackingFigures(): ReactElement {
       <ListRow
         label={STATUS_STYLES[status].label}
         labelVariant="strong"
-        labelColor={status}
+        labelColor={STATUS_STYLES[status].color}
         detail={detail}
         value={formatCount(statusCounts[status])}
       />
@@ -56,6 +56,7 @@ export function TrackingFigures(): ReactElement {
         )}
         {renderStatus('stale', `Up to ${LOST_AFTER_HOURS} hours old`)}
         {renderStatus('lost', `More than ${LOST_AFTER_HOURS} hours old`)}
+        {renderStatus('lastKnown', 'Where a barge was left')}
         {renderStatus('unknown', 'Not on the map yet')}
       </ListGroup>
     </>

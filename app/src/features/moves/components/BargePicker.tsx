@@ -165,7 +165,8 @@ export function BargePicker({
         isInSheet
         entries={entries}
         scrollKey={[isReviewing, search.query, ...problems].join()}
-        origin={scope.isWithinTow ? undefined : origin}
+        origin={origin}
+        hasSharedPlace={scope.isWithinTow}
         selectedIds={selectedIds}
         onPress={toggleBarge}
         header={listHeader}

@@ -100,7 +100,7 @@ export function MoveDetailEditor({
       {type === 'release' && details.place && (
         <Button label="At the vessel" variant="secondary" onPress={() => selectPlace(undefined)} />
       )}
-      <PlaceEditor origin={origin} onSelect={selectPlace} />
+      <PlaceEditor offersFacilities origin={origin} onSelect={selectPlace} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import type { MoveType } from '@towboard/domain';
+import { getAssetLabel, type MoveType } from '@towboard/domain';
 
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
@@ -30,13 +30,14 @@ interface Props {
 }
 
 function getTitle({ kind, vessel, barge }: MoveAction): string {
+  const vesselLabel = vessel && getAssetLabel(vessel);
   switch (kind) {
     case 'pickUp':
-      return `Add to ${vessel?.number}`;
+      return `Add to ${vesselLabel}`;
     case 'drop':
-      return barge ? `Drop ${barge.number}` : `Drop from ${vessel?.number}`;
+      return barge ? `Drop ${barge.number}` : `Drop from ${vesselLabel}`;
     case 'transfer':
-      return barge ? `Assign ${barge.number} to` : `Transfer from ${vessel?.number}`;
+      return barge ? `Assign ${barge.number} to` : `Transfer from ${vesselLabel}`;
     case 'place':
       return barge ? `Where is ${barge.number}?` : 'Set location';
   }
@@ -48,7 +49,7 @@ function getButtonLabel(
   isVesselStep: boolean,
 ): string {
   const quantity = formatQuantity(barges.length, 'barge');
-  if (isVesselStep) return target ? `Assign to ${target.number}` : 'Select a vessel';
+  if (isVesselStep) return target ? `Assign to ${getAssetLabel(target)}` : 'Select a vessel';
   if (barges.length === 0) return 'Select barges';
   if (kind === 'place') return details.place ? `Place ${quantity}` : 'Choose the place';
   return `${{ pickUp: 'Add', drop: 'Drop', transfer: 'Transfer' }[kind]} ${quantity}`;
@@ -156,7 +157,7 @@ function MoveSteps({ action, onClose }: Props): ReactElement {
       {isConfirming && warning && (
         <ConfirmDialog
           {...warning}
-          confirmLabel={target ? `Move to ${target.number}` : 'Take out'}
+          confirmLabel={target ? `Move to ${getAssetLabel(target)}` : 'Take out'}
           onConfirm={submission.submitForm}
           onClose={() => setIsConfirming(false)}
         />

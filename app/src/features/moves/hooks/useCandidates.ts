@@ -9,12 +9,13 @@ import { selectEntries, selectGroups, selectPartition } from '../../../data/flee
 import { useAppSelector } from '../../../hooks/useStore';
 
 /**
- * The assets that a picker offers: those in no tow first, and each part nearest to `origin` first.
+ * The assets that a picker offers: `suggestions`, those in no tow, and the rest, nearest first.
  * The order is fixed when the picker opens, so that a refresh never reorders rows during a tap.
  */
 export function useCandidates(
   isCandidate: (entry: FleetEntry) => boolean,
   origin: Coordinate | undefined,
+  suggestions: readonly FleetEntry[] = [],
 ): FleetEntry[] {
   const groups = useAppSelector(selectGroups);
   const { unpositionedEntries } = useAppSelector(selectPartition);
@@ -26,11 +27,12 @@ export function useCandidates(
           unpositionedEntries,
         )
       : entries;
-    const ordered = [
+    const ordered = new Set([
+      ...suggestions,
       ...nearestFirst.filter(entry => !entry.towingVessel),
       ...nearestFirst.filter(entry => entry.towingVessel),
-    ];
-    return new Map(ordered.map((entry, index) => [entry.asset.id, index]));
+    ]);
+    return new Map(Array.from(ordered, (entry, index) => [entry.asset.id, index]));
   });
 
   return useMemo(

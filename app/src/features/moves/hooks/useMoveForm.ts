@@ -81,7 +81,7 @@ export function useMoveForm(action: MoveAction): MoveForm {
     selectPosition(state, action.vessel?.id ?? firstSelectedId),
   );
   const scope = useBargeScope(action);
-  const candidates = useCandidates(scope.isCandidate, origin);
+  const candidates = useCandidates(scope.isCandidate, origin, action.suggestedBarges);
 
   const barges = candidates.filter(
     ({ asset, towingVessel }) =>

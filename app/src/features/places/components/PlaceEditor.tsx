@@ -1,32 +1,44 @@
 import { type ReactElement, useState } from 'react';
 
 import { ChipBar } from '../../../components/ChipBar';
+import { selectFacilities } from '../../../data/fleet/facilities';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { PlaceInputProps } from '../types';
 import { CoordinateInput } from './CoordinateInput';
+import { FacilityInput } from './FacilityInput';
 import { MapPointInput } from './MapPointInput';
 import { MileInput } from './MileInput';
 
-const INPUTS = [
-  { label: 'Mile', Input: MileInput },
-  { label: 'Map', Input: MapPointInput },
-  { label: 'Coordinates', Input: CoordinateInput },
-];
+const INPUTS = {
+  Location: FacilityInput,
+  Mile: MileInput,
+  Map: MapPointInput,
+  Coordinates: CoordinateInput,
+};
+
+interface Props extends PlaceInputProps {
+  offersFacilities: boolean;
+}
 
 /** The body of a sheet step in which the user says where something is. */
-export function PlaceEditor(props: PlaceInputProps): ReactElement {
+export function PlaceEditor({ offersFacilities, ...props }: Props): ReactElement {
+  const hasFacilities = useAppSelector(state => selectFacilities(state).size > 0);
   const hasWaterways = useAppSelector(state => state.cache.tables.waterways.size > 0);
-  const inputs = INPUTS.filter(({ Input }) => Input !== MileInput || hasWaterways);
-  const [selected, setSelected] = useState(inputs[0]);
-  const chips = inputs.map(input => ({
-    label: input.label,
-    isSelected: input === selected,
-    onPress: () => setSelected(input),
-  }));
+  const labels: (keyof typeof INPUTS)[] = ['Map', 'Coordinates'];
+  if (hasWaterways) labels.unshift('Mile');
+  if (hasFacilities && offersFacilities) labels.unshift('Location');
+  const [selectedLabel, setSelectedLabel] = useState(labels[0] ?? 'Map');
+  const Input = INPUTS[selectedLabel];
   return (
     <>
-      <ChipBar chips={chips} />
-      {selected && <selected.Input {...props} />}
+      <ChipBar
+        chips={labels.map(label => ({
+          label,
+          isSelected: label === selectedLabel,
+          onPress: () => setSelectedLabel(label),
+        }))}
+      />
+      <Input {...props} />
     </>
   );
 }
