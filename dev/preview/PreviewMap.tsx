@@ -28,18 +28,23 @@ function PreviewMarker({
   marker: MapViewMarker;
   onPress: () => void;
 }): ReactElement {
-  const { width, height, zIndex } = marker;
+  const { width, height, zIndex, anchorX = 0.5 } = marker;
   const { lat, lon } = marker.coordinate;
   const [element] = useState(() => document.createElement('div'));
   useEffect(() => {
-    const icon = L.divIcon({ html: element, className: '', iconSize: [width, height] });
+    const icon = L.divIcon({
+      html: element,
+      className: '',
+      iconSize: [width, height],
+      iconAnchor: [anchorX * width, height / 2],
+    });
     const layer = L.marker([lat, lon], {
       icon,
       keyboard: false,
       zIndexOffset: zIndex * 1000,
     }).addTo(map);
     return () => void layer.remove();
-  }, [map, element, lat, lon, width, height, zIndex]);
+  }, [map, element, lat, lon, width, height, anchorX, zIndex]);
   return createPortal(
     <div role="button" aria-label={marker.accessibilityLabel} onClick={onPress}>
       {marker.view}

@@ -5,10 +5,12 @@ import type { Bounds, Coordinate } from '@towboard/domain';
 export interface MapViewMarker {
   id: string;
   coordinate: Coordinate;
-  /** A view of exactly `width` × `height` dp. The map centres it on `coordinate`. */
+  /** A view of exactly `width` × `height` dp, centred vertically on `coordinate`. */
   view: ReactElement;
   width: number;
   height: number;
+  /** The fraction of `width` that lies left of `coordinate`. The default is 0.5. */
+  anchorX?: number;
   /** Changes whenever `view` would draw differently. */
   appearanceKey: string;
   accessibilityLabel: string;

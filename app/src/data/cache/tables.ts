@@ -16,8 +16,7 @@ import {
 
 /**
  * Server records only. Members are keyed by user id, facilities by id, and the rest by asset id.
- * Vessel positions
- * have their own table, so a routine refresh leaves every barge table untouched.
+ * Vessel positions have their own table, so a routine refresh leaves every barge table untouched.
  */
 export type CacheTables = {
   members: ReadonlyMap<string, Member>;

@@ -1,4 +1,9 @@
-import { type FleetMarker, isSilentVesselMarker, type MarkerAppearance } from './markers';
+import {
+  CAPTION_SIDES,
+  type FleetMarker,
+  isSilentVesselMarker,
+  type MarkerAppearance,
+} from './markers';
 import {
   BODY_HEIGHT,
   getBodyWidth,
@@ -18,12 +23,16 @@ const OFFSETS = [
   [-1, 0],
   [1, -1],
   [-1, -1],
-  [1, 1],
-  [-1, 1],
+  [-1.5, 0],
+  [1.5, 0],
   [0, -1.5],
-  [0, 1.5],
+  [-2, 0],
+  [2, 0],
+  [-2, -1],
+  [2, -1],
   [0, -2],
-  [0, 2],
+  [-1, -2],
+  [1, -2],
 ] as const;
 
 interface Rectangle extends Size, Point {}
@@ -33,8 +42,11 @@ function getBodyRectangle(appearance: MarkerAppearance, centre: Point): Rectangl
 }
 
 function getCaptionRectangle(appearance: MarkerAppearance, { x, y }: Point): Rectangle {
-  const size = getCaptionSize(appearance);
-  return { ...size, x, y: y + getCaptionOffset(appearance) + size.height / 2 };
+  const { width, height } = getCaptionSize(appearance);
+  const offset = getCaptionOffset(appearance);
+  if (appearance.captionSide === 'below') return { x, y: y + offset + height / 2, width, height };
+  const direction = appearance.captionSide === 'right' ? 1 : -1;
+  return { x: x + direction * (offset + width / 2), y, width, height };
 }
 
 function isOverlapping(left: Rectangle, right: Rectangle): boolean {
@@ -46,7 +58,7 @@ function isOverlapping(left: Rectangle, right: Rectangle): boolean {
 
 /**
  * Markers of different layers never merge, so they can coincide. In the order of `markers`, each
- * moves beside the earlier ones, and then keeps its captions only where there is room for them.
+ * moves beside the earlier ones, and then puts its captions on a side that has room, if any.
  * A silent vessel always keeps its name.
  */
 export function layOutMarkers(markers: readonly FleetMarker[], zoom: number): FleetMarker[] {
@@ -71,7 +83,7 @@ export function layOutMarkers(markers: readonly FleetMarker[], zoom: number): Fl
     const preferred = getBodyRectangle(appearance, projectCoordinate(marker.coordinate, zoom));
     const body = findFreeRectangle(preferred);
     occupied.push(body);
-    if (isSilentVesselMarker(appearance)) occupied.push(getCaptionRectangle(appearance, body));
+
     return {
       marker: body === preferred ? marker : { ...marker, coordinate: unprojectPoint(body, zoom) },
       body,
@@ -79,10 +91,15 @@ export function layOutMarkers(markers: readonly FleetMarker[], zoom: number): Fl
   });
 
   return placedMarkers.map(({ marker, body }) => {
+    if (marker.appearance.captions.length === 0) return marker;
+    for (const captionSide of CAPTION_SIDES) {
+      const appearance = { ...marker.appearance, captionSide };
+      const caption = getCaptionRectangle(appearance, body);
+      if (!isFree(caption)) continue;
+      occupied.push(caption);
+      return { ...marker, appearance };
+    }
     if (isSilentVesselMarker(marker.appearance)) return marker;
-    const caption = getCaptionRectangle(marker.appearance, body);
-    if (!isFree(caption)) return { ...marker, appearance: { ...marker.appearance, captions: [] } };
-    occupied.push(caption);
-    return marker;
+    return { ...marker, appearance: { ...marker.appearance, captions: [] } };
   });
 }

@@ -10,6 +10,7 @@ export const SYMBOL_SIZE = 52;
 const CAPTION_CHARACTER_WIDTH = 7;
 const MAX_CAPTION_WIDTH = 150;
 const DIGIT_WIDTH = 9;
+const SIDE_DEGREES = { right: 90, below: 180, left: 270 };
 
 export interface Size {
   width: number;
@@ -30,10 +31,18 @@ export function getBodyWidth(appearance: MarkerAppearance): number {
   );
 }
 
-/** From the marker's centre to its first caption. It clears a course arrow that points down. */
-export function getCaptionOffset({ courseDegrees }: MarkerAppearance): number {
-  const isArrowBelow = courseDegrees !== null && courseDegrees > 105 && courseDegrees < 255;
-  return isArrowBelow ? SYMBOL_SIZE / 2 : BODY_HEIGHT / 2 + 2;
+/** The width of the body with its course arrow and badge. */
+export function getSymbolWidth(appearance: MarkerAppearance): number {
+  return Math.max(SYMBOL_SIZE + DIGIT_WIDTH, getBodyWidth(appearance));
+}
+
+/** From the body's centre to the near edge of the captions. It clears the course arrow. */
+export function getCaptionOffset(appearance: MarkerAppearance): number {
+  const { courseDegrees, captionSide } = appearance;
+  if (courseDegrees !== null && Math.abs(courseDegrees - SIDE_DEGREES[captionSide]) < 75) {
+    return SYMBOL_SIZE / 2;
+  }
+  return (captionSide === 'below' ? BODY_HEIGHT : getBodyWidth(appearance)) / 2 + 2;
 }
 
 export function getCaptionSize({ captions }: MarkerAppearance): Size {
@@ -44,11 +53,20 @@ export function getCaptionSize({ captions }: MarkerAppearance): Size {
   };
 }
 
-/** The space under the body is repeated above it, so that the view's centre is the position. */
-export function getMarkerSize(appearance: MarkerAppearance): Size {
+/** The space under the body is repeated above it, so that the body is centred vertically. */
+export function getMarkerFrame(appearance: MarkerAppearance): Size & { anchorX: number } {
   const caption = getCaptionSize(appearance);
-  return {
-    width: Math.max(SYMBOL_SIZE + DIGIT_WIDTH, getBodyWidth(appearance), caption.width),
-    height: Math.max(SYMBOL_SIZE, 2 * (getCaptionOffset(appearance) + caption.height)),
-  };
+  const offset = getCaptionOffset(appearance);
+  const symbolWidth = getSymbolWidth(appearance);
+  if (appearance.captionSide === 'below') {
+    return {
+      width: Math.max(symbolWidth, caption.width),
+      height: Math.max(SYMBOL_SIZE, 2 * (offset + caption.height)),
+      anchorX: 0.5,
+    };
+  }
+  const width = symbolWidth / 2 + offset + caption.width;
+  const nearFraction = symbolWidth / 2 / width;
+  const anchorX = appearance.captionSide === 'right' ? nearFraction : 1 - nearFraction;
+  return { width, height: SYMBOL_SIZE, anchorX };
 }

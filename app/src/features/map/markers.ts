@@ -11,6 +11,8 @@ import { type AssetGroup, getGroupFreshness } from '../../data/fleet/groups';
 import { formatQuantity } from '../../formatting';
 import type { Cluster, MapItem } from './clusters';
 
+export const CAPTION_SIDES = ['below', 'right', 'left'] as const;
+
 export interface MarkerAppearance {
   /** `barge` is a barge in a tow, which has its own marker only as a search match. */
   shape: 'vessel' | 'barge' | 'vesselCluster' | 'lastKnown' | 'facility';
@@ -18,6 +20,7 @@ export interface MarkerAppearance {
   freshnessCounts: Record<Freshness, number>;
   bargeCount: number;
   captions: string[];
+  captionSide: (typeof CAPTION_SIDES)[number];
   /** Null unless the asset is under way. */
   courseDegrees: number | null;
 }
@@ -127,8 +130,9 @@ export function buildMarker(
   const asset = group && getLabelledAsset(group, isSearching);
   // The course of a report that is hours old says nothing about the present.
   const courseDegrees = group && freshnessCounts.lost === 0 ? getCourseDegrees(group) : null;
-  const appearance = {
+  const appearance: MarkerAppearance = {
     ...getIdentity(cluster, isSearching),
+    captionSide: 'below',
     freshnessCounts,
     bargeCount,
     courseDegrees,

@@ -5,9 +5,6 @@ import { type MapMarker, Marker } from 'react-native-maps';
 import type { MapViewMarker } from '../mapTypes';
 import { toLatLng } from './mapRegions';
 
-// Google Maps anchors a marker at its bottom edge by default. Apple Maps centres it.
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-
 interface NativeMarkerProps {
   marker: MapViewMarker;
   onPress?: (markerId: string) => void;
@@ -16,12 +13,15 @@ interface NativeMarkerProps {
 /** Android draws the view once, as a bitmap. Give the component a new key to draw it again. */
 export function NativeMarker({ marker, onPress }: NativeMarkerProps): ReactElement {
   const markerRef = useRef<MapMarker>(null);
+  const { anchorX = 0.5 } = marker;
   return (
     <Marker
       ref={markerRef}
       identifier={marker.id}
       coordinate={toLatLng(marker.coordinate)}
-      anchor={CENTER_ANCHOR}
+      // Google Maps reads `anchor`, and Apple Maps `centerOffset`.
+      anchor={{ x: anchorX, y: 0.5 }}
+      centerOffset={{ x: (0.5 - anchorX) * marker.width, y: 0 }}
       zIndex={marker.zIndex}
       tracksViewChanges={false}
       onPress={() => onPress?.(marker.id)}

@@ -5,40 +5,70 @@ import { Icon } from '../../../components/Icon';
 import { usePalette } from '../../../hooks/usePalette';
 import { FONTS } from '../../../theme';
 import { isTiedUpMarker, listFreshnessLevels, type MarkerAppearance } from '../markers';
-import { CAPTION_LINE_HEIGHT, getCaptionOffset, getMarkerSize, SYMBOL_SIZE } from '../markerSizes';
+import {
+  CAPTION_LINE_HEIGHT,
+  getCaptionOffset,
+  getMarkerFrame,
+  getSymbolWidth,
+  SYMBOL_SIZE,
+} from '../markerSizes';
 import { TiedUpBody, VesselBody } from './MarkerBodies';
 
 const BADGE_OFFSET = 7;
 
-export function MarkerView({ appearance }: { appearance: MarkerAppearance }): ReactElement {
-  const { shape, bargeCount, captions, courseDegrees } = appearance;
+const SYMBOL_ALIGNMENTS = { below: 'center', right: 'flex-start', left: 'flex-end' } as const;
+
+interface Props {
+  appearance: MarkerAppearance;
+}
+
+function MarkerSymbol({ appearance }: Props): ReactElement {
+  const { shape, bargeCount, courseDegrees } = appearance;
   const palette = usePalette();
-  const size = getMarkerSize(appearance);
-  const isTiedUp = isTiedUpMarker(appearance);
+  const width = getSymbolWidth(appearance);
+  const Body = isTiedUpMarker(appearance) ? TiedUpBody : VesselBody;
   const hasBadge = (shape === 'vessel' && bargeCount > 0) || (shape === 'barge' && bargeCount > 1);
   // The badge goes on the side that the course arrow does not point to.
   const badgeAnchor = courseDegrees !== null && courseDegrees < 180 ? 'right' : 'left';
-  const badgePosition = {
-    [badgeAnchor]: size.width / 2 + BADGE_OFFSET,
-    bottom: size.height / 2 + BADGE_OFFSET,
-  };
+  const badgeStyle = { [badgeAnchor]: width / 2 + BADGE_OFFSET, backgroundColor: palette.text };
+  return (
+    <View style={[styles.symbol, { width }]}>
+      {courseDegrees !== null && (
+        <View style={[styles.courseRing, { transform: [{ rotate: `${courseDegrees}deg` }] }]}>
+          <Icon name="navigation" size={14} color={listFreshnessLevels(appearance)[0]} />
+        </View>
+      )}
+      <Body appearance={appearance} />
+      {hasBadge && (
+        <View style={[styles.badge, badgeStyle]}>
+          <Text allowFontScaling={false} style={[styles.badgeText, { color: palette.surface }]}>
+            {bargeCount}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function MarkerView({ appearance }: Props): ReactElement {
+  const { captions, captionSide } = appearance;
+  const palette = usePalette();
+  const { width, height } = getMarkerFrame(appearance);
+  const offset = getCaptionOffset(appearance);
+  const captionPosition = {
+    below: { top: height / 2 + offset },
+    right: { left: getSymbolWidth(appearance) / 2 + offset },
+    left: { right: getSymbolWidth(appearance) / 2 + offset },
+  }[captionSide];
   const captionStyle = {
     color: palette.text,
-    fontFamily: isTiedUp ? FONTS.regular : FONTS.semiBold,
+    fontFamily: isTiedUpMarker(appearance) ? FONTS.regular : FONTS.semiBold,
   };
 
   return (
-    <View style={[styles.marker, size]}>
+    <View style={[styles.marker, { width, height, alignItems: SYMBOL_ALIGNMENTS[captionSide] }]}>
       {captions.length > 0 && (
-        <View
-          style={[
-            styles.captions,
-            {
-              top: size.height / 2 + getCaptionOffset(appearance),
-              backgroundColor: palette.surface,
-            },
-          ]}
-        >
+        <View style={[styles.captions, captionPosition, { backgroundColor: palette.surface }]}>
           {captions.map((caption, index) => (
             <Text
               key={index}
@@ -51,25 +81,14 @@ export function MarkerView({ appearance }: { appearance: MarkerAppearance }): Re
           ))}
         </View>
       )}
-      {courseDegrees !== null && (
-        <View style={[styles.courseRing, { transform: [{ rotate: `${courseDegrees}deg` }] }]}>
-          <Icon name="navigation" size={14} color={listFreshnessLevels(appearance)[0]} />
-        </View>
-      )}
-      {isTiedUp ? <TiedUpBody appearance={appearance} /> : <VesselBody appearance={appearance} />}
-      {hasBadge && (
-        <View style={[styles.badge, badgePosition, { backgroundColor: palette.text }]}>
-          <Text allowFontScaling={false} style={[styles.badgeText, { color: palette.surface }]}>
-            {bargeCount}
-          </Text>
-        </View>
-      )}
+      <MarkerSymbol appearance={appearance} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  marker: { alignItems: 'center', justifyContent: 'center' },
+  marker: { justifyContent: 'center' },
+  symbol: { height: SYMBOL_SIZE, alignItems: 'center', justifyContent: 'center' },
   courseRing: {
     position: 'absolute',
     width: SYMBOL_SIZE,
@@ -78,6 +97,7 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
+    bottom: SYMBOL_SIZE / 2 + BADGE_OFFSET,
     minWidth: 16,
     paddingHorizontal: 3,
     borderRadius: 8,

@@ -10,7 +10,7 @@ import {
   isTiedUpMarker,
   type MarkerAppearance,
 } from '../markers';
-import { getMarkerSize } from '../markerSizes';
+import { getMarkerFrame } from '../markerSizes';
 import { MarkerView } from './MarkerView';
 
 const DOT_SIZE = 18;
@@ -29,7 +29,7 @@ export function toMapViewMarker(
     id,
     coordinate,
     view: <MarkerView appearance={appearance} />,
-    ...getMarkerSize(appearance),
+    ...getMarkerFrame(appearance),
     appearanceKey: JSON.stringify([appearance, isDark]),
     accessibilityLabel,
     zIndex: getZIndex(appearance),
