@@ -6,6 +6,10 @@ import {
   buildAssetUpdate,
   buildAssignment,
   buildBarge,
+  buildFacility,
+  buildFacilityCreate,
+  buildFacilityDelete,
+  buildFacilityUpdate,
   buildPlacement,
   buildRelease,
   buildReport,
@@ -18,7 +22,7 @@ import { createAdmin, TestClient } from '@towboard/dev/testing/TestClient';
 import { setUpServer } from './support';
 
 const server = setUpServer();
-let owner, colleague, barge, vessel, assignment, inviteCode;
+let owner, colleague, barge, vessel, assignment, facility, inviteCode;
 
 beforeEach(async () => {
   owner = await createAdmin(server.url);
@@ -26,7 +30,8 @@ beforeEach(async () => {
   inviteCode = await owner.createInviteCode('crew');
   [barge, vessel] = await owner.createAssets([buildBarge(), buildVessel()]);
   assignment = buildAssignment(barge, vessel);
-  await owner.applyChanges([assignment]);
+  facility = buildFacility();
+  await owner.applyChanges([assignment, buildFacilityCreate(facility)]);
   await owner.postReports([buildReport(vessel)]);
   await owner.fetchReply('POST /module-interest', { id: randomUUID(), module: 'billing' });
 });
@@ -56,6 +61,9 @@ function buildEveryChange() {
     buildPlacement(barge, { lat: 30, lon: -91 }),
     buildVoid(assignment),
     buildAssetDelete(vessel),
+    buildFacilityCreate(buildFacility({ id: facility.id })),
+    buildFacilityUpdate(facility, { name: 'Changed' }),
+    buildFacilityDelete(facility),
     buildThresholdUpdate(99),
   ];
 }
@@ -124,6 +132,8 @@ describe.each([
         barge.number,
         vessel.id,
         vessel.mmsi,
+        facility.id,
+        facility.name,
         'billing',
       ];
 

@@ -1,3 +1,4 @@
+import { buildFacility, buildFacilityCreate } from '@towboard/dev/testing/builders';
 import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 import {
   createFixtureAdmin,
@@ -12,9 +13,10 @@ import { createFeedbackReport } from '@towboard/server/feedback/report';
 import { ApiClient } from '../../src/data/api/client';
 import { clockTicked, selectNow } from '../../src/data/clock/slice';
 import { getEntryLocation } from '../../src/data/fleet/entries';
+import { selectFacilities } from '../../src/data/fleet/facilities';
 import { selectStaleMinutes, selectVesselPositions } from '../../src/data/fleet/selectors';
 import { selectUnsentChanges } from '../../src/data/queue/selectors';
-import { retryChanges } from '../../src/data/queue/thunks';
+import { retryChanges, updateQueue } from '../../src/data/queue/thunks';
 import { listNotices } from '../support/phoneActions';
 
 /** Barge number, towing vessel and latitude, with the queue applied. */
@@ -143,6 +145,28 @@ describe('syncing the storage of release 1.0.0', () => {
 
     expectQueueApplied(phone);
     expectQueueApplied(await startSyncedPhone({ apiUrl: server.url, userId: 'crew' }));
+  });
+
+  it('downloads the facilities that predate the version of the cache', async () => {
+    const facility = buildFacility();
+    await createFixtureAdmin(server.url).applyChanges([buildFacilityCreate(facility)]);
+    // `records_version` must stay below `since`, and the queued threshold update would raise it.
+    await server.pool.query('UPDATE workspaces SET records_version = 1');
+    await phone.dispatch(updateQueue(() => new Map()));
+
+    await syncPhone();
+
+    expect([...selectFacilities(phone.state).values()]).toMatchObject([facility]);
+  });
+
+  it('persists lacksFacilities until a sync completes', async () => {
+    await phone.restartApp();
+    expect(phone.state.cache.lacksFacilities).toBe(true);
+
+    await syncPhone();
+    await phone.restartApp();
+
+    expect(phone.state.cache.lacksFacilities).toBe(false);
   });
 
   it('delivers the feedback', async () => {

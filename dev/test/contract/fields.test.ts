@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { changeSchema } from '@towboard/domain';
 
-import { buildAssignment, buildBarges, buildVessel, getTimeAgo } from '../../src/testing/builders';
+import {
+  buildAssignment,
+  buildBarges,
+  buildFacility,
+  buildFacilityCreate,
+  buildVessel,
+  getTimeAgo,
+} from '../../src/testing/builders';
 import { createAdmin } from '../../src/testing/TestClient';
 import { describeContract } from './backends';
 
@@ -55,6 +62,15 @@ const CASES = {
     { id: assignment.payload.id },
     { assets: [{ id: towedBarge.id }], tow_assignments: [] },
   ],
+  'facility create': ({ facility }) => {
+    const payload = buildFacility({ radius_miles: 2 });
+    return [payload, { facilities: [facility, payload] }];
+  },
+  'facility update': ({ facility }) => {
+    const payload = buildFacility({ id: facility.id, lat: 30, lon: -91, radius_miles: 2 });
+    return [payload, { facilities: [payload] }];
+  },
+  'facility delete': ({ facility }) => [{ id: facility.id }, { facilities: [] }],
   'workspace update': () => [{ stale_minutes: 45 }, { workspace: { stale_minutes: 45 } }],
 };
 
@@ -66,7 +82,8 @@ describeContract(backend => {
       ...buildBarges(2),
     ]);
     const assignment = buildAssignment(towedBarge, vessel, getTimeAgo(60));
-    await admin.applyChanges([assignment]);
+    const facility = buildFacility();
+    await admin.applyChanges([assignment, buildFacilityCreate(facility, getTimeAgo(60))]);
     const since = (await admin.getPage()).next_since;
     const [entity, op] = changeName.split(' ');
     const [payload, expectedPage] = await CASES[changeName]({
@@ -75,6 +92,7 @@ describeContract(backend => {
       barge,
       towedBarge,
       assignment,
+      facility,
     });
 
     await admin.applyChanges([

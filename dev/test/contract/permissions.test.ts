@@ -6,6 +6,10 @@ import {
   buildAssetUpdate,
   buildAssignment,
   buildBarge,
+  buildFacility,
+  buildFacilityCreate,
+  buildFacilityDelete,
+  buildFacilityUpdate,
   buildRelease,
   buildThresholdUpdate,
   buildVessel,
@@ -18,12 +22,14 @@ const EDITORS = ['admin', 'dispatcher'];
 const ADMINS = ['admin'];
 
 describeContract(backend => {
-  let admin, colleague, barge, vessel;
+  let admin, colleague, barge, vessel, facility;
 
   beforeEach(async () => {
     admin = await createAdmin(backend.url);
     colleague = await admin.addMember('crew');
     [barge, vessel] = await admin.createAssets([buildBarge(), buildVessel()]);
+    facility = buildFacility();
+    await admin.applyChanges([buildFacilityCreate(facility)]);
   });
 
   describe.each([
@@ -52,6 +58,13 @@ describeContract(backend => {
       user => user.postChange(buildAssetUpdate(barge, { name: 'New' })),
     ],
     ['deleting an asset', ADMINS, user => user.postChange(buildAssetDelete(barge))],
+    ['adding a facility', EDITORS, user => user.postChange(buildFacilityCreate(buildFacility()))],
+    [
+      'editing a facility',
+      EDITORS,
+      user => user.postChange(buildFacilityUpdate(facility, { name: 'New' })),
+    ],
+    ['deleting a facility', ADMINS, user => user.postChange(buildFacilityDelete(facility))],
     ['setting the threshold', ADMINS, user => user.postChange(buildThresholdUpdate(30))],
     ['inviting a member', ADMINS, user => user.sendRequest('POST /invites', { role: 'crew' })],
     ['listing invites', ADMINS, user => user.sendRequest('GET /invites')],
