@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Asset } from '@towboard/domain';
+import { type Asset, getAssetLabel } from '@towboard/domain';
 
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ListGroup } from '../../../components/ListGroup';
@@ -35,7 +35,7 @@ export function DeleteAssetGroup({ asset }: { asset: Asset }): ReactElement {
       </ListGroup>
       {isConfirming && (
         <ConfirmDialog
-          title={`Delete ${asset.number}?`}
+          title={`Delete ${getAssetLabel(asset)}?`}
           message={`${towWarning}It leaves the fleet for everyone, and this can’t be undone.`}
           confirmLabel="Delete"
           isDestructive
