@@ -23,7 +23,7 @@ test('in a new workspace, a towed barge inherits the vessel position and stays v
   page,
 }) => {
   const phone = page.frameLocator('iframe');
-  const marker = phone.getByRole('button', { name: 'MV-ALTON and 1 more, fresh' });
+  const marker = phone.getByRole('button', { name: 'MV-ALTON, 1 barge, fresh' });
   const coordinates = phone.getByText(/^\d+\.\d{5}, -\d+\.\d{5}$/);
 
   function pressControl(name, role = 'button') {

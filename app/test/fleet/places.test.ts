@@ -1,8 +1,17 @@
-import { buildMileMarkers, buildReport, buildVessel } from '@towboard/dev/testing/builders';
+import {
+  buildAssignment,
+  buildBarge,
+  buildMileMarkers,
+  buildRelease,
+  buildReport,
+  buildVessel,
+  getTimeAgo,
+} from '@towboard/dev/testing/builders';
 import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 import { getDistanceMiles } from '@towboard/domain';
 
 import { describeLocation, measureMiles } from '../../src/data/fleet/places';
+import { runSync } from '../../src/data/sync/thunks';
 import { setUpFakeApi } from '../support/fakeApi';
 
 const ORIGIN = { lat: 35, lon: -90 };
@@ -33,14 +42,42 @@ it.each([
   );
 });
 
-it.each([
-  [{ sog_knots: 1, cog_deg: 0 }, false, 'LMR 120.0 · upbound · 1.2 mph'],
-  [{ sog_knots: 0.9 }, false, 'LMR 120.0 · stopped'],
-  [{ sog_knots: null }, false, 'LMR 120.0'],
-  [{ cog_deg: null }, false, 'LMR 120.0 · 6.9 mph'],
-  [{ sog_knots: 6 }, true, 'LMR 120.0'],
-])('describes %j with isLastKnown %s as "%s"', (fields, isLastKnown, expectedText) => {
-  const position = buildReport(buildVessel(), fields);
+describe('describeLocation', () => {
+  let vessel, barge;
 
-  expect(describeLocation(phone.state, { position, isLastKnown })).toBe(expectedText);
+  beforeEach(async () => {
+    [vessel, barge] = await api.admin.createAssets([buildVessel(), buildBarge()]);
+  });
+
+  async function describeSyncedLocation(asset) {
+    await phone.dispatch(runSync());
+    return describeLocation(phone.state, phone.getEntry(asset));
+  }
+
+  it.each([
+    [{ sog_knots: 1, cog_deg: 0 }, 'LMR 120.0 · upbound · 1.2 mph'],
+    [{ sog_knots: 0.9 }, 'LMR 120.0 · stopped'],
+    [{ sog_knots: null }, 'LMR 120.0'],
+    [{ cog_deg: null }, 'LMR 120.0 · 6.9 mph'],
+  ])('describes %j as "%s"', async (fields, expectedText) => {
+    await api.admin.postReports([buildReport(vessel, fields)]);
+
+    expect(await describeSyncedLocation(vessel)).toBe(expectedText);
+  });
+
+  it('omits the direction and speed of a lost vessel', async () => {
+    await api.admin.postReports([buildReport(vessel, { reported_at: getTimeAgo(400) })]);
+
+    expect(await describeSyncedLocation(vessel)).toBe('LMR 120.0');
+  });
+
+  it('omits the direction and speed of a last known position', async () => {
+    await api.admin.postReports([buildReport(vessel)]);
+    await api.admin.applyChanges([
+      buildAssignment(barge, vessel, getTimeAgo(60)),
+      buildRelease(barge, vessel),
+    ]);
+
+    expect(await describeSyncedLocation(barge)).toBe('LMR 120.0');
+  });
 });

@@ -1,6 +1,8 @@
 import {
   buildAssignment,
   buildBarges,
+  buildFacility,
+  buildFacilityCreate,
   buildRelease,
   buildReport,
   buildVessel,
@@ -8,6 +10,7 @@ import {
 } from '@towboard/dev/testing/builders';
 import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 
+import { selectStatusCounts } from '../../src/data/fleet/selectors';
 import { selectMarkers } from '../../src/features/map/selectors';
 import { createViewport } from '../../src/features/map/viewport';
 import { setUpFakeApi } from '../support/fakeApi';
@@ -47,23 +50,22 @@ async function dropTowAnHourAgo() {
   await api.admin.applyChanges(barges.map(barge => buildRelease(barge, vessel, getTimeAgo(60))));
 }
 
-it('groups a vessel and its tow into one marker with a count', async () => {
+it('groups a vessel and its tow into one marker that counts only the barges', async () => {
   await api.admin.postReports([buildReport(vessel)]);
 
   expect(await listAppearances()).toMatchObject([
-    { shape: 'vessel', label: 'V-1', assetCount: 4, isLastKnown: false },
+    { shape: 'vessel', captions: ['V-1'], bargeCount: 3 },
   ]);
 });
 
-it('groups barges released together into one hollow marker without a course', async () => {
+it('groups barges released together into one last known marker without a course', async () => {
   await dropTowAnHourAgo();
 
   expect(await listAppearances()).toContainEqual({
-    shape: 'barge',
-    label: 'B-1',
-    assetCount: 3,
-    freshness: 'stale',
-    isLastKnown: true,
+    shape: 'lastKnown',
+    captions: ['last known'],
+    bargeCount: 3,
+    freshnessCounts: { fresh: 0, stale: 3, lost: 0 },
     courseDegrees: null,
   });
 });
@@ -74,7 +76,7 @@ it('keeps a barge at its last known position while its new vessel has none', asy
   await api.admin.applyChanges([buildAssignment(barges[0], otherVessel)]);
 
   expect(await listAppearances({ query: 'B-1' })).toMatchObject([
-    { label: 'B-1', isLastKnown: true },
+    { shape: 'lastKnown', captions: ['B-1', 'last known'] },
   ]);
 });
 
@@ -90,22 +92,77 @@ it.each([
   },
 );
 
-it('derives the freshness of a cluster from its oldest position', async () => {
+it('counts the vessels of a mixed cluster by freshness', async () => {
   await api.admin.postReports([
     buildReport(vessel),
-    buildReport(otherVessel, { lat: 35.01, reported_at: getTimeAgo(400) }),
+    buildReport(otherVessel, { lat: 35.01, reported_at: getTimeAgo(20) }),
   ]);
 
   expect(await listAppearances()).toMatchObject([
-    { shape: 'cluster', assetCount: 5, freshness: 'lost' },
+    { shape: 'vesselCluster', bargeCount: 3, freshnessCounts: { fresh: 1, stale: 1, lost: 0 } },
   ]);
+});
+
+it('does not merge a silent vessel, a reporting vessel and tied-up barges at one coordinate', async () => {
+  await api.admin.postReports([
+    buildReport(vessel),
+    buildReport(otherVessel, { reported_at: getTimeAgo(400) }),
+  ]);
+  await api.admin.applyChanges(barges.map(barge => buildRelease(barge, vessel)));
+
+  expect(await listAppearances()).toMatchObject([
+    { shape: 'vessel', captions: ['V-2'], freshnessCounts: { lost: 1 }, courseDegrees: null },
+    { shape: 'vessel', bargeCount: 0, freshnessCounts: { fresh: 1 } },
+    { shape: 'lastKnown', bargeCount: 3 },
+  ]);
+});
+
+it('counts last known barges separately from the freshness levels in the legend', async () => {
+  await dropTowAnHourAgo();
+  await api.admin.applyChanges([buildAssignment(barges[0], vessel)]);
+
+  const phone = await startSyncedPhone(api.admin);
+
+  expect(selectStatusCounts(phone.state)).toEqual({
+    fresh: 2,
+    stale: 0,
+    lost: 0,
+    lastKnown: 2,
+    unknown: 1,
+  });
+});
+
+describe('with barges at a facility', () => {
+  beforeEach(async () => {
+    await dropTowAnHourAgo();
+    await api.admin.applyChanges([
+      buildFacilityCreate(buildFacility({ name: 'Upper Fleet', lat: 33 })),
+    ]);
+  });
+
+  it('creates one marker with the facility name and the barge count', async () => {
+    expect(await listAppearances()).toMatchObject([
+      { shape: 'vessel' },
+      { shape: 'facility', captions: ['Upper Fleet'], bargeCount: 3 },
+    ]);
+  });
+
+  it.each([
+    ['fresh', ['vessel']],
+    ['stale', []],
+    ['lastKnown', ['facility']],
+  ])('with statusFilter %s, keeps the shapes %j', async (statusFilter, expectedShapes) => {
+    const appearances = await listAppearances({ statusFilter });
+
+    expect(appearances.map(({ shape }) => shape)).toEqual(expectedShapes);
+  });
 });
 
 it('creates a separate labelled marker for a towed barge that matches the search', async () => {
   await api.admin.postReports([buildReport(vessel)]);
 
   expect(await listAppearances({ query: 'b2' })).toMatchObject([
-    { shape: 'barge', label: 'B-2', assetCount: 1 },
+    { shape: 'barge', captions: ['B-2'], bargeCount: 1 },
   ]);
 });
 
@@ -120,5 +177,7 @@ it('puts every asset into fewer than 150 markers on a crowded, wide map', async 
   const appearances = await listAppearances({ viewport: createViewport(BOUNDS, 2000) });
 
   expect(appearances.length).toBeLessThan(150);
-  expect(appearances.reduce((sum, { assetCount }) => sum + assetCount, 0)).toBe(400);
+  expect(appearances.reduce((sum, { freshnessCounts }) => sum + freshnessCounts.fresh, 0)).toBe(
+    400,
+  );
 });

@@ -2,8 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildAssetDelete,
+  buildAssetUpdate,
   buildAssignment,
   buildBarge,
+  buildBarges,
   buildRelease,
   buildReport,
   buildVessel,
@@ -83,6 +85,33 @@ it('links a barge and its vessel both ways', async () => {
   expect(await screen.findByRole('heading', { name: 'B-TOWED' })).toBeOnTheScreen();
 });
 
+it('lists the tow of a vessel before its map, without a status in each row', async () => {
+  await openAsset('MV-ALTON');
+
+  expect(screen.root).toHaveTextContent(/Barges in this tow.*B-TOWED.*Position and 24-hour track/);
+  expect(screen.getByRole('button', { name: 'B-TOWED' })).not.toHaveTextContent(/Fresh|ago/);
+});
+
+it('lists every barge of a large tow', async () => {
+  const barges = await api.admin.createAssets(buildBarges(30));
+  await api.admin.applyChanges(barges.map(barge => buildAssignment(barge, vessel)));
+  await openAsset('MV-ALTON');
+
+  device.setForeground(true);
+
+  await waitFor(() => expect(screen.queryAllByText(/^B-\d+$/).length).toBe(30));
+});
+
+it('uses the name of a vessel as the title, and omits a number that repeats it', async () => {
+  await openAsset('MV-ALTON');
+  await api.admin.applyChanges([buildAssetUpdate(vessel, { name: 'MV Alton' })]);
+
+  device.setForeground(true);
+
+  expect(await screen.findByRole('heading', { name: 'MV Alton' })).toBeOnTheScreen();
+  expect(screen.getAllByText(/MV.Alton/i)).toHaveLength(1);
+});
+
 it('shows the user and the time of a release', async () => {
   await openAsset('B-DROPPED');
 
@@ -93,7 +122,7 @@ it('lists nearby barges outside the tow, in statute miles', async () => {
   await openAsset('MV-ALTON');
 
   expect(screen.getByRole('button', { name: / mi\b/ })).toHaveTextContent(
-    /B-DROPPED.*6\.9 mi.*Last known.*60 min ago/,
+    /B-DROPPED.*last known · under a day · 6\.9 mi away/,
   );
 });
 
@@ -125,7 +154,7 @@ it('leaves the tow at its last known position when its vessel is deleted offline
   await typeText('Search the fleet', '');
 
   expect(await screen.findByRole('button', { name: 'B-TOWED' })).toHaveTextContent(
-    /Last known.*Fresh/,
+    /35\.00000, -90\.00000 · last known/,
   );
 });
 

@@ -127,7 +127,7 @@ describe('with B-1 in a passing tow and B-2 left 109 miles away', () => {
   it('lists the barge in no tow first, and names the tow of the other', async () => {
     await waitForRows(['B-2', 'B-1']);
     expect(screen.getByRole('checkbox', { name: 'B-1' })).toHaveTextContent(
-      /0\.0 mi · With MV-ALTON/,
+      /0\.0 mi away · With MV-ALTON/,
     );
   });
 

@@ -39,9 +39,9 @@ function listNumbers() {
   return screen.getAllByText(/^(B-\d+|MV-ALTON)$/).map(text => text.props.children);
 }
 
-it('shows number, name, tow, freshness and age in a row', () => {
+it('shows number, position, tow, name, freshness and age in a row', () => {
   expect(screen.getByRole('button', { name: 'B-1' })).toHaveTextContent(
-    /B-1.*Corn.*MV-ALTON.*Fresh.*1 min ago/,
+    /B-1.*35\.00000, -90\.00000.*With MV-ALTON.*Corn.*Fresh.*1 min ago/,
   );
 });
 
@@ -68,6 +68,25 @@ it('exports the fleet to the share sheet', async () => {
   await pressControl('Export CSV');
 
   await waitFor(() => expect(device.sharedText).toContain('barge,B-99'));
+});
+
+it('exports only the matches of a search', async () => {
+  await typeText('Search the fleet', 'B-99');
+  await waitFor(() => expect(listNumbers()).toEqual(['B-99']));
+
+  await pressControl('Export CSV');
+
+  await waitFor(() =>
+    expect(device.sharedText.match(/^(barge|vessel),[^,]+/gm)).toEqual(['barge,B-99']),
+  );
+});
+
+it('remounts the list for a new search, which resets its scroll offset', async () => {
+  const initialList = screen.getByLabelText('Assets');
+
+  await typeText('Search the fleet', 'B');
+
+  await waitFor(() => expect(screen.getByLabelText('Assets') === initialList).toBe(false));
 });
 
 describe('an import', () => {

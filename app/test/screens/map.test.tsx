@@ -22,6 +22,7 @@ import {
   signInAndSync,
   typeText,
   waitForMarkers,
+  waitUntilAbsent,
 } from '../support/screenActions';
 
 const SEARCH_LABEL = 'Find a barge or vessel';
@@ -57,13 +58,13 @@ it('moves the marker of a barge to the new position of its vessel', async () => 
 
 it('shows a 20-minute-old position as stale at a threshold of 15, and as fresh at 30', async () => {
   await signInAndSync(api.admin);
-  await waitForMarkers([{ label: 'MV-ALTON and 1 more, stale' }]);
+  await waitForMarkers([{ label: 'MV-ALTON, 1 barge, stale' }]);
 
   await openTab('Settings');
   fireEvent(screen.getByLabelText('Stale threshold in minutes'), 'slidingComplete', 30);
   await openTab('Map');
 
-  await waitForMarkers([{ label: 'MV-ALTON and 1 more, fresh' }]);
+  await waitForMarkers([{ label: 'MV-ALTON, 1 barge, fresh' }]);
 });
 
 it('advances freshness offline when the app returns to the foreground', async () => {
@@ -73,7 +74,7 @@ it('advances freshness offline when the app returns to the foreground', async ()
   device.clockErrorMs = 6 * HOUR_MS;
   device.setForeground(true);
 
-  await waitForMarkers([{ label: 'MV-ALTON and 1 more, lost' }]);
+  await waitForMarkers([{ label: 'MV-ALTON, 1 barge, lost' }]);
 });
 
 it('shows the fleet under the offline banner after a restart without signal', async () => {
@@ -122,6 +123,13 @@ describe('after a sync brings a distant vessel', () => {
     await waitFor(() => expect(listMarkers()).toHaveLength(2));
   });
 
+  it('brings the markers of a filter into the viewport', async () => {
+    await pressControl('Fresh: 1');
+
+    await waitForMarkers([{ label: 'MV-CAIRO, fresh' }]);
+    expect(containsCoordinate(getMapBounds(), { lat: 38, lon: -90 })).toBe(true);
+  });
+
   it('filters by a count in the legend', async () => {
     await pressControl('Fit the fleet');
 
@@ -139,14 +147,14 @@ it('zooms in on a cluster when it is tapped', async () => {
   ]);
   await signInAndSync(api.admin);
 
-  await pressControl('3 assets, oldest stale');
+  await pressControl(/1 barge, 1 fresh vessel, 1 stale vessel$/);
 
   await waitFor(() =>
     expect(
       listMarkers()
         .map(marker => marker.label)
         .sort(),
-    ).toEqual(['MV-ALTON and 1 more, stale', 'MV-CAIRO, fresh']),
+    ).toEqual(['MV-ALTON, 1 barge, stale', 'MV-CAIRO, fresh']),
   );
 });
 
@@ -158,7 +166,7 @@ it('lists the barges that share a last known marker', async () => {
   await api.admin.postReports([buildReport(vessel, { lon: -89 })]);
   await signInAndSync(api.admin);
 
-  await pressControl('CBC-101 and 1 more, stale, last known');
+  await pressControl('last known, 2 barges, stale');
 
   expect(await screen.findByText('CBC-1013')).toBeOnTheScreen();
 });
@@ -171,6 +179,15 @@ describe('with the fleet synced', () => {
     await pressControl('Open details');
 
     expect(await screen.findByText(vessel.mmsi)).toBeOnTheScreen();
+  });
+
+  it('closes the quick view with its Close button', async () => {
+    await pressControl(/^MV-ALTON/);
+    await screen.findByText('Open details');
+
+    await pressControl('Close');
+
+    await waitUntilAbsent('Open details');
   });
 
   it('opens the exact match on Enter', async () => {
@@ -198,7 +215,7 @@ describe('with the fleet synced', () => {
 
     await pressControl('Show on the fleet map');
 
-    await waitForMarkers([{ label: 'MV-ALTON and 1 more, stale' }]);
+    await waitForMarkers([{ label: 'MV-ALTON, 1 barge, stale' }]);
   });
 
   it('shows "No match" for a search without results', async () => {
@@ -227,7 +244,7 @@ describe('with location denied', () => {
     await signInAndSync(api.admin);
 
     await waitFor(() =>
-      expect(listMarkers()).toMatchObject([{ label: 'MV-ALTON and 1 more, stale' }]),
+      expect(listMarkers()).toMatchObject([{ label: 'MV-ALTON, 1 barge, stale' }]),
     );
     expect(screen.queryByRole('alert')).toBeNull();
   });
