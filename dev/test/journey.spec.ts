@@ -61,7 +61,8 @@ test('in a new workspace, a towed barge inherits the vessel position and stays v
 
   await test.step('assign the barge', async () => {
     await pressControl('Assign to a vessel');
-    await pressControl(/^MV-ALTON/);
+    await pressControl(/^MV-ALTON/, 'radio');
+    await pressControl('Assign to MV-ALTON');
     await expect(phone.getByRole('button', { name: /^With MV-ALTON/ })).toBeVisible();
   });
 
