@@ -65,7 +65,7 @@ describe('adding an asset', () => {
     await typeText('Number', 'CBC-1');
 
     await pressControl('Save');
-    await pressControl('OK');
+    await pressControl('Dismiss');
 
     expect(await screen.findByText('This asset isn’t in the fleet')).toBeOnTheScreen();
     expect(screen.getByText(/discarded. Number already used by Wheat Queen/)).toBeOnTheScreen();
