@@ -4,22 +4,29 @@ import { projectCoordinate, unprojectPoint } from '../../src/features/map/projec
 
 const ZOOM = 8;
 
-/** `y` is in dp and increases southward. */
-function buildVesselMarker(name, y, freshness = 'fresh') {
+/** `x` and `y` are in dp. `y` increases southward. */
+function buildVesselMarker(name, y, freshness = 'fresh', x = 0) {
   return {
-    coordinate: unprojectPoint({ x: 0, y }, ZOOM),
+    coordinate: unprojectPoint({ x, y }, ZOOM),
     appearance: {
       shape: 'vessel',
       freshnessCounts: { fresh: 0, stale: 0, lost: 0, [freshness]: 1 },
       bargeCount: 0,
       captions: [name],
+      captionSide: 'below',
       courseDegrees: null,
     },
   };
 }
 
-function listCaptions(markers) {
-  return layOutMarkers(markers, ZOOM).map(marker => marker.appearance.captions);
+function layOutSurroundedMarker(freshness) {
+  const markers = [
+    buildVesselMarker('Alton', 0, freshness),
+    buildVesselMarker('Below', BODY_HEIGHT + 4),
+    buildVesselMarker('Right', 0, 'fresh', 40),
+    buildVesselMarker('Left', 0, 'fresh', -40),
+  ];
+  return layOutMarkers(markers, ZOOM)[0];
 }
 
 it('keeps the coordinates and captions of markers that do not overlap', () => {
@@ -37,17 +44,18 @@ it('offsets the second of two coincident markers by one body height', () => {
   expect(projectCoordinate(second.coordinate, ZOOM).y).toBeCloseTo(-BODY_HEIGHT);
 });
 
-it('removes a caption that would overlap another marker', () => {
+it('puts a caption on the right when another marker is below', () => {
   const markers = [buildVesselMarker('Alton', 0), buildVesselMarker('Cairo', BODY_HEIGHT + 4)];
 
-  expect(listCaptions(markers)).toEqual([[], ['Cairo']]);
+  const [first] = layOutMarkers(markers, ZOOM);
+
+  expect(first.appearance).toMatchObject({ captions: ['Alton'], captionSide: 'right' });
 });
 
-it('keeps the caption of a silent vessel next to another marker', () => {
-  const markers = [
-    buildVesselMarker('Alton', 0, 'lost'),
-    buildVesselMarker('Cairo', BODY_HEIGHT + 4),
-  ];
+it('removes a caption that overlaps a marker on every side', () => {
+  expect(layOutSurroundedMarker('fresh').appearance.captions).toEqual([]);
+});
 
-  expect(listCaptions(markers)).toEqual([['Alton'], ['Cairo']]);
+it('keeps the caption of a silent vessel that has no free side', () => {
+  expect(layOutSurroundedMarker('lost').appearance.captions).toEqual(['Alton']);
 });

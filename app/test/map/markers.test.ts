@@ -64,6 +64,7 @@ it('groups barges released together into one last known marker without a course'
   expect(await listAppearances()).toContainEqual({
     shape: 'lastKnown',
     captions: ['last known'],
+    captionSide: 'below',
     bargeCount: 3,
     freshnessCounts: { fresh: 0, stale: 3, lost: 0 },
     courseDegrees: null,
