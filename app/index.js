@@ -1,5 +1,6 @@
 // Hermes lacks crypto.getRandomValues, which uuid needs.
 import 'react-native-get-random-values';
+import './src/services/native/textDecoderPolyfill';
 
 import { AppRegistry } from 'react-native';
 

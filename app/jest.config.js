@@ -6,6 +6,8 @@ const ES_MODULE_PACKAGES = [
   '@gorhom',
   '@reduxjs',
   'react-redux',
+  '@exodus/bytes',
+  'hucre',
   'immer',
   'supercluster',
   'kdbush',

@@ -75,7 +75,9 @@ function pickFile(): Promise<PickedFile | null> {
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null);
+      resolve(
+        file ? { name: file.name, byteCount: file.size, readBytes: () => file.bytes() } : null,
+      );
     };
     input.click();
   });

@@ -85,7 +85,8 @@ export function convertAssetNumber(text: string): string {
 
 /** The number that a vessel without one takes from its name. */
 export function deriveVesselNumber(name: string): string {
-  return convertAssetNumber(name).slice(0, MAX_NUMBER_LENGTH).replace(/-$/, '');
+  const unaccentedName = name.normalize('NFD').replace(/[\u0300-\u036F]/g, '');
+  return convertAssetNumber(unaccentedName).slice(0, MAX_NUMBER_LENGTH).replace(/-$/, '');
 }
 
 /** A vessel goes by its name, and a barge by its number. */

@@ -29,6 +29,11 @@ function normalizeText(text: string): Spellings {
   return { literal: words.replace(/ /g, ''), unpadded: bracketed.replace(/[<>]/g, ''), bracketed };
 }
 
+/** Equal for numbers that differ only by leading zeros, spaces or punctuation. */
+export function getUnpaddedNumber(number: string): string {
+  return normalizeText(number).unpadded;
+}
+
 export function createSearchKey(fieldValues: readonly string[], mmsi?: string | null): SearchKey {
   const key = { literal: DELIMITER, unpadded: DELIMITER, bracketed: DELIMITER, mmsi };
   for (const { literal, unpadded, bracketed } of fieldValues.map(normalizeText)) {

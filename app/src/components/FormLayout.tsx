@@ -1,6 +1,7 @@
 import {
   type PropsWithChildren,
   type ReactElement,
+  type ReactNode,
   useEffect,
   useEffectEvent,
   useState,
@@ -24,6 +25,8 @@ interface Props extends PropsWithChildren {
   submitLabel: string | null;
   submission: FormSubmission;
   hasUnsavedChanges: boolean;
+  /** Shown under the title, where it does not scroll away. */
+  status?: ReactNode;
   /** Leaves the form after a save. The default is to go back. */
   onSaved?: () => void;
 }
@@ -34,6 +37,7 @@ export function FormLayout({
   submitLabel,
   submission,
   hasUnsavedChanges,
+  status,
   onSaved,
   children,
 }: Props): ReactElement {
@@ -60,7 +64,8 @@ export function FormLayout({
           />
         )}
       </StackHeader>
-      <View style={styles.error}>
+      <View style={styles.status}>
+        {status}
         <ErrorText message={errorMessage} />
       </View>
     </>
@@ -85,4 +90,4 @@ export function FormLayout({
   );
 }
 
-const styles = StyleSheet.create({ error: { paddingHorizontal: PAGE_MARGIN } });
+const styles = StyleSheet.create({ status: { paddingHorizontal: PAGE_MARGIN } });

@@ -11,6 +11,7 @@ import { IconTile, type Tile } from './IconTile';
 const SELECTION_ICONS = {
   checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
   radio: { checked: 'radiobox-marked', unchecked: 'radiobox-blank' },
+  switch: { checked: 'toggle-switch', unchecked: 'toggle-switch-off-outline' },
 } as const;
 
 export interface RowSelection {

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { formatCount } from '@towboard/domain';
 
@@ -11,6 +11,8 @@ const NEXT_PAGE_SIZE = 100;
 interface Props<Item> {
   header: string;
   footer?: string;
+  /** A control for the whole group. */
+  firstRow?: ReactNode;
   items: readonly Item[];
   /** Returns a row with a `key`. */
   renderItem: (item: Item) => ReactElement;
@@ -20,6 +22,7 @@ interface Props<Item> {
 export function PagedListGroup<Item>({
   header,
   footer,
+  firstRow,
   items,
   renderItem,
 }: Props<Item>): ReactElement | null {
@@ -27,6 +30,7 @@ export function PagedListGroup<Item>({
   if (items.length === 0) return null;
   return (
     <ListGroup header={header} footer={footer}>
+      {firstRow}
       {items.slice(0, visibleCount).map(renderItem)}
       {items.length > visibleCount && (
         <ListRow

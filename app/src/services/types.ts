@@ -70,8 +70,7 @@ export interface PickedFile {
   name: string;
   /** 0 when the file's provider does not report a size. */
   byteCount: number;
-  /** Decodes the file as UTF-8. Invalid bytes either become U+FFFD or reject the promise. */
-  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
 }
 
 export interface FilePicker {

@@ -9,7 +9,8 @@ import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 import { createAdmin } from '@towboard/dev/testing/TestClient';
 
 import { selectEntries } from '../../src/data/fleet/selectors';
-import { exportFleet, previewImport } from '../../src/features/csv/thunks';
+import { exportFleet } from '../../src/features/csv/exportFleet';
+import { previewImport } from '../../src/features/csv/thunks';
 import { setUpFakeApi } from '../support/fakeApi';
 
 const BARGE_FIELDS = { type: 'barge', number: '0012', name: '=1+1', notes: 'Two\nlines, "quoted"' };

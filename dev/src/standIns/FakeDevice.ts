@@ -6,7 +6,11 @@ import type { Coordinate } from '@towboard/domain';
 import { MemoryStorage } from './MemoryStorage';
 
 export function createPickedFile(content: string | Buffer, name = 'fleet.csv'): PickedFile {
-  return { name, byteCount: Buffer.byteLength(content), readText: async () => content.toString() };
+  return {
+    name,
+    byteCount: Buffer.byteLength(content),
+    readBytes: async () => Uint8Array.from(Buffer.from(content)),
+  };
 }
 
 /** An in-memory phone for tests and benchmarks. Its fields set and record what the services do. */

@@ -1,6 +1,6 @@
 import { v7 as generateUuid } from 'uuid';
 
-import { mapInSlices } from '../../mapInSlices';
+import { mapInSlices, type ProgressListener } from '../../mapInSlices';
 import { readServerTime } from '../clock/slice';
 import { toastShown } from '../overlays/slice';
 import { cacheSaveFailed, syncRequested } from '../sync/slice';
@@ -65,7 +65,10 @@ export function dismissNotices(ids: readonly string[]): AppThunk<Promise<void>> 
  */
 export function enqueueChanges(
   drafts: readonly ChangeDraft[],
-  replacedChangeId: string | null = null,
+  {
+    replacedChangeId,
+    onProgress,
+  }: { replacedChangeId?: string | null; onProgress?: ProgressListener } = {},
 ): AppThunk<Promise<QueuedChange[]>> {
   return async (dispatch, getState) => {
     const nowMs = dispatch(readServerTime());
@@ -73,11 +76,15 @@ export function enqueueChanges(
     await dispatch(
       updateQueue(async queue => {
         const allocateTime = createTimeAllocator(queue, getState().cache.tables, nowMs);
-        changes = await mapInSlices(drafts, draft => ({
-          ...draft,
-          id: generateUuid(),
-          created_at: allocateTime(draft),
-        }));
+        changes = await mapInSlices(
+          drafts,
+          draft => ({
+            ...draft,
+            id: generateUuid(),
+            created_at: allocateTime(draft),
+          }),
+          onProgress,
+        );
         return markWaiting(
           removeChanges(queue, item => item.change.id === replacedChangeId),
           changes,

@@ -11,7 +11,7 @@ import type { ChangeDraft } from '../../data/queue/types';
 import type { AppThunk } from '../../data/types';
 
 /** The fields that differ from `original`. An empty text and a missing value are the same. */
-function getChangedFields(fields: AssetFields, original: Partial<Asset>): AssetEdit {
+export function getChangedFields(fields: AssetFields, original: Partial<Asset>): AssetEdit {
   const changedFields = EDITABLE_ASSET_FIELDS.filter(
     field => (fields[field] ?? '') !== (original[field] ?? ''),
   );
@@ -33,11 +33,9 @@ export function createAsset(id: string, fields: AssetFields): AppThunk<Promise<u
   return enqueueChanges([buildAssetCreation(id, fields)]);
 }
 
-/** `original` is the asset as the form opened it, so a colleague's edit of another field stays. */
-export function updateAsset(original: Asset, fields: AssetFields): AppThunk<Promise<unknown>> {
-  const edit = getChangedFields(fields, original);
-  const keptKeys = getIdentifierKeys(fields);
-  const draft: ChangeDraft = {
+export function buildAssetEdit(original: Asset, edit: AssetEdit): ChangeDraft {
+  const keptKeys = getIdentifierKeys({ ...original, ...edit });
+  return {
     entity: 'asset',
     op: 'update',
     payload: { id: original.id, ...edit },
@@ -46,7 +44,12 @@ export function updateAsset(original: Asset, fields: AssetFields): AppThunk<Prom
       : `Edit ${original.number}`,
     providedKeys: getIdentifierKeys(original).filter(key => !keptKeys.includes(key)),
   };
-  return enqueueChanges(Object.keys(edit).length > 0 ? [draft] : []);
+}
+
+/** `original` is the asset as the form opened it, so a colleague's edit of another field stays. */
+export function updateAsset(original: Asset, fields: AssetFields): AppThunk<Promise<unknown>> {
+  const edit = getChangedFields(fields, original);
+  return enqueueChanges(Object.keys(edit).length > 0 ? [buildAssetEdit(original, edit)] : []);
 }
 
 export function deleteAsset(asset: Asset): AppThunk<Promise<unknown>> {

@@ -34,5 +34,5 @@ export function withdrawModuleRequest(request: OpenModuleRequest): AppThunk<Prom
     description: `Withdraw the request about ${getModule(request.module).name}`,
     providedKeys: [getModuleKey(request.module)],
   }));
-  return enqueueChanges(drafts, request.changeId);
+  return enqueueChanges(drafts, { replacedChangeId: request.changeId });
 }

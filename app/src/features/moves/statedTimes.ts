@@ -23,10 +23,20 @@ export function createStatedTimeAllocator(
     return !other || (other.lat === lat && other.lon === lon);
   }
 
+  // An import can state thousands of coordinates for one `time`, so no search starts over.
+  const allocatedTimes = new Map<string, number>();
+  const latestTimes = new Map<Timestamp, number>();
+
   return (time, place) => {
-    let timeMs = Date.parse(time);
-    while (!isAvailable(timeMs, place)) timeMs += 1;
-    placesByTime.set(timeMs, place);
+    const key = `${time} ${place.lat} ${place.lon}`;
+    let timeMs = allocatedTimes.get(key);
+    if (timeMs === undefined) {
+      timeMs = latestTimes.get(time) ?? Date.parse(time);
+      while (!isAvailable(timeMs, place)) timeMs += 1;
+      placesByTime.set(timeMs, place);
+      allocatedTimes.set(key, timeMs);
+      latestTimes.set(time, timeMs);
+    }
     return toTimestamp(timeMs);
   };
 }

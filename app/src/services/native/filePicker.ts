@@ -1,4 +1,5 @@
 import { FileSystem } from 'react-native-file-access';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import {
   errorCodes,
   isErrorWithCode,
@@ -26,7 +27,7 @@ export function createFilePicker(): FilePicker {
         return {
           name: name ?? DEFAULT_FILE_NAME,
           byteCount: size ?? 0,
-          readText: () => FileSystem.readFile(uri, 'utf8'),
+          readBytes: async () => fromBase64(await FileSystem.readFile(uri, 'base64')),
         };
       } catch (error) {
         if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;

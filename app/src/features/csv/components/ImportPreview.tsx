@@ -1,79 +1,50 @@
 import type { ReactElement } from 'react';
 
-import { formatCount } from '@towboard/domain';
+import { ErrorText } from '../../../components/ErrorText';
+import type { ImportActions } from '../plan/importActions';
+import type { ImportChoices, ImportOptions, ImportPlan } from '../plan/types';
+import { isYearLastDate } from '../sheet/dates';
+import type { Sheet } from '../sheet/readSheet';
+import { ChangedRowsGroup, HeldRowsGroup } from './ChoiceGroups';
+import { ColumnsGroup } from './ColumnsGroup';
+import { ImportSummary } from './ImportSummary';
+import { ProblemGroups } from './ProblemGroups';
+import { ResultGroups } from './ResultGroups';
 
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
-import { PagedListGroup } from '../../../components/PagedListGroup';
-import { joinDetails } from '../../../formatting';
-import { ASSET_TILES } from '../../fleet/appearance';
-import type { ImportPlan } from '../importPlan';
+interface Props {
+  sheet: Sheet;
+  options: ImportOptions;
+  plan: ImportPlan;
+  actions: ImportActions;
+  choices: ImportChoices;
+  onOptionsChange: (options: ImportOptions) => void;
+  onChoicesChange: (choices: ImportChoices) => void;
+}
 
-const MAX_QUOTED_LENGTH = 40;
-
-export function ImportPreview({ plan }: { plan: ImportPlan }): ReactElement {
-  const { newRows, existingRows, problemRows } = plan;
+export function ImportPreview(props: Props): ReactElement {
+  const { sheet, options, plan, actions, choices, onChoicesChange } = props;
+  const needsNumberColumn = options.columns.number === undefined && plan.rows.length === 0;
   return (
     <>
-      <ListGroup
-        footer={
-          newRows.length > 0
-            ? 'Nothing is saved until you tap Import.'
-            : 'This file has nothing new to import.'
-        }
-      >
-        <ListRow label="New" value={formatCount(newRows.length)} />
-        <ListRow label="Already in the fleet" value={formatCount(existingRows.length)} />
-        <ListRow
-          label="Problems"
-          labelColor={problemRows.length > 0 ? 'error' : 'text'}
-          value={formatCount(problemRows.length)}
-        />
-      </ListGroup>
-      <PagedListGroup
-        header="Rows with problems"
-        footer="These rows are skipped. Correct them and import the file again."
-        items={problemRows}
-        renderItem={row => (
-          <ListRow
-            key={row.rowNumber}
-            label={joinDetails([
-              `Row ${row.rowNumber}`,
-              row.sourceNumber.slice(0, MAX_QUOTED_LENGTH),
-            ])}
-            labelColor="error"
-            detail={row.message}
-          />
-        )}
+      {needsNumberColumn ? (
+        <ErrorText message="No header names the number column. Tap Number and choose it." />
+      ) : (
+        <ImportSummary plan={plan} actions={actions} />
+      )}
+      <ColumnsGroup
+        sheet={sheet}
+        options={options}
+        hasYearLastDates={plan.rows.some(row => isYearLastDate(row.record.reported_at))}
+        onChange={props.onOptionsChange}
       />
-      <PagedListGroup
-        header="To be added"
-        items={newRows}
-        renderItem={({ rowNumber, sourceNumber, fields }) => (
-          <ListRow
-            key={rowNumber}
-            tile={ASSET_TILES[fields.type]}
-            label={fields.number}
-            labelVariant="number"
-            detail={joinDetails([
-              fields.name,
-              sourceNumber !== fields.number && `Converted from “${sourceNumber}”`,
-            ])}
-          />
-        )}
-      />
-      <PagedListGroup
-        header="Left as they are"
-        items={existingRows}
-        renderItem={row => (
-          <ListRow
-            key={row.rowNumber}
-            label={row.number}
-            labelVariant="number"
-            value={`Row ${row.rowNumber}`}
-          />
-        )}
-      />
+      {!needsNumberColumn && (
+        <>
+          <ProblemGroups plan={plan} />
+          <HeldRowsGroup plan={plan} choices={choices} onChange={onChoicesChange} />
+          <ChangedRowsGroup plan={plan} choices={choices} onChange={onChoicesChange} />
+          <ResultGroups plan={plan} />
+        </>
+      )}
     </>
   );
 }

@@ -15,7 +15,7 @@ import { useSearchText } from '../../../hooks/useSearchText';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTask } from '../../../hooks/useTask';
 import { useAppNavigation, useOpenAsset } from '../../../navigation/hooks';
-import { exportFleet } from '../../csv/thunks';
+import { exportFleet } from '../../csv/exportFleet';
 import { AssetList } from '../../fleet/components/AssetList';
 import { EmptyFleetMessage } from '../../fleet/components/EmptyFleetMessage';
 import { NoMatchMessage } from '../../fleet/components/NoMatchMessage';
@@ -63,7 +63,7 @@ export function FleetListScreen(): ReactElement {
       {canEdit && (
         <IconButton
           icon="file-import-outline"
-          label="Import CSV"
+          label="Import a spreadsheet"
           onPress={() => navigation.navigate('Import')}
         />
       )}

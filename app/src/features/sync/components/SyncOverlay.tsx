@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { ErrorText } from '../../../components/ErrorText';
 import { FloatingCard } from '../../../components/FloatingCard';
+import { ProgressBar } from '../../../components/ProgressBar';
 import { selectIsFormOpen } from '../../../data/overlays/slice';
 import { selectUnsentChanges } from '../../../data/queue/selectors';
 import { selectSyncProblem } from '../../../data/sync/selectors';
@@ -18,7 +19,6 @@ import { useBackButton } from '../../../hooks/useBackButton';
 import { usePalette } from '../../../hooks/usePalette';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useDisplayedProgress } from '../hooks/useDisplayedProgress';
-import { ProgressBar } from './ProgressBar';
 
 function describeProgress({ fetched, total }: SyncProgress): string {
   if (total === null) return 'Waiting for the server';
@@ -57,7 +57,11 @@ function ProgressDialog({ progress }: { progress: SyncProgress }): ReactElement 
               {describeProgress(progress)}
             </AppText>
           </View>
-          <ProgressBar percent={percent} valueText={describeProgress(progress)} />
+          <ProgressBar
+            label="Sync progress"
+            percent={percent}
+            valueText={describeProgress(progress)}
+          />
           {problem ? (
             <ErrorText message={problem} />
           ) : (

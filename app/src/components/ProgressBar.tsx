@@ -2,14 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { usePalette } from '../../../hooks/usePalette';
+import { usePalette } from '../hooks/usePalette';
 
 const BAR_HEIGHT = 10;
 
 export function ProgressBar({
+  label,
   percent,
   valueText,
 }: {
+  label: string;
   percent: number;
   valueText: string;
 }): ReactElement {
@@ -18,7 +20,7 @@ export function ProgressBar({
     <View
       accessible
       role="progressbar"
-      aria-label="Sync progress"
+      aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}

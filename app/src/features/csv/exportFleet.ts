@@ -1,20 +1,17 @@
 import dayjs from 'dayjs';
 import Papa from 'papaparse';
-import { v7 as generateUuid } from 'uuid';
 
 import { formatCsv, roundRiverMile } from '@towboard/domain';
 
 import { selectNow } from '../../data/clock/slice';
 import { type FleetEntry, getEntryLocation } from '../../data/fleet/entries';
+import { selectBargeFacility } from '../../data/fleet/facilities';
 import { selectRiverMile } from '../../data/fleet/places';
-import { selectIdentifierIndex, selectVesselPositions } from '../../data/fleet/selectors';
-import { enqueueChanges } from '../../data/queue/thunks';
+import { selectVesselPositions } from '../../data/fleet/selectors';
 import type { AppThunk } from '../../data/types';
 import { mapInSlices } from '../../mapInSlices';
-import type { PickedFile } from '../../services/types';
-import { buildAssetCreation } from '../fleet/thunks';
-import { createImportPlan, type ImportPlan } from './importPlan';
-import { ASSET_COLUMNS, readFleetFile } from './readFleetFile';
+
+const ASSET_COLUMNS = ['type', 'number', 'name', 'mmsi', 'notes'] as const;
 
 const EXPORT_COLUMNS = [
   ...ASSET_COLUMNS,
@@ -25,21 +22,8 @@ const EXPORT_COLUMNS = [
   'last_known',
   'river',
   'mile',
+  'location',
 ];
-
-export function previewImport(file: PickedFile): AppThunk<Promise<ImportPlan>> {
-  return async (_dispatch, getState) =>
-    createImportPlan(await readFleetFile(file), selectIdentifierIndex(getState()));
-}
-
-export function importAssets({ newRows }: ImportPlan): AppThunk<Promise<void>> {
-  return async dispatch => {
-    const drafts = await mapInSlices(newRows, row =>
-      buildAssetCreation(generateUuid(), row.fields),
-    );
-    await dispatch(enqueueChanges(drafts));
-  };
-}
 
 export function exportFleet(entries: readonly FleetEntry[]): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services }) => {
@@ -56,6 +40,7 @@ export function exportFleet(entries: readonly FleetEntry[]): AppThunk<Promise<vo
         isLastKnown ? 'yes' : null,
         riverMile?.waterway.label,
         riverMile && roundRiverMile(riverMile.mile),
+        selectBargeFacility(state, entry)?.name,
       ];
     });
     const fileName = `towboard-fleet-${dayjs(selectNow(state)).format('YYYY-MM-DD')}.csv`;
