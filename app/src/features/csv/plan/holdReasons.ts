@@ -36,6 +36,9 @@ export function findHoldReason(
     return `May be a vessel: a column that isn’t used says “${record.unmappedVesselCell}”`;
   }
   if (record.spreadsheetError) return `Has the spreadsheet error ${record.spreadsheetError}`;
+  if (assetType === 'barge' && !record.number && !/\d/.test(record.prefix)) {
+    return 'Has a prefix and no number';
+  }
   if (CONVERTED_NUMBER.test(removeNumberFormat(record.number))) {
     return `A spreadsheet may have reformatted “${record.number}”`;
   }
