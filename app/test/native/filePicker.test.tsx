@@ -26,12 +26,13 @@ it('returns the name and size without reading the file', async () => {
   expect(FileSystem.readFile).not.toHaveBeenCalled();
 });
 
-it('reads the picked file as UTF-8', async () => {
-  FileSystem.readFile.mockResolvedValue('number\nBX-1\n');
+it('reads the bytes of the picked file without decoding them', async () => {
+  const content = Buffer.from('\uFEFFnumber\nBX-1\n', 'utf16le');
+  FileSystem.readFile.mockResolvedValue(content.toString('base64'));
   const file = await createFilePicker().pickFile();
 
-  expect(await file.readText()).toBe('number\nBX-1\n');
-  expect(FileSystem.readFile).toHaveBeenCalledWith(DOCUMENT.uri, 'utf8');
+  expect([...(await file.readBytes())]).toEqual([...content]);
+  expect(FileSystem.readFile).toHaveBeenCalledWith(DOCUMENT.uri, 'base64');
 });
 
 it('accepts a file whose provider reports no name or size', async () => {

@@ -38,7 +38,7 @@ describe('with a fleet', () => {
     [
       'Fleet List',
       () => openTab('Fleet'),
-      { 'Export CSV': EVERYONE, 'Add asset': EDITORS, 'Import CSV': EDITORS },
+      { 'Export CSV': EVERYONE, 'Add asset': EDITORS, 'Import a spreadsheet': EDITORS },
     ],
     [
       'a barge',
