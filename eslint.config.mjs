@@ -22,6 +22,7 @@ const FEATURE_ORDER = [
   'board',
   'csv',
   'members',
+  'ais',
   'modules',
   'settings',
   'fleetList',

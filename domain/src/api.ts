@@ -3,8 +3,7 @@ import { z } from 'zod';
 import { createTextSchema } from './validation';
 import type { Member, User, Workspace } from './workspaces';
 
-export const MAX_BODY_MEGABYTES = 5;
-export const MAX_BODY_BYTES = MAX_BODY_MEGABYTES * 1024 * 1024;
+export const MAX_BODY_BYTES = 5 * 1024 * 1024;
 
 /** Names the workspace that the caller's cache and queue belong to. */
 export const WORKSPACE_HEADER = 'X-Workspace-Id';
@@ -18,6 +17,7 @@ export const ERROR_STATUSES = {
   invite_not_found: 404,
   invite_used: 409,
   invite_expired: 409,
+  invite_limit: 409,
   already_a_member: 409,
   last_admin: 409,
   resync_required: 409,

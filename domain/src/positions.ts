@@ -4,9 +4,7 @@ import { DAY_MS, MINUTE_MS, SECOND_MS, type Timestamp } from './time';
 export const TRACK_DURATION_MS = DAY_MS;
 export const TRACK_INTERVAL_MS = 15 * MINUTE_MS;
 
-const MAX_FUTURE_MS = 5 * MINUTE_MS;
 export const MAX_PLAUSIBLE_SPEED_KNOTS = 30;
-const SPEED_NOT_AVAILABLE_KNOTS = 102.3;
 
 export interface Position extends Coordinate {
   asset_id: string;
@@ -32,29 +30,6 @@ export interface AisReport extends Coordinate {
 }
 
 export type TrackPoint = [epochSeconds: number, lat: number, lon: number];
-
-/** AIS sends course 360 and heading 511 for "not available". */
-function normalizeBearing(degrees: number | null): number | null {
-  return degrees !== null && degrees >= 0 && degrees < 360 ? degrees : null;
-}
-
-function normalizeSpeed(knots: number | null): number | null {
-  return knots !== null && knots >= 0 && knots !== SPEED_NOT_AVAILABLE_KNOTS ? knots : null;
-}
-
-/** Returns null for a report to drop, else the report with "not available" values as null. */
-export function filterReport(report: AisReport, nowMs: number): AisReport | null {
-  const isInRange = Math.abs(report.lat) <= 90 && Math.abs(report.lon) <= 180;
-  const hasValidTime = report.reportedAtMs >= 0 && report.reportedAtMs <= nowMs + MAX_FUTURE_MS;
-  if (!isInRange || !hasValidTime) return null;
-  const heading = normalizeBearing(report.heading_deg);
-  return {
-    ...report,
-    sog_knots: normalizeSpeed(report.sog_knots),
-    cog_deg: normalizeBearing(report.cog_deg),
-    heading_deg: heading === null ? null : Math.floor(heading),
-  };
-}
 
 /** A suspect report is stored, but is never a latest, track or last known position. */
 export function isSuspectReport(report: AisReport): boolean {

@@ -1,19 +1,19 @@
 import type { Pool } from 'pg';
 
 import { loadDatabaseUrl } from './config';
+import { runDailyCleanup } from './dailyCleanup';
 import { createPool } from './database';
 import { createFeedbackReport } from './feedback/report';
 import { createLogger } from './logger';
 import { importMileMarkers } from './mileMarkers/importCommand';
 import { createModuleRequestReport } from './modules/report';
-import { thinPositions } from './positions/thinning';
 import { requireFullSync } from './workspaces/queries';
 
 /** Each command resolves to the text that it prints. */
 const COMMANDS = new Map<string, (pool: Pool, argument?: string) => Promise<string>>([
   ['module-requests', createModuleRequestReport],
   ['feedback', createFeedbackReport],
-  ['thin-positions', async pool => `Removed ${await thinPositions(pool, Date.now())} reports\n`],
+  ['thin-positions', runDailyCleanup],
   ['finish-restore', async pool => `Reset sync for ${await requireFullSync(pool)} workspaces\n`],
   ['import-mile-markers', importMileMarkers],
 ]);

@@ -25,9 +25,10 @@ const configSchema = z.object({
   OIDC_CLIENT_SECRET: z.string().optional(),
   AIS_INGEST_TOKEN: z.string().optional(),
   AIS_FEED_URL: createUrlSchema(
-    url => url.protocol === 'tcp:' && url.port !== '',
-    'Expected tcp://host:port',
+    url => ['tcp:', 'tls:'].includes(url.protocol) && url.port !== '',
+    'Expected tcp://host:port or tls://host:port',
   ).optional(),
+  AIS_FEED_LOGIN: z.string().optional(),
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -2,7 +2,13 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const LOCK_TIMEOUT_MS = 3000;
+const STATEMENT_TIMEOUT_MS = 30_000;
+/** The client's own limit, for a database that has stopped answering. */
 const QUERY_TIMEOUT_MS = 60_000;
+
+/** The SQLSTATEs of a lock timeout, a statement timeout and a deadlock. */
+const CONTENTION_CODES = ['55P03', '57014', '40P01'];
 
 export type Database = Pick<pg.ClientBase, 'query'>;
 
@@ -20,6 +26,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    lock_timeout: LOCK_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     // Frees the workspace lock of a process that crashed without closing its connection.
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
@@ -31,6 +39,10 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     client.on('error', err => logger.warn({ err }, 'Lost a database connection'));
   });
   return pool;
+}
+
+export function isContentionError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && CONTENTION_CODES.includes(error.code ?? '');
 }
 
 export async function runTransaction<Result>(

@@ -9,6 +9,7 @@ import { createApp } from './app';
 import type { Config } from './config';
 import { createPool } from './database';
 import { applyMigrations } from './migrations';
+import { handleRestore } from './restoreDetection';
 
 /** Longer than the app's 30 s refresh interval and the 60 s idle timeout of common proxies. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -24,11 +25,13 @@ export interface RunningServer {
 export async function startServer(config: Config, logger: Logger): Promise<RunningServer> {
   await applyMigrations(config.DATABASE_URL, logger);
   const pool = createPool(config.DATABASE_URL, logger);
+  await handleRestore(pool, logger);
   const app = createApp({ pool, config, logger });
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   await once(server.listen(config.PORT, config.HOST), 'listening');
   const { port } = server.address() as AddressInfo;
-  const feed = config.AIS_FEED_URL ? startFeed({ url: config.AIS_FEED_URL, pool, logger }) : null;
+  const { AIS_FEED_URL: url, AIS_FEED_LOGIN: loginLine } = config;
+  const feed = url ? startFeed({ url, loginLine, pool, logger }) : null;
   logger.info({ host: config.HOST, port }, 'Listening');
 
   async function stop(): Promise<void> {

@@ -19,6 +19,7 @@ const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   invite_not_found: 'That code isn’t right. Check it and try again.',
   invite_used: 'That code was already used. Ask your admin for a new one.',
   invite_expired: 'That code has expired. Ask your admin for a new one.',
+  invite_limit: 'Too many invites are open. Revoke some first.',
   last_admin: 'A workspace needs an admin. Make another member an admin first.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
   unreadable: 'The server couldn’t read that.',

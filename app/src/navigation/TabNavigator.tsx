@@ -9,6 +9,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { Icon, type IconName } from '../components/Icon';
 import { selectChangesNeedingAttention } from '../data/queue/selectors';
+import { AisScreen } from '../features/ais/screens/AisScreen';
 import { AssetDetailScreen } from '../features/assetDetail/screens/AssetDetailScreen';
 import { BargeListScreen } from '../features/board/screens/BargeListScreen';
 import { BoardScreen } from '../features/board/screens/BoardScreen';
@@ -72,6 +73,7 @@ function SettingsStack(): ReactElement {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="Ais" component={AisScreen} />
       <Stack.Screen name="Modules" component={ModulesScreen} />
       <Stack.Screen name="Module" component={ModuleScreen} />
     </Stack.Navigator>

@@ -17,6 +17,7 @@ export type TabStackParams = {
   Settings: undefined;
   Sync: undefined;
   Members: undefined;
+  Ais: undefined;
   Modules: undefined;
   Module: { moduleId: ModuleId };
 };

@@ -1,7 +1,7 @@
 import ggencoder from 'ggencoder';
 
 import { type AisReport, SECOND_MS } from '@towboard/domain';
-import { calculateChecksum } from '@towboard/server/ais/nmea';
+import { calculateChecksum } from '@towboard/server/ais/nmeaLine';
 
 /** A class A position sentence without a tag block. */
 export function encodeSentence(report: Omit<AisReport, 'reportedAtMs'>): string {

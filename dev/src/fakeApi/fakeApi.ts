@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import express from 'express';
 
 import { MINUTE_MS } from '@towboard/domain';
-import { parseJsonBody, parseTextBody } from '@towboard/server/http/bodyParsers';
+import { parseLargeJson, parseLargeText } from '@towboard/server/http/bodyParsers';
 import { createErrorHandler } from '@towboard/server/http/errors';
 import { createLogger } from '@towboard/server/logger';
 
@@ -28,7 +28,7 @@ export async function startFakeApi(): Promise<FakeApi> {
   const database = new FakeDatabase();
   const faults = new FaultInjector();
   const app = express()
-    .use(parseJsonBody, parseTextBody, faults.createMiddleware())
+    .use(parseLargeJson, parseLargeText, faults.createMiddleware())
     .get('/health', (_request, response) => {
       response.json({ status: 'ok' });
     })

@@ -2,53 +2,35 @@ import { Router } from 'express';
 
 import {
   feedbackSchema,
-  filterReport,
-  isSuspectReport,
   moduleInterestSchema,
   moduleWithdrawalSchema,
   moveQuerySchema,
   syncQuerySchema,
 } from '@towboard/domain';
-import type { IngestCounts } from '@towboard/server/ais/ingest';
-import type { ParseResult } from '@towboard/server/ais/nmea';
+import { type IngestCounts, ReportBatch } from '@towboard/server/ais/ReportBatch';
 import { parseAisBody } from '@towboard/server/ais/requestBody';
+import { generateToken, getBearerToken } from '@towboard/server/auth/tokens';
 import { parseChangesBody } from '@towboard/server/changes/requestBody';
 
 import type { FakeDatabase } from './FakeDatabase';
+import { FakeWorkspace } from './FakeWorkspace';
 import { readMovePage } from './readMovePage';
 import { readSyncPage } from './readSyncPage';
 
-function ingestReports(database: FakeDatabase, results: readonly ParseResult[]): IngestCounts {
-  const candidates = results.filter(result => result !== 'ignored');
-  const reports = candidates.flatMap(result =>
-    result === 'rejected' ? [] : (filterReport(result, Date.now()) ?? []),
-  );
-  // `storeReport` keeps the first report per timestamp; the server keeps the last non-suspect one.
-  reports
-    .reverse()
-    .sort(
-      (left, right) =>
-        Number(isSuspectReport(left)) - Number(isSuspectReport(right)) ||
-        left.reportedAtMs - right.reportedAtMs,
-    );
-
+function storeBatch(workspaces: FakeWorkspace[], batch: ReportBatch): IngestCounts {
+  const reports = batch.listMmsis().flatMap(mmsi => batch.listReports(mmsi));
+  reports.sort((left, right) => left.reportedAtMs - right.reportedAtMs);
   let storedCount = 0;
   for (const report of reports) {
-    const outcomes = Array.from(database.workspaces.values(), workspace =>
-      workspace.storeReport(report),
-    );
+    const outcomes = workspaces.map(workspace => workspace.storeReport(report));
     if (outcomes.includes(true)) storedCount += 1;
   }
-  const rejectedCount = candidates.length - reports.length;
-  return {
-    stored_count: storedCount,
-    ignored_count: results.length - storedCount - rejectedCount,
-    rejected_count: rejectedCount,
-  };
+  return batch.getCounts(storedCount);
 }
 
 export function createFleetRouter(database: FakeDatabase): Router {
   const router = Router();
+  const workspacesByAisToken = new Map<string, FakeWorkspace>();
 
   router.get('/sync', (request, response) => {
     const { workspace } = database.requireMember(request);
@@ -71,8 +53,18 @@ export function createFleetRouter(database: FakeDatabase): Router {
     response.json(workspace.applyChanges(member, parseChangesBody(request.body)));
   });
 
+  router.post('/ais/token', (request, response) => {
+    const { workspace } = database.requireMember(request, 'editWorkspace');
+    const token = generateToken();
+    workspacesByAisToken.set(token, workspace);
+    response.json({ token });
+  });
+
+  // Unlike the server, this takes any unknown token for the operator's.
   router.post('/ais/positions', (request, response) => {
-    response.json(ingestReports(database, parseAisBody(request.body, Date.now())));
+    const workspace = workspacesByAisToken.get(getBearerToken(request));
+    const workspaces = workspace ? [workspace] : [...database.workspaces.values()];
+    response.json(storeBatch(workspaces, parseAisBody(request.body, Date.now())));
   });
 
   router.post('/feedback', (request, response) => {

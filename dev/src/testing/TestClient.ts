@@ -18,7 +18,7 @@ import {
   type SignInRequest,
   type SyncPage,
 } from '@towboard/domain';
-import type { IngestCounts } from '@towboard/server/ais/ingest';
+import type { IngestCounts } from '@towboard/server/ais/ReportBatch';
 
 import { type AssetPayload, buildAssetCreate, getTimeAgo, type JsonReport } from './builders';
 

@@ -3,18 +3,19 @@ import { randomUUID } from 'node:crypto';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
-import { readFeedLines, sleepUnlessAborted } from './feedConnection';
+import { type FeedSource, readFeedLines, sleepUnlessAborted } from './feedConnection';
 import { acquireFeedLease, releaseFeedLease } from './feedLease';
-import { ingestReports } from './ingest';
-import { parseNmeaLine, type ParseResult } from './nmea';
+import { FeedWriter } from './FeedWriter';
+import { NmeaParser } from './nmea';
+import { type IngestCounts, ReportBatch } from './ReportBatch';
+import { addLine } from './requestBody';
+import { trimBuffer } from './trimBuffer';
 
-interface FeedOptions {
-  url: string;
+interface FeedOptions extends FeedSource {
   pool: Pool;
   logger: Logger;
   flushIntervalMs?: number;
-  idleTimeoutMs?: number;
-  /** Beyond this, the older half of the buffer is dropped. */
+  /** Applies to the lines that wait for the database, and to each workspace's queue. */
   maxBufferedLineCount?: number;
 }
 
@@ -28,63 +29,61 @@ export interface RunningFeed {
  * database could not recognize it as a repeat.
  */
 export function startFeed({
-  url,
   pool,
   logger,
   flushIntervalMs = 1000,
-  idleTimeoutMs = 60_000,
   maxBufferedLineCount = 100_000,
+  ...source
 }: FeedOptions): RunningFeed {
   const processId = randomUUID();
   const abortController = new AbortController();
   const { signal } = abortController;
-  let buffer: ParseResult[] = [];
+  const parser = new NmeaParser();
+  const writer = new FeedWriter(pool, logger, maxBufferedLineCount);
+  let buffer: { line: string; receivedAtMs: number }[] = [];
   let lastFlushMs = 0;
-
-  function trimBuffer(): void {
-    if (buffer.length <= maxBufferedLineCount) return;
-    const droppedCount = buffer.length - Math.ceil(maxBufferedLineCount / 2);
-    buffer = buffer.slice(droppedCount);
-    logger.warn(
-      { dropped_count: droppedCount },
-      'The AIS buffer is full; dropped its oldest lines',
-    );
-  }
 
   function bufferLine(line: string): void {
     // A line in the same millisecond as the last batch would be mistaken for a repeat.
-    buffer.push(parseNmeaLine(line, Math.max(Date.now(), lastFlushMs + 1)));
-    trimBuffer();
+    buffer.push({ line, receivedAtMs: Math.max(Date.now(), lastFlushMs + 1) });
+    buffer = trimBuffer(buffer, maxBufferedLineCount, logger);
   }
 
-  async function flushBuffer(): Promise<void> {
-    if (buffer.length === 0) return;
-    const batch = buffer;
-    buffer = [];
+  /** Passes the buffered lines to `writer`. Returns their counts, unless it passed none. */
+  async function flushBuffer(): Promise<IngestCounts | undefined> {
+    if (buffer.length === 0) return undefined;
+    const lines = buffer.splice(0);
     lastFlushMs = Date.now();
     try {
-      if (await acquireFeedLease(pool, url, processId)) {
-        logger.info(
-          await ingestReports(pool, batch, lastFlushMs),
-          'Stored a batch of the AIS feed',
-        );
-      }
+      const hasLease = await acquireFeedLease(pool, source.url, processId);
+      // Parsed without the lease too, because `parser` carries times from line to line.
+      const batch = new ReportBatch();
+      for (const { line, receivedAtMs } of lines) addLine(batch, parser, line, receivedAtMs);
+      return hasLease ? batch.getCounts(await writer.enqueueBatch(batch)) : undefined;
     } catch (err) {
       logger.error({ err }, 'Could not store a batch of the AIS feed; it will be retried');
-      buffer = batch.concat(buffer);
-      trimBuffer();
+      buffer = trimBuffer(lines.concat(buffer), maxBufferedLineCount, logger);
+      return undefined;
     }
+  }
+
+  function logCounts(counts: IngestCounts | undefined): void {
+    const storedCount = writer.takeStoredCount();
+    if (!counts && storedCount === 0) return;
+    logger.info({ ...counts, stored_count: storedCount }, 'Stored a batch of the AIS feed');
   }
 
   async function flushUntilAborted(): Promise<void> {
     while (!signal.aborted) {
-      await flushBuffer();
+      const counts = await flushBuffer();
+      void writer.writeQueues();
       await sleepUnlessAborted(flushIntervalMs, signal);
+      logCounts(counts);
     }
   }
 
   const tasks = [
-    readFeedLines({ url, idleTimeoutMs, signal, logger, onLine: bufferLine }),
+    readFeedLines({ ...source, signal, logger, onLine: bufferLine }),
     flushUntilAborted(),
   ];
 
@@ -92,7 +91,10 @@ export function startFeed({
     async stop() {
       abortController.abort();
       await Promise.all(tasks);
-      await flushBuffer();
+      await writer.writeQueues();
+      const counts = await flushBuffer();
+      await writer.writeQueues();
+      logCounts(counts);
       await releaseFeedLease(pool, processId).catch((err: unknown) => {
         logger.warn({ err }, 'Could not release the AIS feed lease; it will expire');
       });

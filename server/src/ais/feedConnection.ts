@@ -1,19 +1,30 @@
-import { connect } from 'node:net';
+import net from 'node:net';
 import { pipeline } from 'node:stream/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
+import tls from 'node:tls';
 
 import type { Logger } from 'pino';
 import split from 'split2';
 
-import { LINE_BREAK } from './nmea';
+import { LINE_BREAK } from './requestBody';
 
 const MIN_RECONNECT_DELAY_MS = 250;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 const LINE_LENGTH_LIMIT = { maxLength: 4096, skipOverflow: true };
 
-interface FeedConnectionOptions {
+/** A vendor's greeting or refusal does not match, so it does not count as a working feed. */
+const DATA_LINE = /VD[MO],|"mmsi"/;
+
+export interface FeedSource {
   url: string;
-  idleTimeoutMs: number;
+  /** Sent after each connection opens. */
+  loginLine?: string;
+  /** The silence allowed before a connection's first report. */
+  startTimeoutMs?: number;
+  idleTimeoutMs?: number;
+}
+
+interface FeedConnectionOptions extends FeedSource {
   signal: AbortSignal;
   logger: Logger;
   onLine: (line: string) => void;
@@ -24,19 +35,30 @@ export async function sleepUnlessAborted(durationMs: number, signal: AbortSignal
   await sleep(durationMs, undefined, { signal }).catch(() => undefined);
 }
 
+function openSocket(url: string): net.Socket {
+  const { protocol, hostname, port } = new URL(url);
+  const address = { host: hostname.replace(/^\[|\]$/g, ''), port: Number(port) };
+  if (protocol === 'tcp:') return net.connect(address);
+  // tls.connect sends no server name by default, and refuses an IP address as one.
+  return tls.connect({ ...address, servername: net.isIP(address.host) ? undefined : address.host });
+}
+
 function readConnection({
   url,
-  idleTimeoutMs,
+  loginLine,
+  startTimeoutMs = 180_000,
+  idleTimeoutMs = 60_000,
   signal,
   onLine,
 }: FeedConnectionOptions): Promise<void> {
-  const { hostname, port } = new URL(url);
-  const host = hostname.replace(/^\[|\]$/g, '');
-  const socket = connect({ host, port: Number(port), timeout: idleTimeoutMs });
-  socket.on('timeout', () => socket.destroy(new Error(`No data for ${idleTimeoutMs} ms`)));
+  const socket = openSocket(url).setTimeout(startTimeoutMs);
+  socket.on('timeout', () => socket.destroy(new Error(`No data for ${socket.timeout} ms`)));
+  if (loginLine) socket.write(`${loginLine}\r\n`);
   const lines = split(LINE_BREAK, LINE_LENGTH_LIMIT);
   lines.on('data', (line: string) => {
-    if (line.trim() !== '') onLine(line);
+    if (socket.timeout !== idleTimeoutMs && DATA_LINE.test(line)) socket.setTimeout(idleTimeoutMs);
+    // An echo of `loginLine` would reach the log as a rejected sample.
+    if (line.trim() !== '' && !(loginLine && line.includes(loginLine))) onLine(line);
   });
   return pipeline(socket, lines, { signal });
 }
@@ -47,7 +69,7 @@ export async function readFeedLines(options: FeedConnectionOptions): Promise<voi
   let delayMs = MIN_RECONNECT_DELAY_MS;
 
   function handleLine(line: string): void {
-    delayMs = MIN_RECONNECT_DELAY_MS;
+    if (DATA_LINE.test(line)) delayMs = MIN_RECONNECT_DELAY_MS;
     options.onLine(line);
   }
 

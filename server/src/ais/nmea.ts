@@ -1,51 +1,73 @@
-import { type AisReport, SECOND_MS } from '@towboard/domain';
-
+import { findLoggedTime, parseFeedTime } from './feedTimes';
+import { splitNmeaLine } from './nmeaLine';
+import type { ParseResult } from './parseResult';
 import { decodePositionPayload, getPayloadLayout, POSITION_FIELDS_LENGTH } from './positionPayload';
 
-/** `ignored` is readable but holds no position; `rejected` is unreadable or out of range. */
-export type ParseResult = AisReport | 'ignored' | 'rejected';
-
-export const LINE_BREAK = /[\r\n]+/;
-
-/** An optional `\tag block*checksum\`, the sentence and its checksum. Anything after is dropped. */
-const LINE = /^(?:\\([^\\*]*)(?:\*([\dA-F]{2}))?\\)?[!$]([^*]+)\*([\dA-F]{2})/i;
-const AIS_SENTENCE = /^..VD[MO],(\d),(\d),[^,]*,[^,]*,([0-W`-w]*),\d?$/;
+/** Some receivers add fields after the fill bits. */
+const AIS_SENTENCE = /^..VD[MO],(\d),(\d),[^,]*,[^,]*,([0-W`-w]*),\d?(?:,|$)/;
 const AIS_SENTENCE_TYPE = /^..VD[MO]/;
-const TAG_BLOCK_TIME = /(?:^|,)c:([^,]*)/;
+const TIME_TAG = /,c:([^,]+)/;
+/** "g:1-2-42" in NMEA 4.10 and "1G2:42" in IEC 62320-1 both mean line 1 of 2 in group 42. */
+const GROUP_TAG = /,(?:g:)?(\d+)[-G]\d+[-:](\w+)/;
+/** A Gatehouse line gives the time of the next sentence. */
+const GATEHOUSE_PREFIX = 'PGHP,1,';
 
-/** As seconds this is the year 5138, and as milliseconds 1973. */
-const MIN_EPOCH_MS = 1e11;
+const MAX_GROUP_COUNT = 1000;
 
-export function calculateChecksum(text: string): string {
-  let checksum = 0;
-  for (let index = 0; index < text.length; index += 1) checksum ^= text.charCodeAt(index);
-  return checksum.toString(16).toUpperCase().padStart(2, '0');
+function parseGatehouseTime(sentence: string): number {
+  const [year = NaN, month = NaN, day, hour, minute, second, millisecond] = sentence
+    .slice(GATEHOUSE_PREFIX.length)
+    .split(',')
+    .map(Number);
+  return Date.UTC(year, month - 1, day, hour, minute, second, millisecond);
 }
 
-export function toEpochMs(secondsOrMs: number): number {
-  return Math.round(secondsOrMs < MIN_EPOCH_MS ? secondsOrMs * SECOND_MS : secondsOrMs);
-}
-
-/** The report's time is the tag block's `c:` value, or else `receivedAtMs`. */
-export function parseNmeaLine(line: string, receivedAtMs: number): ParseResult {
-  const [, tagBlock = '', tagChecksum, sentence, checksum] = LINE.exec(line.trim()) ?? [];
-  if (!sentence || calculateChecksum(sentence) !== checksum?.toUpperCase()) return 'rejected';
-  if (tagChecksum && calculateChecksum(tagBlock) !== tagChecksum.toUpperCase()) return 'rejected';
-  if (!AIS_SENTENCE_TYPE.test(sentence)) return 'ignored';
-
+function parseAisSentence(sentence: string, timeMs: number): ParseResult {
   const [, fragmentCount, fragmentNumber, payload] = AIS_SENTENCE.exec(sentence) ?? [];
-  if (payload === undefined) return 'rejected';
+  if (payload === undefined) return 'unreadable';
   const layout = getPayloadLayout(payload);
   if (fragmentNumber !== '1' || !layout) return 'ignored';
   // A truncated payload would decode to a wrong position.
   if (payload.length < (fragmentCount === '1' ? layout.length : POSITION_FIELDS_LENGTH)) {
-    return 'rejected';
+    return 'truncated';
+  }
+  return decodePositionPayload(payload, layout, timeMs);
+}
+
+/** Parses the lines of one source in order, because a sentence's time can be on an earlier line. */
+export class NmeaParser {
+  private readonly groupTimes = new Map<string, number | undefined>();
+  /** NaN after a damaged Gatehouse line, so that its sentence is rejected and not dated now. */
+  private gatehouseTimeMs: number | undefined;
+
+  /** `defaultTimeMs` applies when the source gives no time. */
+  parseLine(text: string, defaultTimeMs: number): ParseResult {
+    const line = splitNmeaLine(text.trim());
+    if (typeof line === 'string') {
+      this.gatehouseTimeMs = text.includes(GATEHOUSE_PREFIX) ? NaN : undefined;
+      return line;
+    }
+    const { tags, sentence, loggerText } = line;
+    const tagTimeMs = this.readTagTime(tags);
+    if (sentence.startsWith(GATEHOUSE_PREFIX)) this.gatehouseTimeMs = parseGatehouseTime(sentence);
+    if (!AIS_SENTENCE_TYPE.test(sentence)) return 'ignored';
+
+    const timeMs = tagTimeMs ?? this.gatehouseTimeMs ?? findLoggedTime(loggerText) ?? defaultTimeMs;
+    this.gatehouseTimeMs = undefined;
+    return parseAisSentence(sentence, timeMs);
   }
 
-  const tagTime = TAG_BLOCK_TIME.exec(tagBlock)?.[1];
-  return decodePositionPayload(
-    payload,
-    layout,
-    tagTime ? toEpochMs(Number(tagTime)) : receivedAtMs,
-  );
+  /** The line's own time, or else its group's. NaN when the group's first line was lost. */
+  private readTagTime(tags: string): number | undefined {
+    const timeText = TIME_TAG.exec(tags)?.[1];
+    const ownTimeMs = timeText === undefined ? undefined : parseFeedTime(timeText);
+    const [, lineNumber, groupId] = GROUP_TAG.exec(tags) ?? [];
+    if (groupId === undefined) return ownTimeMs;
+    if (lineNumber !== '1' && ownTimeMs === undefined) {
+      return this.groupTimes.has(groupId) ? this.groupTimes.get(groupId) : NaN;
+    }
+    if (this.groupTimes.size >= MAX_GROUP_COUNT) this.groupTimes.clear();
+    this.groupTimes.set(groupId, ownTimeMs);
+    return ownTimeMs;
+  }
 }

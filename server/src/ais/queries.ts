@@ -48,17 +48,18 @@ function toIdAndTimeArrays(vesselReports: VesselReport[]): [string[], Timestamp[
   ];
 }
 
-/** The workspaces that have a vessel with one of `mmsis`. */
+/** The workspaces that have a vessel with one of `mmsis`. A `workspaceId` excludes all others. */
 export function listTrackingWorkspaces(
   database: Database,
   mmsis: string[],
+  workspaceId: string | null,
 ): Promise<{ workspace_id: string; mmsis: string[] }[]> {
   return queryRows(
     database,
     `SELECT workspace_id, array_agg(mmsi) AS mmsis FROM assets
-     WHERE mmsi = ANY ($1) AND deleted_at IS NULL
+     WHERE mmsi = ANY ($1) AND deleted_at IS NULL AND ($2::uuid IS NULL OR workspace_id = $2)
      GROUP BY workspace_id`,
-    [mmsis],
+    [mmsis, workspaceId],
   );
 }
 

@@ -1,54 +1,64 @@
 import { z } from 'zod';
 
 import { ApiError } from '../http/errors';
-import { LINE_BREAK, parseNmeaLine, type ParseResult, toEpochMs } from './nmea';
+import { parseAisCatcherMessage, parseJsonReport } from './jsonReports';
+import { NmeaParser } from './nmea';
+import { ReportBatch } from './ReportBatch';
 
-const optionalNumberSchema = z.number().nullable().default(null);
+export const LINE_BREAK = /[\r\n]+/;
 
-const jsonReportSchema = z.object({
-  mmsi: z.union([z.string(), z.int().transform(String)]).pipe(z.string().regex(/^\d{9}$/)),
-  lat: z.number(),
-  lon: z.number(),
-  sog_knots: optionalNumberSchema,
-  cog_deg: optionalNumberSchema,
-  heading_deg: optionalNumberSchema,
-  reported_at: z.iso.datetime({ offset: true }),
-});
-
-const aisCatcherMessageSchema = z.object({
-  nmea: z.tuple([z.string()], z.string()),
-  rxuxtime: z.number().optional(),
-});
+/** More than `MAX_BODY_BYTES` can hold of real sentences. */
+const MAX_ITEM_COUNT = 200_000;
 
 const jsonBodySchema = z.union(
   [z.object({ positions: z.array(z.unknown()) }), z.object({ msgs: z.array(z.unknown()) })],
   'Expected an object with a "positions" or a "msgs" array',
 );
 
-function parseJsonReport(input: unknown): ParseResult {
-  const { success, data } = jsonReportSchema.safeParse(input);
-  if (!success) return 'rejected';
-  const { mmsi, lat, lon, sog_knots, cog_deg, heading_deg, reported_at } = data;
-  return { mmsi, lat, lon, sog_knots, cog_deg, heading_deg, reportedAtMs: Date.parse(reported_at) };
+function checkItemCount(items: readonly unknown[]): void {
+  if (items.length > MAX_ITEM_COUNT) {
+    throw new ApiError('too_large', `The body has more than ${MAX_ITEM_COUNT} lines or items`);
+  }
 }
 
-/** `nmea` holds the fragments of one message, and a position is always in the first. */
-function parseAisCatcherMessage(input: unknown, receivedAtMs: number): ParseResult {
-  const { success, data } = aisCatcherMessageSchema.safeParse(input);
-  if (!success) return 'rejected';
-  return parseNmeaLine(data.nmea[0], data.rxuxtime ? toEpochMs(data.rxuxtime) : receivedAtMs);
+function addJsonBody(
+  batch: ReportBatch,
+  json: z.infer<typeof jsonBodySchema>,
+  nowMs: number,
+): void {
+  const [items, parseItem] =
+    'positions' in json ? [json.positions, parseJsonReport] : [json.msgs, parseAisCatcherMessage];
+  checkItemCount(items);
+  for (const item of items) batch.addResult(parseItem(item, nowMs), item, nowMs);
 }
 
-/** Returns one result for each line or array item of `body`. */
-export function parseAisBody(body: unknown, receivedAtMs: number): ParseResult[] {
+function parseJsonLine(line: string): unknown {
+  try {
+    return line.startsWith('{') ? JSON.parse(line) : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Adds a line of NMEA, or of JSON: a whole body, or one AIS-catcher message. */
+export function addLine(batch: ReportBatch, parser: NmeaParser, line: string, nowMs: number): void {
+  const json = parseJsonLine(line);
+  if (json) addJsonBody(batch, jsonBodySchema.safeParse(json).data ?? { msgs: [json] }, nowMs);
+  else if (line.trim() !== '') batch.addResult(parser.parseLine(line, nowMs), line, nowMs);
+}
+
+export function parseAisBody(body: unknown, nowMs: number): ReportBatch {
   if (body === undefined) {
     throw new ApiError('unreadable', 'Content-Type must be text/plain or application/json');
   }
+  const batch = new ReportBatch();
   if (typeof body === 'string') {
-    const lines = body.split(LINE_BREAK).filter(line => line.trim() !== '');
-    return lines.map(line => parseNmeaLine(line, receivedAtMs));
+    const lines = body.split(LINE_BREAK, MAX_ITEM_COUNT + 1);
+    checkItemCount(lines);
+    const parser = new NmeaParser();
+    for (const line of lines) addLine(batch, parser, line, nowMs);
+  } else {
+    addJsonBody(batch, jsonBodySchema.parse(body), nowMs);
   }
-  const json = jsonBodySchema.parse(body);
-  if ('positions' in json) return json.positions.map(parseJsonReport);
-  return json.msgs.map(message => parseAisCatcherMessage(message, receivedAtMs));
+  return batch;
 }

@@ -1,29 +1,32 @@
-import { timingSafeEqual } from 'node:crypto';
-
-import { type RequestHandler, Router } from 'express';
+import { Router } from 'express';
 import type { Pool } from 'pg';
 
-import { getBearerToken, hashToken } from '../auth/tokens';
+import { requireMember } from '../auth/guards';
+import { getBearerToken } from '../auth/tokens';
 import type { Config } from '../config';
-import { parseJsonBody, parseTextBody } from '../http/bodyParsers';
-import { ApiError } from '../http/errors';
-import { ingestReports } from './ingest';
+import { parseLargeJson, parseLargeText, readBody } from '../http/bodyParsers';
+import { runWorkspaceWrite } from '../workspaces/transactions';
+import { ingestBatch } from './ingest';
 import { parseAisBody } from './requestBody';
-
-function createIngestGuard(ingestToken: string | undefined): RequestHandler {
-  return (request, _response, next) => {
-    const tokenHash = hashToken(getBearerToken(request));
-    if (!ingestToken || !timingSafeEqual(tokenHash, hashToken(ingestToken))) {
-      throw new ApiError('unauthenticated', 'The bearer token is not AIS_INGEST_TOKEN');
-    }
-    next();
-  };
-}
+import { authenticateAisToken, replaceAisToken } from './tokens';
 
 export function createAisRouter(pool: Pool, config: Config): Router {
-  const middleware = [createIngestGuard(config.AIS_INGEST_TOKEN), parseJsonBody, parseTextBody];
-  return Router().post('/ais/positions', ...middleware, async (request, response) => {
-    const nowMs = Date.now();
-    response.json(await ingestReports(pool, parseAisBody(request.body, nowMs), nowMs));
+  const router = Router();
+
+  router.post('/ais/token', async (request, response) => {
+    const admin = await requireMember(pool, request, 'editWorkspace');
+    response.json({ token: await runWorkspaceWrite(pool, admin.workspace_id, replaceAisToken) });
   });
+
+  router.post('/ais/positions', async (request, response) => {
+    const token = getBearerToken(request);
+    const workspaceId = await authenticateAisToken(pool, token, config.AIS_INGEST_TOKEN);
+    const batch = parseAisBody(
+      await readBody(request, [parseLargeJson, parseLargeText]),
+      Date.now(),
+    );
+    response.json(await ingestBatch(pool, batch, workspaceId));
+  });
+
+  return router;
 }

@@ -1,7 +1,8 @@
 import type { Asset, Change, StoredAsset } from '@towboard/domain';
 
-import { type Database, formatReplacements, listColumns, queryRows } from '../database';
+import { type Database, listColumns, queryRows } from '../database';
 import type { WorkspaceTransaction } from '../workspaces/queries';
+import { upsertWorkspaceRows } from '../workspaces/upsertRows';
 
 const ASSET_COLUMNS = listColumns<Asset>({
   id: true,
@@ -55,17 +56,11 @@ export function loadAssets(
 }
 
 export async function saveAssets(
-  { database, workspaceId, version }: WorkspaceTransaction,
+  transaction: WorkspaceTransaction,
   assets: StoredAsset[],
 ): Promise<void> {
-  const columns = STORED_COLUMNS.join();
-  await database.query(
-    `INSERT INTO assets (workspace_id, version, ${columns})
-     SELECT $1, $2, ${columns} FROM json_populate_recordset(NULL::assets, $3)
-     ON CONFLICT (id) DO UPDATE SET ${formatReplacements(['version', ...STORED_COLUMNS])}
-     WHERE assets.workspace_id = $1`,
-    [workspaceId, version, JSON.stringify(assets)],
-  );
+  const rows = assets.map(asset => ({ ...asset, version: transaction.version }));
+  await upsertWorkspaceRows(transaction, 'assets', ['version', ...STORED_COLUMNS], rows);
 }
 
 /** Makes the next sync send the full records of `assetIds`. */

@@ -4,6 +4,7 @@ import {
   HOUR_MS,
   type Member,
   type Timestamp,
+  toTimestamp,
   type User,
 } from '@towboard/domain';
 
@@ -63,4 +64,11 @@ export async function resumeSession(database: Database, token: string): Promise<
     ]);
   }
   return { user, member: await findMemberByUser(database, user.id) };
+}
+
+export async function deleteExpiredSessions(database: Database, nowMs: number): Promise<number> {
+  const { rowCount } = await database.query('DELETE FROM sessions WHERE last_used_at < $1', [
+    toTimestamp(nowMs - SESSION_IDLE_TIMEOUT_MS),
+  ]);
+  return rowCount ?? 0;
 }

@@ -4,26 +4,29 @@ import type { Pool } from 'pg';
 import { type SessionReply, signInRequestSchema, type User } from '@towboard/domain';
 
 import type { Config } from '../config';
-import { type Database, runTransaction } from '../database';
-import { parseJsonBody } from '../http/bodyParsers';
+import { readBody } from '../http/bodyParsers';
 import { createFailureLimiter } from '../http/failureLimiter';
-import { getAssetCount, incrementRecordsVersion } from '../workspaces/queries';
+import { getAssetCount, markRecordsChanged } from '../workspaces/queries';
+import { runWorkspaceWrite } from '../workspaces/transactions';
 import { requireAccount } from './guards';
 import { createOidcClient } from './oidcClient';
 import { createSession, deleteSession, findMemberByUser } from './queries';
 import { getBearerToken } from './tokens';
 
-async function signInUser(database: Database, user: User): Promise<SessionReply> {
-  const member = await findMemberByUser(database, user.id);
-  if (member && (member.name !== user.name || member.email !== user.email)) {
-    await incrementRecordsVersion(database, member.workspace_id);
-  }
-  const token = await createSession(database, user);
+async function signInUser(pool: Pool, user: User): Promise<SessionReply> {
+  const member = await findMemberByUser(pool, user.id);
+  const hasProfileChanged = member && (member.name !== user.name || member.email !== user.email);
+  const token = hasProfileChanged
+    ? await runWorkspaceWrite(pool, member.workspace_id, async transaction => {
+        await markRecordsChanged(transaction);
+        return createSession(transaction.database, user);
+      })
+    : await createSession(pool, user);
   return {
     token,
     user,
     member: member && { ...member, name: user.name, email: user.email },
-    asset_count: member ? await getAssetCount(database, member.workspace_id) : 0,
+    asset_count: member ? await getAssetCount(pool, member.workspace_id) : 0,
   };
 }
 
@@ -36,12 +39,12 @@ export function createAuthRouter(pool: Pool, config: Config): Router {
     response.json(await oidcClient.getAuthConfig());
   });
 
-  router.post('/auth/session', parseJsonBody, async (request, response) => {
-    const signInRequest = signInRequestSchema.parse(request.body);
+  router.post('/auth/session', async (request, response) => {
+    const signInRequest = signInRequestSchema.parse(await readBody(request));
     const user = await limitFailures(String(request.ip), () =>
       oidcClient.exchangeCode(signInRequest),
     );
-    response.json(await runTransaction(pool, database => signInUser(database, user)));
+    response.json(await signInUser(pool, user));
   });
 
   router.get('/auth/session', async (request, response) => {

@@ -1,7 +1,6 @@
 import { applyChange, type ChangesReply, type Member, type ParsedChange } from '@towboard/domain';
 
-import type { Database } from '../database';
-import { incrementVersion } from '../workspaces/queries';
+import type { WorkspaceTransaction } from '../workspaces/queries';
 import { loadFleetState } from './loadFleetState';
 import { saveFleetState } from './saveFleetState';
 
@@ -10,12 +9,11 @@ import { saveFleetState } from './saveFleetState';
  * saves the difference, so 200 changes cost as many statements as one.
  */
 export async function applyChanges(
-  database: Database,
+  transaction: WorkspaceTransaction,
   member: Member,
   parsedChanges: ParsedChange[],
 ): Promise<ChangesReply> {
-  const workspaceId = member.workspace_id;
-  const version = await incrementVersion(database, workspaceId);
+  const { database, workspaceId, version } = transaction;
   const nowMs = Date.now();
   const validChanges = parsedChanges.flatMap(({ change }) => change ?? []);
 
@@ -29,6 +27,6 @@ export async function applyChanges(
   const results = parsedChanges.map(({ change, refusal }) =>
     change ? applyChange(state, change, member, nowMs) : refusal,
   );
-  await saveFleetState({ database, workspaceId, version }, state, snapshot);
+  await saveFleetState(transaction, state, snapshot);
   return { version, results };
 }

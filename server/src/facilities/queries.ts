@@ -1,7 +1,8 @@
 import { type Change, type Facility, indexById, type StoredFacility } from '@towboard/domain';
 
-import { type Database, formatReplacements, listColumns, queryRows } from '../database';
+import { type Database, listColumns, queryRows } from '../database';
 import { markRecordsChanged, type WorkspaceTransaction } from '../workspaces/queries';
+import { upsertWorkspaceRows } from '../workspaces/upsertRows';
 
 const FACILITY_COLUMNS = listColumns<Facility>({
   id: true,
@@ -44,17 +45,10 @@ export async function loadFacilities(
 }
 
 export async function saveFacilities(
-  { database, workspaceId }: WorkspaceTransaction,
+  transaction: WorkspaceTransaction,
   facilities: StoredFacility[],
 ): Promise<void> {
   if (facilities.length === 0) return;
-  const columns = STORED_COLUMNS.join();
-  await database.query(
-    `INSERT INTO facilities (workspace_id, ${columns})
-     SELECT $1, ${columns} FROM json_populate_recordset(NULL::facilities, $2)
-     ON CONFLICT (id) DO UPDATE SET ${formatReplacements(STORED_COLUMNS)}
-     WHERE facilities.workspace_id = $1`,
-    [workspaceId, JSON.stringify(facilities)],
-  );
-  await markRecordsChanged(database, workspaceId);
+  await upsertWorkspaceRows(transaction, 'facilities', STORED_COLUMNS, facilities);
+  await markRecordsChanged(transaction);
 }

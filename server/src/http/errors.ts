@@ -7,8 +7,9 @@ import {
   ERROR_STATUSES,
   type ErrorCode,
   type ErrorReply,
-  MAX_BODY_MEGABYTES,
 } from '@towboard/domain';
+
+import { isContentionError } from '../database';
 
 /** `message` goes to the caller. `cause` goes only to the log. */
 export class ApiError extends Error {
@@ -23,11 +24,12 @@ export class ApiError extends Error {
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof ZodError) return new ApiError('invalid', describeValidationError(error));
-  // Express and its body parsers mark the client's faults with a 4xx status.
-  const status = error instanceof Error && 'status' in error ? error.status : undefined;
-  if (status === 413) {
-    return new ApiError('too_large', `The request body exceeds ${MAX_BODY_MEGABYTES} MB`);
+  if (isContentionError(error)) {
+    return new ApiError('unavailable', 'The database is busy; try again', { cause: error });
   }
+  // Express and its body parsers mark the client's faults with a 4xx status.
+  const { status, limit }: { status?: number; limit?: number } = Object(error);
+  if (status === 413) return new ApiError('too_large', `The request body exceeds ${limit} bytes`);
   if (status === 400 || status === 415) {
     return new ApiError('unreadable', 'The request URL or body cannot be decoded');
   }

@@ -5,10 +5,13 @@ import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
 import type { ErrorCode } from '@towboard/domain';
 
+import { createConcurrencyLimiter } from './concurrencyLimiter';
 import { ApiError } from './errors';
 
 export const MAX_FAILURE_COUNT = 20;
 const WINDOW_MINUTES = 10;
+const MAX_CONCURRENT_ATTEMPTS = 4;
+const MAX_WAIT_MS = 15_000;
 
 type FailureLimiter = <Result>(caller: string, attempt: () => Promise<Result>) => Promise<Result>;
 
@@ -31,19 +34,22 @@ export function createFailureLimiter(
     duration: WINDOW_MINUTES * 60,
   });
 
-  return async (caller, attempt) => {
-    const key = hash('sha256', caller);
-    const usage = await limiter.get(key);
-    if (usage?.remainingPoints === 0) {
-      throw new ApiError('rate_limited', `Too many failed attempts in ${WINDOW_MINUTES} minutes`);
-    }
-    try {
-      return await attempt();
-    } catch (error) {
-      if (error instanceof ApiError && countedCodes.includes(error.code)) {
-        await limiter.penalty(key);
+  // Attempts in progress count as failures, so a burst of valid ones must not run all at once.
+  const limitConcurrency = createConcurrencyLimiter(MAX_CONCURRENT_ATTEMPTS, MAX_WAIT_MS);
+
+  return (caller, attempt) =>
+    limitConcurrency(caller, async () => {
+      const key = hash('sha256', caller);
+      const { consumedPoints } = await limiter.penalty(key);
+      let isCountedFailure = false;
+      try {
+        if (consumedPoints <= MAX_FAILURE_COUNT) return await attempt();
+        throw new ApiError('rate_limited', `Too many failed attempts in ${WINDOW_MINUTES} minutes`);
+      } catch (error) {
+        isCountedFailure = error instanceof ApiError && countedCodes.includes(error.code);
+        throw error;
+      } finally {
+        if (!isCountedFailure) await limiter.reward(key);
       }
-      throw error;
-    }
-  };
+    });
 }

@@ -1,6 +1,9 @@
-import type { Invite, Member, StoredInvite } from '@towboard/domain';
+import { DAY_MS, type Invite, type Member, type StoredInvite, toTimestamp } from '@towboard/domain';
 
 import { type Database, queryRows } from '../database';
+
+/** For this long, a code still gets `invite_expired` and not `invite_not_found`. */
+const EXPIRED_INVITE_RETENTION_MS = 30 * DAY_MS;
 
 export async function insertInvite(
   database: Database,
@@ -70,4 +73,11 @@ export async function deleteUnusedInvitesByCreator(
   await database.query('DELETE FROM invites WHERE created_by = $1 AND used_by IS NULL', [
     creator.user_id,
   ]);
+}
+
+export async function deleteExpiredInvites(database: Database, nowMs: number): Promise<number> {
+  const { rowCount } = await database.query('DELETE FROM invites WHERE expires_at < $1', [
+    toTimestamp(nowMs - EXPIRED_INVITE_RETENTION_MS),
+  ]);
+  return rowCount ?? 0;
 }

@@ -1,54 +1,14 @@
-import { randomInt } from 'node:crypto';
-
 import { Router } from 'express';
 import type { Pool } from 'pg';
 
-import {
-  generateInvite,
-  inviteCodeSchema,
-  inviteRedemptionSchema,
-  isInviteExpired,
-  type MembershipReply,
-  newInviteSchema,
-  type User,
-} from '@towboard/domain';
+import { inviteCodeSchema, inviteRedemptionSchema, newInviteSchema } from '@towboard/domain';
 
 import { requireAccount, requireMember } from '../auth/guards';
-import { type Database, runTransaction } from '../database';
-import { parseJsonBody } from '../http/bodyParsers';
+import { readBody } from '../http/bodyParsers';
 import { ApiError } from '../http/errors';
 import { createFailureLimiter } from '../http/failureLimiter';
-import { addMember } from '../members/queries';
-import { getAssetCount, getWorkspace, incrementRecordsVersion } from '../workspaces/queries';
-import {
-  claimInvite,
-  deleteUnusedInvite,
-  findInvite,
-  insertInvite,
-  listOpenInvites,
-} from './queries';
-
-async function redeemInvite(
-  database: Database,
-  code: string,
-  user: User,
-): Promise<MembershipReply> {
-  const invite = await findInvite(database, code);
-  if (!invite) throw new ApiError('invite_not_found', 'No invite has that code');
-  if (isInviteExpired(invite, Date.now())) {
-    throw new ApiError('invite_expired', 'The invite has expired');
-  }
-
-  await incrementRecordsVersion(database, invite.workspace_id);
-  const isClaimed = await claimInvite(database, code, user.id);
-  if (!isClaimed) throw new ApiError('invite_used', 'The invite was already used');
-  const member = await addMember(database, invite.workspace_id, user, invite.role);
-  return {
-    workspace: await getWorkspace(database, invite.workspace_id),
-    member,
-    asset_count: await getAssetCount(database, invite.workspace_id),
-  };
-}
+import { createInvite, redeemInvite } from './operations';
+import { deleteUnusedInvite, listOpenInvites } from './queries';
 
 export function createInvitesRouter(pool: Pool): Router {
   const router = Router();
@@ -58,12 +18,10 @@ export function createInvitesRouter(pool: Pool): Router {
     'invite_expired',
   ]);
 
-  router.post('/invites', parseJsonBody, async (request, response) => {
+  router.post('/invites', async (request, response) => {
     const admin = await requireMember(pool, request, 'manageMembers');
-    const { role } = newInviteSchema.parse(request.body);
-    const invite = generateInvite(role, Date.now(), randomInt);
-    await insertInvite(pool, invite, admin);
-    response.json(invite);
+    const { role } = newInviteSchema.parse(await readBody(request));
+    response.json(await createInvite(pool, admin, role));
   });
 
   router.get('/invites', async (request, response) => {
@@ -79,14 +37,11 @@ export function createInvitesRouter(pool: Pool): Router {
     response.status(204).end();
   });
 
-  router.post('/invites/redeem', parseJsonBody, async (request, response) => {
+  router.post('/invites/redeem', async (request, response) => {
     const { user, member } = await requireAccount(pool, request);
     if (member) throw new ApiError('already_a_member', 'The user already belongs to a workspace');
-    const { code } = inviteRedemptionSchema.parse(request.body);
-    const reply = await limitFailures(user.id, () =>
-      runTransaction(pool, database => redeemInvite(database, code, user)),
-    );
-    response.json(reply);
+    const { code } = inviteRedemptionSchema.parse(await readBody(request));
+    response.json(await limitFailures(user.id, () => redeemInvite(pool, code, user)));
   });
 
   return router;

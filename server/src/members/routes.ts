@@ -4,9 +4,9 @@ import type { Pool } from 'pg';
 import { memberUpdateSchema } from '@towboard/domain';
 
 import { requireMember } from '../auth/guards';
-import { runTransaction } from '../database';
-import { parseJsonBody } from '../http/bodyParsers';
-import { getAssetCount, incrementRecordsVersion } from '../workspaces/queries';
+import { readBody } from '../http/bodyParsers';
+import { getAssetCount, markRecordsChanged } from '../workspaces/queries';
+import { runWorkspaceWrite } from '../workspaces/transactions';
 import { authorizeRemoval, authorizeRoleChange } from './authorization';
 import { deleteMember, listMembers, updateMemberRole } from './queries';
 
@@ -14,11 +14,12 @@ import { deleteMember, listMembers, updateMemberRole } from './queries';
 export function createMembersRouter(pool: Pool): Router {
   const router = Router();
 
-  router.route('/members/:id').patch(parseJsonBody, async (request, response) => {
+  router.patch('/members/:id', async (request, response) => {
     const admin = await requireMember(pool, request, 'manageMembers');
-    const { role } = memberUpdateSchema.parse(request.body);
-    const member = await runTransaction(pool, async database => {
-      await incrementRecordsVersion(database, admin.workspace_id);
+    const { role } = memberUpdateSchema.parse(await readBody(request));
+    const member = await runWorkspaceWrite(pool, admin.workspace_id, async transaction => {
+      const { database } = transaction;
+      await markRecordsChanged(transaction);
       const members = await listMembers(database, admin.workspace_id);
       return updateMemberRole(database, authorizeRoleChange(request, members, role), role);
     });
@@ -27,8 +28,9 @@ export function createMembersRouter(pool: Pool): Router {
 
   router.delete('/members/:id', async (request, response) => {
     const caller = await requireMember(pool, request);
-    await runTransaction(pool, async database => {
-      await incrementRecordsVersion(database, caller.workspace_id);
+    await runWorkspaceWrite(pool, caller.workspace_id, async transaction => {
+      const { database } = transaction;
+      await markRecordsChanged(transaction);
       const members = await listMembers(database, caller.workspace_id);
       const assetCount = await getAssetCount(database, caller.workspace_id);
       await deleteMember(database, authorizeRemoval(request, caller, members, assetCount));

@@ -8,10 +8,11 @@ import {
   type Timestamp,
 } from '@towboard/domain';
 
-import { type Database, formatReplacements, listColumns, queryRows } from '../database';
+import { type Database, listColumns, queryRows } from '../database';
 import type { WorkspaceTransaction } from '../workspaces/queries';
+import { upsertWorkspaceRows } from '../workspaces/upsertRows';
 
-export const MOVE_COLUMNS = listColumns<Move>({
+const MOVE_COLUMN_NAMES = listColumns<Move>({
   id: true,
   type: true,
   barge_id: true,
@@ -23,7 +24,9 @@ export const MOVE_COLUMNS = listColumns<Move>({
   recorded_at: true,
   voided_by: true,
   voided_at: true,
-}).join();
+});
+
+export const MOVE_COLUMNS = MOVE_COLUMN_NAMES.join();
 
 /** The reverse of `compareMoves`. */
 export const NEWEST_MOVE_FIRST = 'occurred_at DESC, recorded_at DESC, type DESC, id DESC';
@@ -101,18 +104,8 @@ export async function loadFoldInputs(
   }));
 }
 
-export async function saveMoves(
-  { database, workspaceId }: WorkspaceTransaction,
-  moves: Move[],
-): Promise<void> {
-  if (moves.length === 0) return;
-  await database.query(
-    `INSERT INTO moves (workspace_id, ${MOVE_COLUMNS})
-     SELECT $1, ${MOVE_COLUMNS} FROM json_populate_recordset(NULL::moves, $2)
-     ON CONFLICT (id) DO UPDATE SET ${formatReplacements(['voided_by', 'voided_at'])}
-     WHERE moves.workspace_id = $1`,
-    [workspaceId, JSON.stringify(moves)],
-  );
+export function saveMoves(transaction: WorkspaceTransaction, moves: Move[]): Promise<void> {
+  return upsertWorkspaceRows(transaction, 'moves', MOVE_COLUMN_NAMES, moves);
 }
 
 export async function saveBargeStates(

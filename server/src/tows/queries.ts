@@ -63,9 +63,14 @@ export async function listBargesOfDeletedVessels(
   );
 }
 
+/** Computes in seconds, because an interval's days vary with the session's daylight saving time. */
+function formatMidpoint(left: string, right: string): string {
+  return `to_timestamp((extract(epoch FROM ${left}) + extract(epoch FROM ${right})) / 2)`;
+}
+
 /**
  * The barges whose last known position can depend on a report in `ranges`: those released within
- * `REPORT_WINDOW_MS` of one, or before the vessel's next report or after its previous one.
+ * `REPORT_WINDOW_MS` of one, or nearer to it than to the vessel's previous or next report.
  */
 export function listBargesReleasedNear(
   database: Database,
@@ -78,10 +83,12 @@ export function listBargesReleasedNear(
     `WITH periods AS MATERIALIZED (
        SELECT vessel_id,
          least(first_time - $4::interval, coalesce(
-           (SELECT max(reported_at) ${usableReports} AND reported_at < first_time), '-infinity'
+           (SELECT ${formatMidpoint('max(reported_at)', 'first_time')} ${usableReports} AND reported_at < first_time),
+           '-infinity'
          )) AS start_time,
          greatest(last_time + $4::interval, coalesce(
-           (SELECT min(reported_at) ${usableReports} AND reported_at > last_time), 'infinity'
+           (SELECT ${formatMidpoint('min(reported_at)', 'last_time')} ${usableReports} AND reported_at > last_time),
+           'infinity'
          )) AS end_time
        FROM unnest($1::uuid[], $2::timestamptz[], $3::timestamptz[])
          AS range (vessel_id, first_time, last_time)

@@ -48,20 +48,13 @@ export async function incrementVersion(database: Database, workspaceId: string):
 }
 
 /** Makes the next sync send the workspace, members, facilities and module interests. */
-export async function markRecordsChanged(database: Database, workspaceId: string): Promise<void> {
+export async function markRecordsChanged({
+  database,
+  workspaceId,
+}: WorkspaceTransaction): Promise<void> {
   await database.query('UPDATE workspaces SET records_version = version WHERE id = $1', [
     workspaceId,
   ]);
-}
-
-/** `incrementVersion`, for a transaction that changes members or module interests. */
-export async function incrementRecordsVersion(
-  database: Database,
-  workspaceId: string,
-): Promise<number> {
-  const version = await incrementVersion(database, workspaceId);
-  await markRecordsChanged(database, workspaceId);
-  return version;
 }
 
 /**

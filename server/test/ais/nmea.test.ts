@@ -1,6 +1,7 @@
 import { addTagBlock } from '@towboard/dev/ais/encodeNmea';
 
-import { calculateChecksum, parseNmeaLine } from '../../src/ais/nmea';
+import { parseNmeaLine } from '../../src/ais/nmea';
+import { calculateChecksum } from '../../src/ais/nmeaLine';
 
 const RECEIVED_AT_MS = 1_800_000_000_000;
 const CLASS_A_SENTENCE = '!AIVDM,1,1,,A,15Ntt0@00vISbebD6Rm7G5up0000,0*18';

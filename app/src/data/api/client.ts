@@ -96,6 +96,10 @@ export class ApiClient {
     return this.sendRequest({ method: 'DELETE', url: `/members/${memberId}` });
   }
 
+  createAisToken(): Promise<{ token: string }> {
+    return this.sendRequest({ method: 'POST', url: '/ais/token' }, 'token');
+  }
+
   getSyncPage(params: PageRequest, signal: AbortSignal): Promise<SyncPage> {
     return this.sendRequest({ url: '/sync', params, signal }, 'next_since');
   }

@@ -37,6 +37,12 @@ export function SettingsScreen(): ReactElement {
           hasChevron
           onPress={() => navigation.navigate('Members')}
         />
+        <ListRow
+          tile={{ icon: 'radio-tower', tint: 'slate' }}
+          label="AIS"
+          hasChevron
+          onPress={() => navigation.navigate('Ais')}
+        />
       </ListGroup>
       <ListGroup>
         <ListRow
