@@ -14,6 +14,8 @@ const LINE_LENGTH_LIMIT = { maxLength: 4096, skipOverflow: true };
 
 /** A vendor's greeting or refusal does not match, so it does not count as a working feed. */
 const DATA_LINE = /VD[MO],|"mmsi"/;
+const NMEA_CHECKSUM = /\*[\dA-F]{2}\b/i;
+const WORD = /\w+/g;
 
 export interface FeedSource {
   url: string;
@@ -43,6 +45,14 @@ function openSocket(url: string): net.Socket {
   return tls.connect({ ...address, servername: net.isIP(address.host) ? undefined : address.host });
 }
 
+/** A vendor's greeting or refusal may quote `loginLine`, and is logged as a rejected sample. */
+function redactLogin(line: string, loginLine: string): string {
+  const text = line.replaceAll(loginLine, '***');
+  if (NMEA_CHECKSUM.test(text) || DATA_LINE.test(text)) return text;
+  const loginWords = new Set(loginLine.match(WORD));
+  return text.replace(WORD, word => (loginWords.has(word) ? '***' : word));
+}
+
 function readConnection({
   url,
   loginLine,
@@ -57,8 +67,7 @@ function readConnection({
   const lines = split(LINE_BREAK, LINE_LENGTH_LIMIT);
   lines.on('data', (line: string) => {
     if (socket.timeout !== idleTimeoutMs && DATA_LINE.test(line)) socket.setTimeout(idleTimeoutMs);
-    // An echo of `loginLine` would reach the log as a rejected sample.
-    if (line.trim() !== '' && !(loginLine && line.includes(loginLine))) onLine(line);
+    if (line.trim() !== '') onLine(loginLine ? redactLogin(line, loginLine) : line);
   });
   return pipeline(socket, lines, { signal });
 }

@@ -6,7 +6,7 @@ const MIN_EPOCH_MS = 1e11;
 const CALENDAR_TIME =
   /\b(20\d\d)[-/]?(\d\d)[-/]?(\d\d)[T ]?(\d\d):?(\d\d):?(\d\d(?:\.\d+)?)(?: ?([+-]\d\d):?(\d\d)\b|([+-]\d\d)\b)?/;
 /** 10 or 13 digits, which is longer than a station's MMSI. */
-const EPOCH_FIELD = /(?<![\w.])1\d{9}(?:\d{3})?(?:\.\d+)?\b/g;
+const EPOCH_FIELD = /(?<![\w.])[12]\d{9}(?:\d{3})?(?:\.\d+)?\b/g;
 const OTHER_DATE = /(?<![\d.])\d\d?([-/.])\d\d?\1(?:20)?\d\d(?![\d.])|\b20\d\d-\d\d-\d\d/;
 
 function parseCalendarTime(text: string): number | undefined {

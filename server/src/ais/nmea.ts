@@ -8,7 +8,7 @@ const AIS_SENTENCE = /^..VD[MO],(\d),(\d),[^,]*,[^,]*,([0-W`-w]*),\d?(?:,|$)/;
 const AIS_SENTENCE_TYPE = /^..VD[MO]/;
 const TIME_TAG = /,c:([^,]+)/;
 /** "g:1-2-42" in NMEA 4.10 and "1G2:42" in IEC 62320-1 both mean line 1 of 2 in group 42. */
-const GROUP_TAG = /,(?:g:)?(\d+)[-G]\d+[-:](\w+)/;
+const GROUP_TAG = /,(?:g:)?(\d+)[-G](\d+)[-:](\w+)/;
 /** A Gatehouse line gives the time of the next sentence. */
 const GATEHOUSE_PREFIX = 'PGHP,1,';
 
@@ -61,13 +61,15 @@ export class NmeaParser {
   private readTagTime(tags: string): number | undefined {
     const timeText = TIME_TAG.exec(tags)?.[1];
     const ownTimeMs = timeText === undefined ? undefined : parseFeedTime(timeText);
-    const [, lineNumber, groupId] = GROUP_TAG.exec(tags) ?? [];
+    const [, lineNumber, lineCount, groupId] = GROUP_TAG.exec(tags) ?? [];
     if (groupId === undefined) return ownTimeMs;
-    if (lineNumber !== '1' && ownTimeMs === undefined) {
-      return this.groupTimes.has(groupId) ? this.groupTimes.get(groupId) : NaN;
+    if (lineNumber === '1' || ownTimeMs !== undefined) {
+      if (this.groupTimes.size >= MAX_GROUP_COUNT) this.groupTimes.clear();
+      this.groupTimes.set(groupId, ownTimeMs);
     }
-    if (this.groupTimes.size >= MAX_GROUP_COUNT) this.groupTimes.clear();
-    this.groupTimes.set(groupId, ownTimeMs);
-    return ownTimeMs;
+    const timeMs = this.groupTimes.has(groupId) ? this.groupTimes.get(groupId) : NaN;
+    // Feeds reuse a `groupId`, and its next group must not inherit `timeMs`.
+    if (lineNumber === lineCount) this.groupTimes.delete(groupId);
+    return timeMs;
   }
 }
