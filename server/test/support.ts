@@ -21,3 +21,10 @@ export async function runAdminCommand(server, ...commandArgs) {
   });
   return stdout;
 }
+
+export async function countBlockedQueries(server) {
+  const { rowCount } = await server.pool.query(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}

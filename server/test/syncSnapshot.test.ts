@@ -2,18 +2,9 @@ import { buildAssignment, buildBarge, buildVessel } from '@towboard/dev/testing/
 import { createAdmin } from '@towboard/dev/testing/TestClient';
 
 import { runTransaction } from '../src/database';
-import { setUpServer } from './support';
-
-const LOCK_WAIT_TIMEOUT_MS = 10_000;
+import { countBlockedQueries, setUpServer } from './support';
 
 const server = setUpServer();
-
-async function countBlockedQueries() {
-  const { rowCount } = await server.pool.query(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-  );
-  return rowCount;
-}
 
 it('excludes a write that commits between two queries of one sync page', async () => {
   const admin = await createAdmin(server.url);
@@ -25,7 +16,7 @@ it('excludes a write that commits between two queries of one sync page', async (
   await runTransaction(server.pool, async database => {
     await database.query('LOCK TABLE tow_assignments');
     pendingPage = admin.getPage();
-    await expect.poll(countBlockedQueries, { timeout: LOCK_WAIT_TIMEOUT_MS }).toBe(1);
+    await expect.poll(() => countBlockedQueries(server)).toBe(1);
     await database.query('UPDATE tow_assignments SET released_at = now()');
   });
 

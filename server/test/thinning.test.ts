@@ -71,3 +71,37 @@ it('uses the nearest track point for a release that arrives after thinning', asy
 
   expect(await admin.findPosition(barge)).toMatchObject({ reported_at: getTime(45) });
 });
+
+describe('with more reports than one chunk of 5,000', () => {
+  const MINUTES = Array.from({ length: 5200 }, (_, minute) => minute);
+
+  beforeEach(() =>
+    admin.postReports(
+      MINUTES.map(minute =>
+        buildReport(vessel, { lat: 35 + minute / 1000, reported_at: getTime(minute) }),
+      ),
+    ),
+  );
+
+  // The second chunk starts at minute 5000, inside a track interval.
+  it.each([4990, 5008, 5107])(
+    'keeps the track points and the reports around a release at minute %d',
+    async releaseMinute => {
+      await admin.applyChanges([buildRelease(barge, vessel, getTime(releaseMinute))]);
+      const expectedPosition = await admin.findPosition(barge);
+
+      await thinPositions(server.pool, Date.now());
+      await admin.applyChanges([buildAssignment(barge, vessel, getTime(-120))]);
+
+      expect(await listStoredMinutes()).toEqual(
+        MINUTES.filter(
+          minute =>
+            minute % 15 === 0 ||
+            Math.abs(minute - releaseMinute) <= 15 ||
+            minute === MINUTES.at(-1),
+        ),
+      );
+      expect(await admin.findPosition(barge)).toEqual(expectedPosition);
+    },
+  );
+});
