@@ -31,6 +31,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     query_timeout: QUERY_TIMEOUT_MS,
     // Frees the workspace lock of a process that crashed without closing its connection.
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+    // With a year of rows, the planner spends 0.4 s compiling queries that run in 5 ms.
+    options: '-c jit=off',
     types: createTypeParsers(),
   });
   // Without listeners, a PostgreSQL restart would crash the process. The pool only covers idle clients.

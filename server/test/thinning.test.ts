@@ -72,8 +72,8 @@ it('uses the nearest track point for a release that arrives after thinning', asy
   expect(await admin.findPosition(barge)).toMatchObject({ reported_at: getTime(45) });
 });
 
-describe('with more reports than one chunk of 5,000', () => {
-  const MINUTES = Array.from({ length: 5200 }, (_, minute) => minute);
+describe('with more reports than one chunk of 2,000', () => {
+  const MINUTES = Array.from({ length: 2200 }, (_, minute) => minute);
 
   beforeEach(() =>
     admin.postReports(
@@ -83,8 +83,8 @@ describe('with more reports than one chunk of 5,000', () => {
     ),
   );
 
-  // The second chunk starts at minute 5000, inside a track interval.
-  it.each([4990, 5008, 5107])(
+  // The second chunk starts at minute 2000, inside a track interval.
+  it.each([1990, 2008, 2107])(
     'keeps the track points and the reports around a release at minute %d',
     async releaseMinute => {
       await admin.applyChanges([buildRelease(barge, vessel, getTime(releaseMinute))]);

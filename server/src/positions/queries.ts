@@ -32,6 +32,14 @@ export const REPLACE_CURRENT_POSITION = `ON CONFLICT (asset_id) DO UPDATE
 /** On each side of a time. This many leave a plausible report after a run of outliers. */
 const NEARBY_REPORT_COUNT = 12;
 
+/**
+ * The condition for a report with `mmsi` that is not suspect. As a plain AND, the planner would take
+ * `mmsi` as independent of `asset_id`, expect few rows, and sort a vessel's whole history.
+ */
+export function formatUsableCondition(mmsi: string): string {
+  return `CASE WHEN mmsi = ${mmsi} THEN NOT is_suspect END`;
+}
+
 /** Returns the ids of the assets that had a position. */
 export async function deleteCurrentPositions(
   database: Database,
@@ -61,7 +69,7 @@ export async function recordMmsiChange(
   await database.query(
     `INSERT INTO current_positions (workspace_id, asset_id, version, ${POSITION_COLUMNS})
      SELECT workspace_id, asset_id, $1, ${POSITION_COLUMNS} FROM positions
-     WHERE asset_id = $2 AND mmsi = $3 AND NOT is_suspect
+     WHERE asset_id = $2 AND ${formatUsableCondition('$3')}
      ORDER BY reported_at DESC
      LIMIT 1`,
     [version, vessel.id, vessel.mmsi],
@@ -98,7 +106,7 @@ export async function loadNearbyReports(
     requests.map(request => [request.vesselId + request.time, request]),
   );
   const usableReports = `SELECT asset_id, ${POSITION_COLUMNS} FROM positions
-    WHERE asset_id = vessel AND mmsi = vessel_mmsi AND NOT is_suspect`;
+    WHERE asset_id = vessel AND ${formatUsableCondition('vessel_mmsi')}`;
   const rows = await queryRows<Position & { key: string }>(
     database,
     `WITH requests AS MATERIALIZED (

@@ -15,19 +15,23 @@ import { runWorkspaceWrite } from '../workspaces/transactions';
 const FULL_HISTORY_MS = 30 * DAY_MS;
 
 /** Bounds how long one transaction holds the workspace's lock. */
-const CHUNK_REPORT_COUNT = 5000;
+const CHUNK_REPORT_COUNT = 2000;
 
 const TRACK_INTERVAL = `interval '${TRACK_INTERVAL_MS} milliseconds'`;
 const REPORT_WINDOW = `interval '${REPORT_WINDOW_MS} milliseconds'`;
+const MARGIN = `greatest(${TRACK_INTERVAL}, ${REPORT_WINDOW})`;
 
-/** True when vessel $1 has no move or ended assignment within the window around `reported_at`. */
-const IS_AWAY_FROM_MOVES = `least(
-  (SELECT min(occurred_at) FROM moves
-   WHERE vessel_id = $1 AND occurred_at >= reported_at - ${REPORT_WINDOW}),
-  (SELECT min(released_at) FROM tow_assignments
-   WHERE vessel_id = $1 AND released_at >= reported_at - ${REPORT_WINDOW}),
-  'infinity'
-) > reported_at + ${REPORT_WINDOW}`;
+const CHUNK_WITH_MARGINS = `BETWEEN $2::timestamptz - ${MARGIN} AND $3::timestamptz + ${MARGIN}`;
+
+/** For a report of vessel $1 from $2 to $3: whether no move or ended assignment is within its window. */
+const IS_AWAY_FROM_MOVES = `NOT reported_at <@ (
+  SELECT coalesce(range_agg(tstzrange(time - ${REPORT_WINDOW}, time + ${REPORT_WINDOW}, '[]')), '{}')
+  FROM (
+    SELECT occurred_at FROM moves WHERE vessel_id = $1 AND occurred_at ${CHUNK_WITH_MARGINS}
+    UNION
+    SELECT released_at FROM tow_assignments WHERE vessel_id = $1 AND released_at ${CHUNK_WITH_MARGINS}
+  ) AS times (time)
+)`;
 
 interface Vessel {
   id: string;
@@ -68,8 +72,7 @@ async function findRemovableTimes(
        SELECT reported_at, is_suspect,
          lag(reported_at) OVER track AS previous_time, lead(reported_at) OVER track AS next_time
        FROM positions
-       WHERE asset_id = $1 AND reported_at
-         BETWEEN $2::timestamptz - ${TRACK_INTERVAL} AND $3::timestamptz + ${REPORT_WINDOW}
+       WHERE asset_id = $1 AND reported_at ${CHUNK_WITH_MARGINS}
        WINDOW track AS (PARTITION BY mmsi, is_suspect ORDER BY reported_at)
      )
      SELECT array_agg(reported_at)::text AS times FROM reports
@@ -82,13 +85,18 @@ async function findRemovableTimes(
   return times;
 }
 
-function deleteReports(pool: Pool, vessel: Vessel, times: string): Promise<number> {
+function deleteReports(
+  pool: Pool,
+  vessel: Vessel,
+  { start, end }: Chunk,
+  times: string,
+): Promise<number> {
   return runWorkspaceWrite(pool, vessel.workspace_id, async ({ database }) => {
     // Checked again under the lock, because a late drop may have arrived since `times` was read.
     const { rowCount } = await database.query(
       `DELETE FROM positions
-       WHERE asset_id = $1 AND reported_at = ANY ($2) AND (is_suspect OR ${IS_AWAY_FROM_MOVES})`,
-      [vessel.id, times],
+       WHERE asset_id = $1 AND reported_at = ANY ($4) AND (is_suspect OR ${IS_AWAY_FROM_MOVES})`,
+      [vessel.id, start, end, times],
     );
     return rowCount ?? 0;
   });
@@ -105,7 +113,7 @@ async function thinVesselPositions(pool: Pool, vessel: Vessel, cutoffMs: number)
   while (start < cutoff) {
     const chunk = await findChunk(pool, vessel, start, cutoff);
     const times = await findRemovableTimes(pool, vessel, chunk);
-    if (times) removedCount += await deleteReports(pool, vessel, times);
+    if (times) removedCount += await deleteReports(pool, vessel, chunk, times);
     start = chunk.end;
   }
   return removedCount;

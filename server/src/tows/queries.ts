@@ -7,6 +7,7 @@ import {
 
 import { type Database, formatReplacements, listColumns, queryRows } from '../database';
 import type { FoldStart } from '../moves/queries';
+import { formatUsableCondition } from '../positions/queries';
 import type { WorkspaceTransaction } from '../workspaces/queries';
 
 const ASSIGNMENT_COLUMNS = listColumns<TowAssignment>({
@@ -76,8 +77,8 @@ export function listBargesReleasedNear(
   database: Database,
   ranges: ReportRange[],
 ): Promise<FoldStart[]> {
-  const usableReports = `FROM positions WHERE asset_id = range.vessel_id AND NOT is_suspect
-    AND mmsi = (SELECT mmsi FROM assets WHERE id = range.vessel_id)`;
+  const usableReports = `FROM positions WHERE asset_id = range.vessel_id
+    AND ${formatUsableCondition('(SELECT mmsi FROM assets WHERE id = range.vessel_id)')}`;
   return queryRows(
     database,
     `WITH periods AS MATERIALIZED (
