@@ -30,7 +30,7 @@ export const REPLACE_CURRENT_POSITION = `ON CONFLICT (asset_id) DO UPDATE
   SET ${formatReplacements(['version', ...CURRENT_POSITION_COLUMNS])}`;
 
 /** On each side of a time. This many leave a plausible report after a run of outliers. */
-const NEARBY_REPORT_COUNT = 12;
+export const NEARBY_REPORT_COUNT = 12;
 
 /**
  * The condition for a report with `mmsi` that is not suspect. As a plain AND, the planner would take

@@ -7,7 +7,7 @@ import {
 
 import { type Database, formatReplacements, listColumns, queryRows } from '../database';
 import type { FoldStart } from '../moves/queries';
-import { formatUsableCondition } from '../positions/queries';
+import { formatUsableCondition, NEARBY_REPORT_COUNT } from '../positions/queries';
 import type { WorkspaceTransaction } from '../workspaces/queries';
 
 const ASSIGNMENT_COLUMNS = listColumns<TowAssignment>({
@@ -71,7 +71,8 @@ function formatMidpoint(left: string, right: string): string {
 
 /**
  * The barges whose last known position can depend on a report in `ranges`: those released within
- * `REPORT_WINDOW_MS` of one, or nearer to it than to the vessel's previous or next report.
+ * `REPORT_WINDOW_MS` of one, or nearer to it than to the vessel's previous or next report. A fold reads
+ * only `NEARBY_REPORT_COUNT` reports after a release, so later ones cannot affect it.
  */
 export function listBargesReleasedNear(
   database: Database,
@@ -87,6 +88,8 @@ export function listBargesReleasedNear(
            (SELECT ${formatMidpoint('max(reported_at)', 'first_time')} ${usableReports} AND reported_at < first_time),
            '-infinity'
          )) AS start_time,
+         (SELECT reported_at ${usableReports} AND reported_at < first_time
+          ORDER BY reported_at DESC OFFSET ${NEARBY_REPORT_COUNT - 1} LIMIT 1) AS min_time,
          greatest(last_time + $4::interval, coalesce(
            (SELECT ${formatMidpoint('min(reported_at)', 'last_time')} ${usableReports} AND reported_at > last_time),
            'infinity'
@@ -96,7 +99,7 @@ export function listBargesReleasedNear(
      )
      SELECT released.* FROM periods, LATERAL (
        SELECT barge_id, released_at AS from_time FROM tow_assignments
-       WHERE vessel_id = periods.vessel_id AND released_at BETWEEN start_time AND end_time
+       WHERE vessel_id = periods.vessel_id AND released_at BETWEEN greatest(start_time, min_time) AND end_time
        ORDER BY released_at
      ) AS released`,
     [
