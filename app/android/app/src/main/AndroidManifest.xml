@@ -15,8 +15,7 @@
     <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
     <!-- From WorkManager, which react-native-maps uses only for custom tile layers. -->
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove" />
-    <!-- From WorkManager and from background-fetch, whose JobScheduler mode needs none of these. -->
-    <uses-permission android:name="android.permission.GET_TASKS" tools:node="remove" />
+    <!-- From WorkManager and from background-fetch, whose JobScheduler mode needs neither. -->
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
     <uses-permission android:name="android.permission.WAKE_LOCK" tools:node="remove" />
 
