@@ -4,6 +4,8 @@ import { createServer } from 'node:http';
 import express from 'express';
 import Provider, { type Adapter, type AdapterPayload } from 'oidc-provider';
 
+import { DEFAULT_REDIRECT_URI } from '@towboard/domain';
+
 import { type Listener, listenOnLoopback } from './listen';
 
 export const DEV_CLIENT_ID = 'towboard-dev';
@@ -51,7 +53,7 @@ function createProvider(issuer: string): Provider {
         token_endpoint_auth_method: 'none',
         // A native client's loopback redirect matches on any port.
         redirect_uris: [
-          'com.towboard.app:/oauth/callback',
+          DEFAULT_REDIRECT_URI,
           'http://127.0.0.1/callback.html',
           'http://localhost/callback.html',
         ],

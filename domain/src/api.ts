@@ -44,11 +44,18 @@ export interface ErrorReply {
   error: { code: ErrorCode; message: string };
 }
 
+/** Info.plist and android/app/build.gradle register this scheme, for any host and path. */
+export const REDIRECT_SCHEME = 'com.towboard.app';
+
+export const DEFAULT_REDIRECT_URI = `${REDIRECT_SCHEME}:/oauth/callback`;
+
 export interface AuthConfig {
   issuer: string;
   client_id: string;
   authorization_endpoint: string;
   scope: string;
+  /** A server of release 1.0.0 omits it. */
+  redirect_uri?: string;
 }
 
 export const signInRequestSchema = z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { describeValidationError } from '@towboard/domain';
+import { DEFAULT_REDIRECT_URI, describeValidationError, REDIRECT_SCHEME } from '@towboard/domain';
 
 const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
@@ -8,6 +8,17 @@ const requiredSchema = z.string('This environment variable must be set');
 
 function createUrlSchema(isAllowed: (url: URL) => boolean, message: string): z.ZodString {
   return requiredSchema.refine(text => URL.canParse(text) && isAllowed(new URL(text)), message);
+}
+
+/**
+ * The token request sends `redirect_uri` normalized and without query or fragment, and it must equal
+ * the phone's. Entra ID appends "/" to an empty path, and AppAuth on iOS then ignores the redirect.
+ */
+function isAppRedirectUri(text: string): boolean {
+  if (!URL.canParse(text)) return false;
+  const { hostname, pathname } = new URL(text);
+  const authority = hostname && `//${hostname}`;
+  return /^\/[\w./~-]*$/.test(pathname) && text === `${REDIRECT_SCHEME}:${authority}${pathname}`;
 }
 
 const configSchema = z.object({
@@ -23,6 +34,10 @@ const configSchema = z.object({
   ),
   OIDC_CLIENT_ID: requiredSchema,
   OIDC_CLIENT_SECRET: z.string().optional(),
+  OIDC_REDIRECT_URI: z
+    .string()
+    .refine(isAppRedirectUri, `Expected ${REDIRECT_SCHEME}:/path or ${REDIRECT_SCHEME}://host/path`)
+    .default(DEFAULT_REDIRECT_URI),
   AIS_INGEST_TOKEN: z.string().optional(),
   AIS_FEED_URL: createUrlSchema(
     url => ['tcp:', 'tls:'].includes(url.protocol) && url.port !== '',

@@ -31,6 +31,7 @@ it('returns the OIDC settings from GET /auth/config', async () => {
     client_id: server.settings.OIDC_CLIENT_ID,
     authorization_endpoint: `${server.settings.OIDC_ISSUER}/authorize`,
     scope: 'openid profile email',
+    redirect_uri: 'com.towboard.app:/oauth/callback',
   });
 });
 

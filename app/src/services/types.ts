@@ -53,6 +53,7 @@ export interface AuthorizationRequest {
   clientId: string;
   scope: string;
   nonce: string;
+  redirectUri: string;
 }
 
 export interface AuthorizationGrant {

@@ -1,5 +1,6 @@
 import { authorize } from 'react-native-app-auth';
 
+import { describeError } from '../../src/data/errorMessages';
 import { signInBrowser } from '../../src/services/native/signInBrowser';
 
 jest.mock('react-native-app-auth', () => ({ authorize: jest.fn() }));
@@ -9,6 +10,7 @@ const REQUEST = {
   clientId: 'towboard',
   scope: 'openid profile email',
   nonce: 'nonce-1',
+  redirectUri: 'com.towboard.app://oauth/callback',
 };
 
 beforeEach(() => {
@@ -19,7 +21,7 @@ it('returns what the server needs for the code exchange', async () => {
   expect(await signInBrowser.requestAuthorization(REQUEST)).toEqual({
     code: 'code-1',
     codeVerifier: 'verifier-1',
-    redirectUri: 'com.towboard.app:/oauth/callback',
+    redirectUri: REQUEST.redirectUri,
   });
 });
 
@@ -29,10 +31,29 @@ it("requests only a code, with the caller's nonce", async () => {
   expect(authorize.mock.lastCall[0]).toMatchObject({
     serviceConfiguration: { authorizationEndpoint: REQUEST.authorizationEndpoint },
     clientId: 'towboard',
+    redirectUrl: REQUEST.redirectUri,
     scopes: ['openid', 'profile', 'email'],
     additionalParameters: { nonce: 'nonce-1' },
     skipCodeExchange: true,
   });
+});
+
+it('requests an ephemeral browser session and reauthentication', async () => {
+  await signInBrowser.requestAuthorization(REQUEST);
+
+  expect(authorize.mock.lastCall[0]).toMatchObject({
+    iosPrefersEphemeralSession: true,
+    androidPrefersEphemeralSession: true,
+    additionalParameters: { prompt: 'login' },
+  });
+});
+
+it('explains how to retry after a return by the Android launcher icon', async () => {
+  authorize.mockRejectedValue(new Error('Data intent is null'));
+
+  const message = await signInBrowser.requestAuthorization(REQUEST).catch(describeError);
+
+  expect(message).toContain('come back through Recent apps');
 });
 
 it.each([

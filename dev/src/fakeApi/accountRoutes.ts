@@ -3,6 +3,7 @@ import { randomInt } from 'node:crypto';
 import { Router } from 'express';
 
 import {
+  DEFAULT_REDIRECT_URI,
   generateInvite,
   inviteCodeSchema,
   inviteRedemptionSchema,
@@ -30,6 +31,7 @@ export function createAccountRouter(database: FakeDatabase): Router {
       client_id: 'fake',
       authorization_endpoint: `${ISSUER}/authorize`,
       scope: 'openid profile email',
+      redirect_uri: DEFAULT_REDIRECT_URI,
     });
   });
 

@@ -91,14 +91,10 @@ export class FakeDevice {
         },
       },
       signInBrowser: {
-        requestAuthorization: async ({ nonce }) => {
+        requestAuthorization: async ({ nonce, redirectUri }) => {
           if (this.userId === null) return null;
           const code = JSON.stringify({ sub: this.userId, name: this.userId, nonce });
-          return {
-            code,
-            codeVerifier: 'verifier',
-            redirectUri: 'com.towboard.app:/oauth/callback',
-          };
+          return { code, codeVerifier: 'verifier', redirectUri };
         },
       },
       filePicker: { pickFile: async () => this.fileToPick },

@@ -6,6 +6,7 @@ import {
   type Change,
   type ChangeResult,
   type ChangesReply,
+  DEFAULT_REDIRECT_URI,
   type Invite,
   MAX_CHANGES_PER_REQUEST,
   MAX_PAGE_SIZE,
@@ -33,7 +34,7 @@ export function buildSignInRequest(claims: object): SignInRequest {
   return {
     code: JSON.stringify({ nonce, ...claims }),
     code_verifier: 'verifier',
-    redirect_uri: 'com.towboard.app:/oauth/callback',
+    redirect_uri: DEFAULT_REDIRECT_URI,
     nonce,
   };
 }

@@ -4,6 +4,7 @@ import { type AuthConfig, createTextSchema, type SignInRequest, type User } from
 
 import type { Config } from '../config';
 import { ApiError } from '../http/errors';
+import { readProviderError } from './providerErrors';
 
 const SCOPE = 'openid profile email';
 const REQUEST_TIMEOUT_SECONDS = 10;
@@ -15,12 +16,25 @@ export interface OidcClient {
   exchangeCode(request: SignInRequest): Promise<User>;
 }
 
+/** Discovery defines client_secret_basic as the default when the provider lists no methods. */
+function createClientAuth(clientSecret: string | undefined): oidc.ClientAuth {
+  if (!clientSecret) return oidc.None();
+  return (metadata, client, body, headers) => {
+    const methods = metadata.token_endpoint_auth_methods_supported;
+    const authenticateClient = methods?.includes('client_secret_post')
+      ? oidc.ClientSecretPost(clientSecret)
+      : oidc.ClientSecretBasic(clientSecret);
+    authenticateClient(metadata, client, body, headers);
+  };
+}
+
 function discoverProvider(config: Config): Promise<oidc.Configuration> {
   const issuer = new URL(config.OIDC_ISSUER);
   const execute = [oidc.enableNonRepudiationChecks];
   // `loadConfig` accepts an http issuer on loopback only.
   if (issuer.protocol === 'http:') execute.push(oidc.allowInsecureRequests);
-  return oidc.discovery(issuer, config.OIDC_CLIENT_ID, config.OIDC_CLIENT_SECRET, undefined, {
+  const clientAuth = createClientAuth(config.OIDC_CLIENT_SECRET);
+  return oidc.discovery(issuer, config.OIDC_CLIENT_ID, undefined, clientAuth, {
     execute,
     timeout: REQUEST_TIMEOUT_SECONDS,
   });
@@ -66,10 +80,18 @@ export function createOidcClient(config: Config): OidcClient {
     async getAuthConfig() {
       const { issuer, authorization_endpoint } = (await getProvider()).serverMetadata();
       if (!authorization_endpoint) throw new Error('OIDC_ISSUER has no authorization_endpoint');
-      return { issuer, authorization_endpoint, client_id: config.OIDC_CLIENT_ID, scope: SCOPE };
+      return {
+        issuer,
+        authorization_endpoint,
+        client_id: config.OIDC_CLIENT_ID,
+        scope: SCOPE,
+        redirect_uri: config.OIDC_REDIRECT_URI,
+      };
     },
     async exchangeCode(request) {
-      return fetchUser(await getProvider(), request).catch((cause: unknown) => {
+      return fetchUser(await getProvider(), request).catch(async (error: unknown) => {
+        const secrets = [request.code, request.code_verifier, config.OIDC_CLIENT_SECRET];
+        const cause = (await readProviderError(error, secrets)) ?? error;
         throw new ApiError('unauthenticated', 'The sign-in could not be verified', { cause });
       });
     },

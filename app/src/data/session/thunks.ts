@@ -1,6 +1,6 @@
 import { v4 as generateRandomUuid } from 'uuid';
 
-import type { Account, MembershipReply } from '@towboard/domain';
+import { type Account, DEFAULT_REDIRECT_URI, type MembershipReply } from '@towboard/domain';
 
 import type { ApiClient } from '../api/client';
 import { hasErrorCode } from '../api/errors';
@@ -82,6 +82,7 @@ export function signIn(): AppThunk<Promise<void>> {
       clientId: config.client_id,
       scope: config.scope,
       nonce,
+      redirectUri: config.redirect_uri ?? DEFAULT_REDIRECT_URI,
     });
     if (!grant) return;
 
