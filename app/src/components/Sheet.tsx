@@ -1,4 +1,11 @@
-import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type Ref,
+  useCallback,
+  useEffect,
+  useRef,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +23,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 const TALL_SNAP_POINTS = ['92%'];
+const OPEN_RETRY_INTERVAL_MS = 500;
 
 type SheetProps = PropsWithChildren<{
   onClose: () => void;
@@ -25,6 +33,25 @@ type SheetProps = PropsWithChildren<{
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.3} />;
+}
+
+/**
+ * `BottomSheet` opens from an animated reaction, which may never run if the JavaScript thread is
+ * busy at mount. `snapToIndex` does not use that reaction, but is ignored before layout, so it is
+ * repeated until the sheet reports movement.
+ */
+function useOpenRetry(): { sheetRef: Ref<BottomSheet>; stopRetrying: () => void } {
+  const sheetRef = useRef<BottomSheet>(null);
+  const intervalRef = useRef<ReturnType<typeof setInterval>>(undefined);
+  const stopRetrying = useCallback(() => clearInterval(intervalRef.current), []);
+  useEffect(() => {
+    intervalRef.current = setInterval(
+      () => sheetRef.current?.snapToIndex(0),
+      OPEN_RETRY_INTERVAL_MS,
+    );
+    return stopRetrying;
+  }, [stopRetrying]);
+  return { sheetRef, stopRetrying };
 }
 
 /**
@@ -39,6 +66,7 @@ function BaseSheet({
 }: SheetProps & { snapPoints?: string[] }): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { sheetRef, stopRetrying } = useOpenRetry();
   useFormPresence();
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
@@ -46,11 +74,16 @@ function BaseSheet({
   return (
     <Portal>
       <BottomSheet
+        ref={sheetRef}
         snapPoints={snapPoints}
         enableDynamicSizing={!snapPoints}
         enablePanDownToClose
         // In a tall sheet a drag scrolls a list or pans a map, and must not discard a selection.
         enableContentPanningGesture={!snapPoints}
+        // `onAnimate` is skipped if the animation ends while the JavaScript thread is busy, and
+        // `onChange` if the user interrupts it.
+        onAnimate={stopRetrying}
+        onChange={stopRetrying}
         onClose={onClose}
         topInset={insets.top}
         keyboardBehavior="extend"
