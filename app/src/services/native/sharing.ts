@@ -21,5 +21,10 @@ export const sharing: Sharing = {
   },
 
   copyText: text => Clipboard.setString(text),
-  readClipboardText: () => Clipboard.getString(),
+
+  async readClipboardText() {
+    const text = await Clipboard.getString();
+    // On Android, `getString` returns the string "null" for an item without text, such as an image.
+    return text === 'null' ? '' : text;
+  },
 };
