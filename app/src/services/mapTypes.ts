@@ -25,7 +25,7 @@ export interface MapViewLine {
 }
 
 export interface MapViewHandle {
-  /** Moves the viewport so that all of `bounds` is visible. */
+  /** Moves the viewport so that all of `bounds` is visible. Deferred until the map is ready. */
   showBounds(bounds: Bounds): void;
 }
 
@@ -35,13 +35,16 @@ export interface MapViewProps {
   /** Read once, when the map mounts. */
   initialBounds: Bounds;
   markers: readonly MapViewMarker[];
-  /** Drawn beneath the markers, in order. Each has at least two coordinates. */
+  /** Drawn beneath the markers, the last above the others. Each has at least two coordinates. */
   lines: readonly MapViewLine[];
   isDark: boolean;
+  /** False while another screen or tab covers the map's screen. */
+  isFocused: boolean;
   /** False for a mini map inside a scrolling screen, which must not capture gestures. */
   isInteractive: boolean;
   /** Called when the map is ready and after each pan or zoom. `west` is always below `east`. */
   onViewportChange?: (bounds: Bounds) => void;
   onMarkerPress?: (markerId: string) => void;
+  /** A press on a marker can also call it, with the marker's coordinate. */
   onMapPress?: (coordinate: Coordinate) => void;
 }

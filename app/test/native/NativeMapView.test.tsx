@@ -1,5 +1,5 @@
 import { createRef } from 'react';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
@@ -23,7 +23,12 @@ jest.mock('react-native-maps', () => {
       return this.props.children;
     }
   }
-  return { __esModule: true, default: MockMapView, Marker: MockMarker, Polyline: () => null };
+  class MockPolyline extends Component {
+    render() {
+      return null;
+    }
+  }
+  return { __esModule: true, default: MockMapView, Marker: MockMarker, Polyline: MockPolyline };
 });
 
 const FLEET_BOUNDS = { west: -92, south: 30, east: -88, north: 38 };
@@ -55,6 +60,7 @@ function buildMap(props) {
       markers={[buildMarker()]}
       lines={[]}
       isDark={false}
+      isFocused
       isInteractive
       {...props}
     />
@@ -76,6 +82,8 @@ async function emitMapReady() {
 function emitRegionChange(region) {
   act(() => getMap().props.onRegionChangeComplete(region));
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('viewport', () => {
   it('opens on initialBounds and ignores later values', () => {
@@ -168,25 +176,76 @@ describe('showBounds', () => {
     expect(getMap().fitToCoordinates.mock.calls).toEqual([[HARBOR_CORNERS, { animated: false }]]);
   });
 
-  it('repeats an unfinished move when Android rebuilds the map', async () => {
+  it('defers a call until the map that dark mode remounted is ready', async () => {
     const ref = renderMapWithRef();
     await emitMapReady();
+    screen.rerender(buildMap({ ref, isDark: true }));
     ref.current.showBounds(HARBOR_BOUNDS);
 
     await emitMapReady();
 
-    expect(getMap().fitToCoordinates).toHaveBeenCalledTimes(2);
+    expect(getMap().fitToCoordinates.mock.calls).toEqual([[HARBOR_CORNERS, { animated: false }]]);
+  });
+});
+
+describe('screen focus', () => {
+  const ref = createRef();
+
+  async function renderReadyMap(platform) {
+    jest.replaceProperty(Platform, 'OS', platform);
+    render(buildMap({ ref }));
+    await emitMapReady();
+  }
+
+  function setFocus(isFocused) {
+    screen.rerender(buildMap({ ref, isFocused }));
+  }
+
+  it.each([
+    ['android', 0],
+    ['ios', 1],
+  ])('on %s, leaves %i maps mounted after a blur', async (platform, expectedCount) => {
+    await renderReadyMap(platform);
+
+    setFocus(false);
+
+    expect(screen.UNSAFE_queryAllByType(MapView)).toHaveLength(expectedCount);
   });
 
-  it('does not repeat a finished move when Android rebuilds the map', async () => {
-    const ref = renderMapWithRef();
-    await emitMapReady();
-    ref.current.showBounds(HARBOR_BOUNDS);
+  it('restores the region, and does not repeat a finished move', async () => {
+    await renderReadyMap('android');
+    ref.current.showBounds(FLEET_BOUNDS);
     emitRegionChange(HARBOR_REGION);
+    setFocus(false);
 
+    setFocus(true);
     await emitMapReady();
 
-    expect(getMap().fitToCoordinates).toHaveBeenCalledTimes(1);
+    expect(getMap().props.initialRegion).toEqual(HARBOR_REGION);
+    expect(getMap().fitToCoordinates).not.toHaveBeenCalled();
+  });
+
+  it('repeats a move that the blur interrupted', async () => {
+    await renderReadyMap('android');
+    ref.current.showBounds(HARBOR_BOUNDS);
+    setFocus(false);
+
+    setFocus(true);
+    await emitMapReady();
+
+    expect(getMap().fitToCoordinates.mock.calls).toEqual([[HARBOR_CORNERS, { animated: false }]]);
+  });
+
+  it('applies a showBounds call made while the map was unmounted', async () => {
+    await renderReadyMap('android');
+    setFocus(false);
+    ref.current.showBounds(HARBOR_BOUNDS);
+
+    setFocus(true);
+    emitRegionChange(getMap().props.initialRegion);
+    await emitMapReady();
+
+    expect(getMap().fitToCoordinates.mock.calls).toEqual([[HARBOR_CORNERS, { animated: false }]]);
   });
 });
 
@@ -209,13 +268,50 @@ describe('markers', () => {
     expect(getMarker().redraw).toHaveBeenCalledTimes(1);
   });
 
-  it.each([{ appearanceKey: 'stale' }, { zIndex: 2 }])('remounts a marker for %j', change => {
+  it.each([
+    ['android', { appearanceKey: 'stale' }],
+    ['android', { zIndex: 2 }],
+    ['ios', { width: 40 }],
+    ['ios', { height: 80 }],
+  ])('on %s, remounts a marker for %j', (platform, change) => {
+    jest.replaceProperty(Platform, 'OS', platform);
     render(buildMap());
     const firstMarker = getMarker();
 
     screen.rerender(buildMap({ markers: [buildMarker(change)] }));
 
     expect(getMarker()).not.toBe(firstMarker);
+  });
+
+  it('on ios, updates the view and zIndex without a remount', () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    render(buildMap());
+    const firstMarker = getMarker();
+    const change = { appearanceKey: 'stale', view: <Text>16</Text>, zIndex: 2 };
+
+    screen.rerender(buildMap({ markers: [buildMarker(change)] }));
+
+    expect(firstMarker.props.zIndex).toBe(2);
+    expect(screen.getByText('16')).toBeOnTheScreen();
+  });
+
+  it('keeps the order of the children when markers is reordered', () => {
+    const [first, second] = [buildMarker({ id: 'a' }), buildMarker({ id: 'b' })];
+    render(buildMap({ markers: [first, second] }));
+
+    screen.rerender(buildMap({ markers: [second, first] }));
+
+    const ids = screen.UNSAFE_getAllByType(Marker).map(marker => marker.props.identifier);
+    expect(ids).toEqual(['a', 'b']);
+  });
+
+  it('converts anchorX to anchor and centerOffset', () => {
+    render(buildMap({ markers: [buildMarker({ width: 100, anchorX: 0.25 })] }));
+
+    expect(getMarker().props).toMatchObject({
+      anchor: { x: 0.25, y: 0.5 },
+      centerOffset: { x: 25, y: 0 },
+    });
   });
 
   it('moves a marker without remounting it', () => {
@@ -237,22 +333,48 @@ describe('markers', () => {
   });
 });
 
-it('draws the lines in order', () => {
+describe('lines', () => {
   const coordinates = [
     { lat: 36, lon: -89 },
     { lat: 38, lon: -88 },
   ];
-  const lines = [
-    { id: 'river', coordinates, color: '#4A86C5', width: 2 },
-    { id: 'track', coordinates, color: '#12355B', width: 3 },
-  ];
+  const river = { id: 'river', coordinates, color: '#4A86C5', width: 2 };
+  const track = { id: 'track', coordinates, color: '#12355B', width: 3 };
+  const extendedCoordinates = [...coordinates, { lat: 39, lon: -88 }];
 
-  render(buildMap({ lines }));
+  function getLastLine() {
+    return screen.UNSAFE_getAllByType(Polyline).at(-1).instance;
+  }
 
-  expect(screen.UNSAFE_getAllByType(Polyline).map(line => line.props)).toMatchObject([
-    { coordinates: HARBOR_CORNERS, strokeColor: '#4A86C5', strokeWidth: 2 },
-    { coordinates: HARBOR_CORNERS, strokeColor: '#12355B', strokeWidth: 3 },
-  ]);
+  it('draws the lines in order', () => {
+    render(buildMap({ lines: [river, track] }));
+
+    expect(screen.UNSAFE_getAllByType(Polyline).map(line => line.props)).toMatchObject([
+      { coordinates: HARBOR_CORNERS, strokeColor: '#4A86C5', strokeWidth: 2 },
+      { coordinates: HARBOR_CORNERS, strokeColor: '#12355B', strokeWidth: 3 },
+    ]);
+  });
+
+  it.each([
+    ['added', [river, { ...river, id: 'tributary' }]],
+    ['extended', [{ ...river, coordinates: extendedCoordinates }]],
+  ])('remounts the last line when another is %s', (_, rivers) => {
+    render(buildMap({ lines: [river, track] }));
+    const firstTrack = getLastLine();
+
+    screen.rerender(buildMap({ lines: [...rivers, track] }));
+
+    expect(getLastLine()).not.toBe(firstTrack);
+  });
+
+  it('extends the last line without remounting it', () => {
+    render(buildMap({ lines: [river, track] }));
+    const firstTrack = getLastLine();
+
+    screen.rerender(buildMap({ lines: [river, { ...track, coordinates: extendedCoordinates }] }));
+
+    expect(firstTrack.props.coordinates).toHaveLength(3);
+  });
 });
 
 describe('gestures', () => {
@@ -263,6 +385,12 @@ describe('gestures', () => {
     getMap().props.onPress({ nativeEvent: { coordinate: { latitude: 36, longitude: -89 } } });
 
     expect(onMapPress).toHaveBeenCalledWith({ lat: 36, lon: -89 });
+  });
+
+  it('does not let a point of interest intercept a press', () => {
+    render(buildMap());
+
+    expect(getMap().props.poiClickEnabled).toBe(false);
   });
 
   it('does not capture gestures when it is not interactive', () => {

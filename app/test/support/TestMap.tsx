@@ -7,6 +7,7 @@ export function TestMap({
   initialBounds,
   markers,
   lines,
+  isFocused,
   isInteractive,
   onViewportChange,
   onMarkerPress,
@@ -24,6 +25,7 @@ export function TestMap({
       testID={isInteractive ? 'fleet-map' : 'track-map'}
       bounds={bounds}
       lines={lines}
+      isFocused={isFocused}
       onMapPress={onMapPress}
     >
       {markers.map(marker => (

@@ -56,7 +56,8 @@ export function getCaptionSize({ captions }: MarkerAppearance): Size {
 /** The space under the body is repeated above it, so that the body is centred vertically. */
 export function getMarkerFrame(appearance: MarkerAppearance): Size & { anchorX: number } {
   const caption = getCaptionSize(appearance);
-  const offset = getCaptionOffset(appearance);
+  // The frame is the same for every course, because a new size remounts the marker on iOS.
+  const offset = appearance.courseDegrees === null ? getCaptionOffset(appearance) : SYMBOL_SIZE / 2;
   const symbolWidth = getSymbolWidth(appearance);
   if (appearance.captionSide === 'below') {
     return {

@@ -8,6 +8,7 @@ import { isTiedUpMarker, listFreshnessLevels, type MarkerAppearance } from '../m
 import {
   CAPTION_LINE_HEIGHT,
   getCaptionOffset,
+  getCaptionSize,
   getMarkerFrame,
   getSymbolWidth,
   SYMBOL_SIZE,
@@ -55,10 +56,12 @@ export function MarkerView({ appearance }: Props): ReactElement {
   const palette = usePalette();
   const { width, height } = getMarkerFrame(appearance);
   const offset = getCaptionOffset(appearance);
+  // Android widens the bitmap for a caption that overflows the frame, which shifts the anchor.
+  const maxWidth = getCaptionSize(appearance).width;
   const captionPosition = {
     below: { top: height / 2 + offset },
-    right: { left: getSymbolWidth(appearance) / 2 + offset },
-    left: { right: getSymbolWidth(appearance) / 2 + offset },
+    right: { left: getSymbolWidth(appearance) / 2 + offset, maxWidth },
+    left: { right: getSymbolWidth(appearance) / 2 + offset, maxWidth },
   }[captionSide];
   const captionStyle = {
     color: palette.text,

@@ -9,6 +9,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { MapViewMarker, MapViewProps } from '../../../services/mapTypes';
 import { FONTS, type Palette } from '../../../theme';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { createViewport, MAX_NATIVE_MARKER_COUNT } from '../viewport';
 import { buildWaterwayLayer, type MileLabel } from '../waterwayLayer';
 
@@ -17,7 +18,7 @@ const TRACK_WIDTH = 3;
 const LABEL_HEIGHT = 14;
 const LABEL_CHARACTER_WIDTH = 6.2;
 
-interface Props extends Omit<MapViewProps, 'lines' | 'isDark'> {
+interface Props extends Omit<MapViewProps, 'lines' | 'isDark' | 'isFocused'> {
   track?: readonly Coordinate[];
 }
 
@@ -45,6 +46,7 @@ export function RiverMap({ markers, track, onViewportChange, ...props }: Props):
   const { width } = useWindowDimensions();
   const palette = usePalette();
   const isDark = useIsDark();
+  const isFocused = useIsScreenFocused();
   const index = useAppSelector(selectWaterwayIndex);
   const [bounds, setBounds] = useState(props.initialBounds);
   const layer = useMemo(
@@ -79,6 +81,7 @@ export function RiverMap({ markers, track, onViewportChange, ...props }: Props):
       markers={[...labelMarkers, ...markers]}
       lines={lines}
       isDark={isDark}
+      isFocused={isFocused}
       onViewportChange={handleViewportChange}
     />
   );

@@ -17,8 +17,8 @@ const DOT_SIZE = 18;
 const HALO_SIZE = 52;
 
 function getZIndex(appearance: MarkerAppearance): number {
-  if (isTiedUpMarker(appearance)) return 1;
-  return isSilentVesselMarker(appearance) ? 3 : 2;
+  if (isTiedUpMarker(appearance)) return 2;
+  return isSilentVesselMarker(appearance) ? 4 : 3;
 }
 
 export function toMapViewMarker(
@@ -36,11 +36,24 @@ export function toMapViewMarker(
   };
 }
 
-/** Has the lowest `zIndex`, so that a vessel marker at the same coordinate receives the taps. */
+/** Its `zIndex` is above the mile labels, and below the fleet's markers, which receive the taps. */
 export function createDotMarker(coordinate: Coordinate, accessibilityLabel: string): MapViewMarker {
   return {
     id: 'dot',
     coordinate,
+    view: <View style={styles.dot} />,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    appearanceKey: 'dot',
+    accessibilityLabel,
+    zIndex: 1,
+  };
+}
+
+/** Only this dot has a halo: in the point picker, a halo would intercept the taps around the point. */
+export function createUserLocationMarker(coordinate: Coordinate): MapViewMarker {
+  return {
+    ...createDotMarker(coordinate, 'You are here'),
     view: (
       <View style={styles.halo}>
         <View style={styles.dot} />
@@ -48,9 +61,7 @@ export function createDotMarker(coordinate: Coordinate, accessibilityLabel: stri
     ),
     width: HALO_SIZE,
     height: HALO_SIZE,
-    appearanceKey: 'dot',
-    accessibilityLabel,
-    zIndex: 0,
+    appearanceKey: 'halo',
   };
 }
 

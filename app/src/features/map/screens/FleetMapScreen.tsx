@@ -30,7 +30,7 @@ import { SyncBanner } from '../../sync/components/SyncBanner';
 import { canZoomSplit, MIN_SEPARABLE_SPAN_DEGREES } from '../clusters';
 import { Legend } from '../components/Legend';
 import { MapResults } from '../components/MapResults';
-import { createDotMarker, toMapViewMarker } from '../components/mapViewMarkers';
+import { createUserLocationMarker, toMapViewMarker } from '../components/mapViewMarkers';
 import { QuickView } from '../components/QuickView';
 import { RiverMap } from '../components/RiverMap';
 import { useMapCamera } from '../hooks/useMapCamera';
@@ -126,9 +126,7 @@ export function FleetMapScreen({ route }: ScreenProps<'FleetMap'>): ReactElement
         ref={camera.mapRef}
         initialBounds={camera.initialBounds}
         markers={
-          userLocation
-            ? [createDotMarker(userLocation, 'You are here'), ...fleetMarkers]
-            : fleetMarkers
+          userLocation ? [createUserLocationMarker(userLocation), ...fleetMarkers] : fleetMarkers
         }
         isInteractive
         onViewportChange={camera.handleViewportChange}
