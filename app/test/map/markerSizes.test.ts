@@ -1,5 +1,5 @@
 import { CAPTION_SIDES } from '../../src/features/map/markers';
-import { getMarkerFrame } from '../../src/features/map/markerSizes';
+import { getCaptionSize, getMarkerFrame } from '../../src/features/map/markerSizes';
 
 it.each(CAPTION_SIDES)('keeps the frame at each course, with captionSide %s', captionSide => {
   const appearance = {
@@ -15,4 +15,12 @@ it.each(CAPTION_SIDES)('keeps the frame at each course, with captionSide %s', ca
   );
 
   expect(otherFrames).toEqual([northFrame, northFrame, northFrame]);
+});
+
+// `measuredWidth` is the width of the text and its padding in Chromium.
+it.each([
+  ['MV-ALTON', 66],
+  ['MV-MEMPHIS', 82],
+])('fits the uppercase caption %s', (caption, measuredWidth) => {
+  expect(getCaptionSize({ captions: [caption] }).width).toBeGreaterThanOrEqual(measuredWidth);
 });

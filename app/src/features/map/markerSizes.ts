@@ -8,6 +8,7 @@ export const CAPTION_LINE_HEIGHT = 14;
 export const SYMBOL_SIZE = 52;
 
 const CAPTION_CHARACTER_WIDTH = 7;
+const UPPERCASE_EXTRA_WIDTH = 1.5;
 const MAX_CAPTION_WIDTH = 150;
 const DIGIT_WIDTH = 9;
 const SIDE_DEGREES = { right: 90, below: 180, left: 270 };
@@ -45,10 +46,16 @@ export function getCaptionOffset(appearance: MarkerAppearance): number {
   return (captionSide === 'below' ? BODY_HEIGHT : getBodyWidth(appearance)) / 2 + 2;
 }
 
+function estimateCaptionWidth(caption: string): number {
+  const uppercaseCount = caption.match(/[A-Z]/g)?.length ?? 0;
+  return Math.ceil(
+    (caption.length + 1) * CAPTION_CHARACTER_WIDTH + uppercaseCount * UPPERCASE_EXTRA_WIDTH,
+  );
+}
+
 export function getCaptionSize({ captions }: MarkerAppearance): Size {
-  const characterCount = Math.max(0, ...captions.map(caption => caption.length + 1));
   return {
-    width: Math.min(characterCount * CAPTION_CHARACTER_WIDTH, MAX_CAPTION_WIDTH),
+    width: Math.min(Math.max(0, ...captions.map(estimateCaptionWidth)), MAX_CAPTION_WIDTH),
     height: captions.length * CAPTION_LINE_HEIGHT,
   };
 }
