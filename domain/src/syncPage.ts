@@ -11,6 +11,7 @@ import type { Member, Workspace } from './workspaces';
 
 export const MAX_PAGE_SIZE = 2000;
 const DEFAULT_PAGE_SIZE = 50;
+const MAX_WAIT_SECONDS = 30;
 
 export interface PageProgress {
   fetched: number;
@@ -79,6 +80,10 @@ export const syncQuerySchema = z.object({
   since: z.preprocess(omitEmptyParameter, integerParameterSchema.default(0)),
   cursor: z.preprocess(omitEmptyParameter, cursorSchema.optional()),
   limit: createLimitSchema(DEFAULT_PAGE_SIZE),
+  wait_seconds: z.preprocess(
+    omitEmptyParameter,
+    integerParameterSchema.pipe(z.number().max(MAX_WAIT_SECONDS)).default(0),
+  ),
 });
 
 export type SyncQuery = z.infer<typeof syncQuerySchema>;

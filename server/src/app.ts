@@ -16,16 +16,18 @@ import { createMembersRouter } from './members/routes';
 import { createMileMarkersRouter } from './mileMarkers/routes';
 import { createModulesRouter } from './modules/routes';
 import { createMovesRouter } from './moves/routes';
+import { ChangeListener } from './sync/ChangeListener';
 import { createSyncRouter } from './sync/routes';
 import { createWorkspacesRouter } from './workspaces/routes';
 
 export interface AppDependencies {
   pool: Pool;
+  changeListener: ChangeListener;
   config: Config;
   logger: Logger;
 }
 
-export function createApp({ pool, config, logger }: AppDependencies): Express {
+export function createApp({ pool, changeListener, config, logger }: AppDependencies): Express {
   const app = express();
   app.set('trust proxy', config.TRUST_PROXY);
   app.set('etag', false);
@@ -52,7 +54,7 @@ export function createApp({ pool, config, logger }: AppDependencies): Express {
   app.use(createWorkspacesRouter(pool));
   app.use(createInvitesRouter(pool));
   app.use(createMembersRouter(pool));
-  app.use(createSyncRouter(pool));
+  app.use(createSyncRouter(pool, changeListener));
   app.use(createChangesRouter(pool));
   app.use(createMovesRouter(pool));
   app.use(createMileMarkersRouter(pool));

@@ -22,6 +22,17 @@ function createTypeParsers(): pg.TypeOverrides {
   return types;
 }
 
+/** A connection outside the pool. TCP keepalive detects its loss while it only listens. */
+export function createClient(databaseUrl: string): pg.Client {
+  return new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: QUERY_TIMEOUT_MS,
+  });
+}
+
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,

@@ -10,15 +10,16 @@ import type { Config } from './config';
 import { createPool } from './database';
 import { applyMigrations } from './migrations';
 import { handleRestore } from './restoreDetection';
+import { ChangeListener } from './sync/ChangeListener';
 
-/** Longer than the app's 30 s refresh interval and the 60 s idle timeout of common proxies. */
+/** Longer than  the 60 s idle timeout of common proxies. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 8000;
 const SHUTDOWN_POLL_INTERVAL_MS = 50;
 
 export interface RunningServer {
   port: number;
-  /** Finishes the requests in flight and stores the buffered AIS reports. */
+  /** Ends the waiting syncs, finishes the requests in flight and stores the buffered AIS reports. */
   stop(): Promise<void>;
 }
 
@@ -26,7 +27,9 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
   await applyMigrations(config.DATABASE_URL, logger);
   const pool = createPool(config.DATABASE_URL, logger);
   await handleRestore(pool, logger);
-  const app = createApp({ pool, config, logger });
+  const changeListener = new ChangeListener();
+  await changeListener.start(config.DATABASE_URL, logger);
+  const app = createApp({ pool, changeListener, config, logger });
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   await once(server.listen(config.PORT, config.HOST), 'listening');
   const { port } = server.address() as AddressInfo;
@@ -38,7 +41,7 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
     // `close` leaves open a keep-alive connection that becomes idle after the call.
     const idleTimer = setInterval(() => server.closeIdleConnections(), SHUTDOWN_POLL_INTERVAL_MS);
     const shutdownTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await Promise.all([once(server.close(), 'close'), feed?.stop()]);
+    await Promise.all([once(server.close(), 'close'), changeListener.stop(), feed?.stop()]);
     clearInterval(idleTimer);
     clearTimeout(shutdownTimer);
     await pool.end();

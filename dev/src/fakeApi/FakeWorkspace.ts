@@ -71,6 +71,10 @@ export class FakeWorkspace {
     };
   }
 
+  hasRecordChanges(since: number): boolean {
+    return [this.recordsVersion, ...this.assetVersions.values()].some(version => version > since);
+  }
+
   incrementRecordsVersion(): number {
     this.version += 1;
     this.recordsVersion = this.version;

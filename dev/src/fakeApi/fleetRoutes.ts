@@ -1,10 +1,14 @@
-import { Router } from 'express';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { type Response, Router } from 'express';
 
 import {
   feedbackSchema,
   moduleInterestSchema,
   moduleWithdrawalSchema,
   moveQuerySchema,
+  SECOND_MS,
+  type SyncQuery,
   syncQuerySchema,
 } from '@towboard/domain';
 import { type IngestCounts, ReportBatch } from '@towboard/server/ais/ReportBatch';
@@ -16,6 +20,24 @@ import type { FakeDatabase } from './FakeDatabase';
 import { FakeWorkspace } from './FakeWorkspace';
 import { readMovePage } from './readMovePage';
 import { readSyncPage } from './readSyncPage';
+
+const POLL_INTERVAL_MS = 20;
+
+async function waitForChanges(
+  workspace: FakeWorkspace,
+  query: SyncQuery,
+  response: Response,
+): Promise<void> {
+  if (query.cursor || query.since > workspace.version) return;
+  const deadlineMs = performance.now() + query.wait_seconds * SECOND_MS;
+  while (
+    performance.now() < deadlineMs &&
+    !response.closed &&
+    !workspace.hasRecordChanges(query.since)
+  ) {
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
 
 function storeBatch(workspaces: FakeWorkspace[], batch: ReportBatch): IngestCounts {
   const reports = batch.listMmsis().flatMap(mmsi => batch.listReports(mmsi));
@@ -32,9 +54,11 @@ export function createFleetRouter(database: FakeDatabase): Router {
   const router = Router();
   const workspacesByAisToken = new Map<string, FakeWorkspace>();
 
-  router.get('/sync', (request, response) => {
+  router.get('/sync', async (request, response) => {
     const { workspace } = database.requireMember(request);
-    const page = readSyncPage(workspace, syncQuerySchema.parse(request.query));
+    const query = syncQuerySchema.parse(request.query);
+    await waitForChanges(workspace, query, response);
+    const page = readSyncPage(database.requireMember(request).workspace, query);
     response.json({ ...page, mile_markers_version: database.mileMarkers.version });
   });
 

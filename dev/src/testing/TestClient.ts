@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
+import type { PageRequest } from '@towboard/app/data/api/client';
 import {
   type Change,
   type ChangeResult,
@@ -138,7 +139,7 @@ export class TestClient {
     return assets;
   }
 
-  getPage(params: { since?: number; cursor?: string; limit?: number } = {}): Promise<SyncPage> {
+  getPage(params: Partial<PageRequest> = {}): Promise<SyncPage> {
     return this.fetchReply('GET /sync', undefined, { params: { limit: MAX_PAGE_SIZE, ...params } });
   }
 

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
-import { type FeedSource, readFeedLines, sleepUnlessAborted } from './feedConnection';
+import { sleepUnlessAborted } from '../sleepUnlessAborted';
+import { type FeedSource, readFeedLines } from './feedConnection';
 import { acquireFeedLease, releaseFeedLease } from './feedLease';
 import { FeedWriter } from './FeedWriter';
 import { NmeaParser } from './nmea';

@@ -1,11 +1,11 @@
 import net from 'node:net';
 import { pipeline } from 'node:stream/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
 import tls from 'node:tls';
 
 import type { Logger } from 'pino';
 import split from 'split2';
 
+import { sleepUnlessAborted } from '../sleepUnlessAborted';
 import { LINE_BREAK } from './requestBody';
 
 const MIN_RECONNECT_DELAY_MS = 250;
@@ -30,11 +30,6 @@ interface FeedConnectionOptions extends FeedSource {
   signal: AbortSignal;
   logger: Logger;
   onLine: (line: string) => void;
-}
-
-/** Resolves early, and without an error, when `signal` aborts. */
-export async function sleepUnlessAborted(durationMs: number, signal: AbortSignal): Promise<void> {
-  await sleep(durationMs, undefined, { signal }).catch(() => undefined);
 }
 
 function openSocket(url: string): net.Socket {

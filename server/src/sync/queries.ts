@@ -9,7 +9,7 @@ import {
 import { type Database, queryRow, queryRows } from '../database';
 import { CURRENT_POSITION_COLUMNS } from '../positions/queries';
 
-interface WorkspaceVersions {
+export interface WorkspaceVersions {
   version: number;
   records_version: number;
   min_sync_version: number;

@@ -22,6 +22,7 @@ import {
   listChangedAssets,
   listCurrentPositions,
   listTracks,
+  type WorkspaceVersions,
 } from './queries';
 
 type AssetRecords = Pick<SyncPage, 'assets' | 'positions' | 'tracks' | 'tow_assignments'>;
@@ -59,12 +60,12 @@ async function readAssetRecords(
   };
 }
 
-/** `database` must be a REPEATABLE READ transaction, so that the page is one snapshot. */
-export async function readSyncPage(
+/** Throws `resync_required` when `query` has a version that this database did not issue. */
+export async function requireKnownVersions(
   database: Database,
   workspaceId: string,
-  { since, cursor, limit }: SyncQuery,
-): Promise<SyncPage> {
+  { since, cursor }: SyncQuery,
+): Promise<WorkspaceVersions> {
   const versions = await getWorkspaceVersions(database, workspaceId);
   const hasUnknownVersion = [since, cursor?.nextSince ?? 0].some(
     version => version > versions.version || (version > 0 && version < versions.min_sync_version),
@@ -72,6 +73,33 @@ export async function readSyncPage(
   if (hasUnknownVersion) {
     throw new ApiError('resync_required', 'since or cursor is not from this database; sync from 0');
   }
+  return versions;
+}
+
+/** A complete pull that leaves the client at `since`. */
+export function buildEmptyPage(
+  since: number,
+  { mile_markers_version }: WorkspaceVersions,
+): SyncPage {
+  return {
+    ...getPageProgress({ fetched: 0, total: 0, nextSince: since }, [], false),
+    assets: [],
+    positions: [],
+    tracks: [],
+    tow_assignments: [],
+    mile_markers_version,
+    server_time: toTimestamp(Date.now()),
+  };
+}
+
+/** `database` must be a REPEATABLE READ transaction, so that the page is one snapshot. */
+export async function readSyncPage(
+  database: Database,
+  workspaceId: string,
+  query: SyncQuery,
+): Promise<SyncPage> {
+  const { since, cursor, limit } = query;
+  const versions = await requireKnownVersions(database, workspaceId, query);
 
   const changedAssets = await listChangedAssets(database, workspaceId, since, cursor, limit + 1);
   const pageAssets = changedAssets.slice(0, limit);

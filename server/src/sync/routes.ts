@@ -4,16 +4,35 @@ import type { Pool } from 'pg';
 import { syncQuerySchema } from '@towboard/domain';
 
 import { requireMember } from '../auth/guards';
+import { ApiError } from '../http/errors';
 import { runWorkspaceRead } from '../workspaces/transactions';
-import { readSyncPage } from './readSyncPage';
+import { ChangeListener } from './ChangeListener';
+import { buildEmptyPage, readSyncPage, requireKnownVersions } from './readSyncPage';
+import { waitForChanges } from './waitForChanges';
 
-export function createSyncRouter(pool: Pool): Router {
+export function createSyncRouter(pool: Pool, listener: ChangeListener): Router {
   return Router().get('/sync', async (request, response) => {
-    const member = await requireMember(pool, request);
+    const { workspace_id: workspaceId } = await requireMember(pool, request);
     const query = syncQuerySchema.parse(request.query);
-    const page = await runWorkspaceRead(pool, member.workspace_id, database =>
-      readSyncPage(database, member.workspace_id, query),
+
+    if (query.wait_seconds > 0 && !query.cursor) {
+      const versions = await requireKnownVersions(pool, workspaceId, query);
+      await waitForChanges({ pool, listener, workspaceId, query, response });
+      if (response.closed) return;
+      if (listener.isStopped) {
+        // Reading a page for each of thousands of waiting phones would delay the shutdown.
+        response.json(buildEmptyPage(query.since, versions));
+        return;
+      }
+      if ((await requireMember(pool, request)).workspace_id !== workspaceId) {
+        throw new ApiError('not_a_member', 'The user left the workspace during the wait');
+      }
+    }
+
+    response.json(
+      await runWorkspaceRead(pool, workspaceId, database =>
+        readSyncPage(database, workspaceId, query),
+      ),
     );
-    response.json(page);
   });
 }

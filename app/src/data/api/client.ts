@@ -12,6 +12,7 @@ import {
   type ModuleWithdrawal,
   type MovePage,
   type Role,
+  SECOND_MS,
   type SessionReply,
   type SignInRequest,
   type SyncPage,
@@ -35,6 +36,7 @@ export interface PageRequest {
   since: number;
   cursor?: string;
   limit: number;
+  wait_seconds?: number;
 }
 
 /** Calls the API as one session, or with none for a sign-in. Methods reject with a `RequestError`. */
@@ -101,7 +103,8 @@ export class ApiClient {
   }
 
   getSyncPage(params: PageRequest, signal: AbortSignal): Promise<SyncPage> {
-    return this.sendRequest({ url: '/sync', params, signal }, 'next_since');
+    const timeoutMs = (params.wait_seconds ?? 0) * SECOND_MS + this.timeoutMs;
+    return this.sendRequest({ url: '/sync', params, signal }, 'next_since', timeoutMs);
   }
 
   getMileMarkers(signal: AbortSignal): Promise<MileMarkersReply> {
@@ -149,6 +152,7 @@ export class ApiClient {
   private async sendRequest<Reply>(
     request: HttpRequest,
     expectedField?: NoInfer<keyof Reply>,
+    timeoutMs = this.timeoutMs,
   ): Promise<Reply> {
     const headers = {
       Authorization: this.session && `Bearer ${this.session.token}`,
@@ -156,7 +160,7 @@ export class ApiClient {
     };
     const { status, data } = await sendWithTimeout<Reply>(
       { ...request, baseURL: this.apiUrl, headers },
-      this.timeoutMs,
+      timeoutMs,
     ).catch(async (error: unknown) => {
       if (hasErrorCode(error, 'unauthenticated')) await this.session?.onUnauthenticated();
       throw error;

@@ -35,14 +35,20 @@ function isLongDownload(cache: CacheState, page: SyncPage): boolean {
 }
 
 /** Downloads the next page, and stores it together with its cursor. */
-export function pullPage(signal: AbortSignal): AppThunk<Promise<SyncPage>> {
-  return async (dispatch, getState, { services, flushCache }) => {
+export function pullPage(signal: AbortSignal, waitSeconds?: number): AppThunk<Promise<SyncPage>> {
+  return async (dispatch, getState, { services, syncRunner, flushCache }) => {
     const { cache } = getState();
     const limit = getPageLimit(getState());
-    const request = { since: cache.since, cursor: cache.partialPull?.cursor, limit };
+    const request = {
+      since: cache.since,
+      cursor: cache.partialPull?.cursor,
+      limit,
+      wait_seconds: waitSeconds,
+    };
 
     const sentAtMs = services.getDeviceTime();
-    const page = await dispatch(callApi(api => api.getSyncPage(request, signal))).catch(
+    const reply = dispatch(callApi(api => api.getSyncPage(request, signal)));
+    const page = await (waitSeconds ? syncRunner.trackWait(reply) : reply).catch(
       (error: unknown) => {
         if (error instanceof RequestError && error.kind === 'timeout') {
           dispatch(

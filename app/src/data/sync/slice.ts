@@ -20,6 +20,7 @@ export interface SyncFailure {
 export interface SyncState {
   /** Null until the connectivity service has reported. */
   isDeviceOnline: boolean | null;
+  /** False during a routine refresh, which mostly waits. */
   isSyncing: boolean;
   isDownloadPaused: boolean;
   failure: SyncFailure | null;
@@ -70,8 +71,8 @@ export const syncSlice = createSlice({
       // A finished pull may still be on screen at 100%, and the bar must not move backwards.
       state.progress ??= progress;
     },
-    syncStarted(state) {
-      state.isSyncing = true;
+    syncStarted(state, { payload }: PayloadAction<{ isWaiting: boolean }>) {
+      state.isSyncing = !payload.isWaiting;
       state.isNextPushForced = false;
     },
     syncSucceeded(state) {
@@ -141,7 +142,6 @@ export const {
   manualSyncRequested,
   overlayHidden,
   progressDismissed,
-
   syncEnded,
   syncFailed,
   syncStarted,

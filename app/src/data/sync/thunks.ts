@@ -38,15 +38,17 @@ async function checkMembership({ api, ownerKey, signal }: PushOptions): Promise<
 }
 
 /** Pushes before every page, so that an edit does not wait for a long download. */
-function pushAndPull(options: PushOptions): AppThunk<Promise<void>> {
+function pushAndPull(options: PushOptions, waitSeconds?: number): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     await dispatch(pushQueue(options));
     if (getState().sync.isDownloadPaused) return checkMembership(options);
     // A resumed pull ends at the version of its first page, so a new pull follows it at once.
     let remainingPullCount = getState().cache.partialPull ? 2 : 1;
     let mileMarkersVersion: string | null = null;
+    let canWait = !selectIsFleetPartial(getState());
     while (remainingPullCount > 0) {
-      const page = await dispatch(pullPage(options.signal));
+      const page = await dispatch(pullPage(options.signal, canWait ? waitSeconds : undefined));
+      canWait = false;
       mileMarkersVersion = page.mile_markers_version;
       if (page.cursor === null) remainingPullCount -= 1;
       if (remainingPullCount > 0) await dispatch(pushQueue({ ...options, isForced: false }));
@@ -64,14 +66,18 @@ function pushAndPull(options: PushOptions): AppThunk<Promise<void>> {
   };
 }
 
-function synchronizeFleet(signal: AbortSignal, isForced: boolean): AppThunk<Promise<void>> {
+function synchronizeFleet(
+  signal: AbortSignal,
+  isForced: boolean,
+  waitSeconds?: number,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { ownerKey } = getState().cache;
     if (!ownerKey || !selectMember(getState())) return;
     const api = dispatch(createApiClient(selectSession(getState())));
     const options = { api, ownerKey, signal, isForced };
     try {
-      await dispatch(pushAndPull(options));
+      await dispatch(pushAndPull(options, waitSeconds));
     } catch (error) {
       if (!hasErrorCode(error, 'resync_required')) throw error;
       // The server was restored from a backup, which may lack changes that it had accepted.
@@ -100,15 +106,18 @@ function handleSyncError(error: unknown): AppThunk<Promise<void>> {
   };
 }
 
-/** Pushes, then pulls. A failure goes to the sync state and does not reject. */
-export function runSync(): AppThunk<Promise<void>> {
+/**
+ * Pushes, then pulls. With `waitSeconds`, the server holds the pull until something changes. A
+ * failure goes to the sync state and does not reject.
+ */
+export function runSync(waitSeconds?: number): AppThunk<Promise<void>> {
   return (dispatch, getState, { syncRunner }) =>
     syncRunner.requestRun(async signal => {
       if (!selectCanSync(getState()) || getState().session.status === 'restoring') return;
       const { isNextPushForced } = getState().sync;
-      dispatch(syncStarted());
+      dispatch(syncStarted({ isWaiting: waitSeconds !== undefined }));
       await dispatch(deliverSignedOutQueues(signal));
-      await dispatch(synchronizeFleet(signal, isNextPushForced))
+      await dispatch(synchronizeFleet(signal, isNextPushForced, waitSeconds))
         .catch((error: unknown) => dispatch(handleSyncError(error)))
         .catch((storageError: unknown) =>
           dispatch(toastShown({ message: describeError(storageError) })),
