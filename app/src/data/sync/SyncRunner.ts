@@ -6,6 +6,7 @@ export class SyncRunner {
   private abortController: AbortController | null = null;
   private nextRun: Run | null = null;
   private isWaiting = false;
+  private canWait = true;
 
   get isIdle(): boolean {
     return this.completion === null;
@@ -22,7 +23,7 @@ export class SyncRunner {
   /** Marks `request` as held by the server, so that a requested run aborts the current one. */
   async trackWait<Reply>(request: Promise<Reply>): Promise<Reply> {
     this.isWaiting = true;
-    if (this.nextRun) this.abortWait();
+    if (!this.canWait) this.abortWait();
     try {
       return await request;
     } finally {
@@ -30,7 +31,9 @@ export class SyncRunner {
     }
   }
 
+  /** Aborts the current run if it waits on the server, or as soon as it starts to. */
   abortWait(): void {
+    this.canWait = false;
     if (this.isWaiting) this.abortController?.abort();
   }
 
@@ -46,6 +49,7 @@ export class SyncRunner {
       while (this.nextRun) {
         const run = this.nextRun;
         this.nextRun = null;
+        this.canWait = true;
         this.abortController = new AbortController();
         await run(this.abortController.signal);
       }

@@ -67,8 +67,8 @@ export function pullPage(signal: AbortSignal, waitSeconds?: number): AppThunk<Pr
         correctClockOffset(cache.clockOffsetMs, serverTimeMs, sentAtMs, receivedAtMs),
       ),
     );
-    // A last page is usually not full, so its duration does not measure the bandwidth.
-    if (page.cursor !== null) {
+    // The duration measures the bandwidth only for a full page that the server did not hold.
+    if (page.cursor !== null && !waitSeconds) {
       dispatch(requestSizesChanged({ pageSize: scalePageSize(limit, receivedAtMs - sentAtMs) }));
     }
     dispatch(pageReceived(page));
