@@ -12,7 +12,7 @@ import { applyMigrations } from './migrations';
 import { handleRestore } from './restoreDetection';
 import { ChangeListener } from './sync/ChangeListener';
 
-/** Longer than  the 60 s idle timeout of common proxies. */
+/** Longer than the 60 s idle timeout of common proxies. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 8000;
 const SHUTDOWN_POLL_INTERVAL_MS = 50;

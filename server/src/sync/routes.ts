@@ -6,7 +6,7 @@ import { syncQuerySchema } from '@towboard/domain';
 import { requireMember } from '../auth/guards';
 import { ApiError } from '../http/errors';
 import { runWorkspaceRead } from '../workspaces/transactions';
-import { ChangeListener } from './ChangeListener';
+import type { ChangeListener } from './ChangeListener';
 import { buildEmptyPage, readSyncPage, requireKnownVersions } from './readSyncPage';
 import { waitForChanges } from './waitForChanges';
 

@@ -5,7 +5,7 @@ import { SECOND_MS, type SyncQuery } from '@towboard/domain';
 
 import { sleepUnlessAborted } from '../sleepUnlessAborted';
 import { hasRecordChanges } from '../workspaces/queries';
-import { ChangeListener } from './ChangeListener';
+import type { ChangeListener } from './ChangeListener';
 
 interface WaitOptions {
   pool: Pool;
@@ -26,13 +26,14 @@ export async function waitForChanges({
   query,
   response,
 }: WaitOptions): Promise<void> {
+  if (response.closed || listener.isStopped) return;
   const controller = new AbortController();
   const endWait = (): void => controller.abort();
   response.once('close', endWait);
   // Subscribes before the check, so that no commit falls between the two.
   const unsubscribe = listener.subscribe(workspaceId, query.since, endWait);
   try {
-    if (listener.isStopped || (await hasRecordChanges(pool, workspaceId, query.since))) return;
+    if (await hasRecordChanges(pool, workspaceId, query.since)) return;
     await sleepUnlessAborted(query.wait_seconds * SECOND_MS, controller.signal);
   } finally {
     unsubscribe();
