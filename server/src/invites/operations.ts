@@ -12,6 +12,7 @@ import {
   type User,
 } from '@towboard/domain';
 
+import type { Database } from '../database';
 import { ApiError } from '../http/errors';
 import { addMember } from '../members/queries';
 import { getAssetCount, getWorkspace, markRecordsChanged } from '../workspaces/queries';
@@ -20,15 +21,13 @@ import { claimInvite, findInvite, insertInvite, listOpenInvites } from './querie
 
 export const MAX_OPEN_INVITE_COUNT = 200;
 
-export function createInvite(pool: Pool, admin: Member, role: Role): Promise<Invite> {
-  return runWorkspaceWrite(pool, admin.workspace_id, async ({ database, workspaceId }) => {
-    if ((await listOpenInvites(database, workspaceId)).length >= MAX_OPEN_INVITE_COUNT) {
-      throw new ApiError('invite_limit', `The workspace has ${MAX_OPEN_INVITE_COUNT} open invites`);
-    }
-    const invite = generateInvite(role, Date.now(), randomInt);
-    await insertInvite(database, invite, admin);
-    return invite;
-  });
+export async function createInvite(database: Database, admin: Member, role: Role): Promise<Invite> {
+  if ((await listOpenInvites(database, admin.workspace_id)).length >= MAX_OPEN_INVITE_COUNT) {
+    throw new ApiError('invite_limit', `The workspace has ${MAX_OPEN_INVITE_COUNT} open invites`);
+  }
+  const invite = generateInvite(role, Date.now(), randomInt);
+  await insertInvite(database, invite, admin);
+  return invite;
 }
 
 export async function redeemInvite(pool: Pool, code: string, user: User): Promise<MembershipReply> {

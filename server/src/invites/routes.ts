@@ -7,6 +7,9 @@ import { requireAccount, requireMember } from '../auth/guards';
 import { readBody } from '../http/bodyParsers';
 import { ApiError } from '../http/errors';
 import { createFailureLimiter } from '../http/failureLimiter';
+import { reauthorizeAdmin } from '../members/authorization';
+import { listMembers } from '../members/queries';
+import { runWorkspaceWrite } from '../workspaces/transactions';
 import { createInvite, redeemInvite } from './operations';
 import { deleteUnusedInvite, listOpenInvites } from './queries';
 
@@ -21,7 +24,11 @@ export function createInvitesRouter(pool: Pool): Router {
   router.post('/invites', async (request, response) => {
     const admin = await requireMember(pool, request, 'manageMembers');
     const { role } = newInviteSchema.parse(await readBody(request));
-    response.json(await createInvite(pool, admin, role));
+    const invite = await runWorkspaceWrite(pool, admin.workspace_id, async ({ database }) => {
+      reauthorizeAdmin(request, admin, await listMembers(database, admin.workspace_id));
+      return createInvite(database, admin, role);
+    });
+    response.json(invite);
   });
 
   router.get('/invites', async (request, response) => {

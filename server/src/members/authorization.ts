@@ -13,6 +13,18 @@ function getTargetMember(request: MemberRequest, members: readonly Member[]): Me
   return member;
 }
 
+/**
+ * Throws when `admin` was demoted or removed after `request` was authenticated, so that it cannot
+ * restore their role. `members` must be read under the workspace's lock.
+ */
+export function reauthorizeAdmin(
+  request: Request,
+  admin: Member,
+  members: readonly Member[],
+): void {
+  authorizeMember(members.find(({ id }) => id === admin.id) ?? null, request, 'manageMembers');
+}
+
 /** Returns the member of `request.params.id`, or throws when they cannot be given `role`. */
 export function authorizeRoleChange(
   request: MemberRequest,

@@ -7,7 +7,7 @@ import { requireMember } from '../auth/guards';
 import { readBody } from '../http/bodyParsers';
 import { getAssetCount, markRecordsChanged } from '../workspaces/queries';
 import { runWorkspaceWrite } from '../workspaces/transactions';
-import { authorizeRemoval, authorizeRoleChange } from './authorization';
+import { authorizeRemoval, authorizeRoleChange, reauthorizeAdmin } from './authorization';
 import { deleteMember, listMembers, updateMemberRole } from './queries';
 
 /** Both routes read the members under the workspace's lock, so concurrent calls keep one admin. */
@@ -21,7 +21,9 @@ export function createMembersRouter(pool: Pool): Router {
       const { database } = transaction;
       await markRecordsChanged(transaction);
       const members = await listMembers(database, admin.workspace_id);
-      return updateMemberRole(database, authorizeRoleChange(request, members, role), role);
+      const target = authorizeRoleChange(request, members, role);
+      reauthorizeAdmin(request, admin, members);
+      return updateMemberRole(database, target, role);
     });
     response.json(member);
   });
