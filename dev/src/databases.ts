@@ -18,8 +18,9 @@ async function runAdminQuery(sql: string, values: unknown[] = []): Promise<pg.Qu
   });
   await client.connect().catch((error: Error) => {
     throw new Error(
-      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message}). Start it, or set ` +
-        'DEV_POSTGRES_URL to postgres://user:password@host:port/postgres, with a user who may create databases.',
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message}). ` +
+        'Start it, or set DEV_POSTGRES_URL to postgres://user:password@host:port/postgres, ' +
+        'with a user who may create databases.',
     );
   });
   try {

@@ -12,19 +12,28 @@ export const DEV_CLIENT_ID = 'towboard-dev';
 
 const LIFETIME_SECONDS = 600;
 
-/** A login has no role. It becomes an admin by creating a workspace, or gets a role from an invite. */
+/** A login has no role until it creates a workspace or redeems an invite. */
 const TEST_LOGINS = new Map([
   ['admin', 'Test Admin'],
   ['dispatcher', 'Test Dispatcher'],
   ['deckhand', 'Test Deckhand'],
 ]);
 
+const LOGIN_BUTTONS = Array.from(
+  TEST_LOGINS,
+  ([id, name]) => `<button name="login" value="${id}">${name}</button>`,
+);
+
 const LOGIN_PAGE = `<!doctype html>
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Test sign-in</title>
-<form method="post" style="display: grid; gap: 12px; max-width: 320px; margin: 48px auto; font-family: sans-serif">
+<style>
+  form { display: grid; gap: 12px; max-width: 320px; margin: 48px auto; font-family: sans-serif }
+  button { padding: 16px; font-size: 16px }
+</style>
+<form method="post">
   <h1>Test sign-in</h1>
-  ${Array.from(TEST_LOGINS, ([id, name]) => `<button name="login" value="${id}" style="padding: 16px; font-size: 16px">${name}</button>`).join('')}
+  ${LOGIN_BUTTONS.join('')}
 </form>`;
 
 /** The provider's own in-memory adapter prints a warning at every start. */

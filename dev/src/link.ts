@@ -28,7 +28,7 @@ async function sleepUntil(timeMs: number): Promise<void> {
   if (timeMs > performance.now()) await sleep(timeMs - performance.now());
 }
 
-/** A TCP proxy with limited bandwidth and added latency. It models no handshake and no packet loss. */
+/** A TCP proxy with limited bandwidth and added latency. It models no handshake or packet loss. */
 export async function startLink(targetUrl: string, initialProfile = UNLIMITED_LINK): Promise<Link> {
   const { hostname, port } = new URL(targetUrl);
   const upload = { busyUntilMs: 0 };
@@ -41,7 +41,7 @@ export async function startLink(targetUrl: string, initialProfile = UNLIMITED_LI
     let transmission = Promise.resolve();
     let delivery = Promise.resolve();
 
-    // A segment takes bandwidth only once the previous one is sent, so an aborted reply frees the link.
+    // Reserves bandwidth for one segment at a time, so that an aborted reply frees the link.
     async function transmitSegment(segment: Buffer, readyAtMs: number): Promise<void> {
       if (destination.destroyed) return;
       direction.busyUntilMs =

@@ -37,7 +37,7 @@ const VITE_CONFIG: InlineConfig = {
   optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS } } },
 };
 
-/** Serves the preview, and proxies its `/api` to `serverUrl` through a link that the page controls. */
+/** Serves the preview, and proxies `/api` to `serverUrl` through a link that the page controls. */
 export async function startPreviewServer(
   port: number,
   serverUrl: string,

@@ -44,13 +44,13 @@ export function findReportNear(
   time: Timestamp,
 ): Position | undefined {
   const timeMs = Date.parse(time);
-  const window = toCandidates(reports).filter(
+  const candidates = toCandidates(reports).filter(
     candidate => Math.abs(candidate.timeMs - timeMs) <= REPORT_WINDOW_MS,
   );
-  const plausibleCandidates = window.filter(
+  const plausibleCandidates = candidates.filter(
     (candidate, index) =>
-      !isImplausibleJump(candidate, window[index - 1]) ||
-      !isImplausibleJump(candidate, window[index + 1]),
+      !isImplausibleJump(candidate, candidates[index - 1]) ||
+      !isImplausibleJump(candidate, candidates[index + 1]),
   );
   return findNearest(plausibleCandidates, timeMs);
 }

@@ -51,7 +51,7 @@ function findSuccessor(marker: MilePoint, candidates: MilePoint[]): MilePoint | 
   return isJoined ? nearest : undefined;
 }
 
-/** Joins the markers of one waterway into reaches. A marker without neighbours is a reach of one. */
+/** Joins one waterway's markers into reaches. A marker without neighbours is a reach of one. */
 function joinMarkers(markers: MilePoint[]): MilePoint[][] {
   const sortedMarkers = [...markers].sort((left, right) => left.mile - right.mile);
   const markersByMile = [...groupByKey(sortedMarkers, marker => marker.mile).values()];

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { findReportNear } from './lastKnown';
 import type { Move } from './moves';
 import type { Position } from './positions';
-import { createLimitSchema, omitEmptyParameter } from './syncPage';
+import { createLimitSchema, omitEmptyParameter } from './queryParameters';
 import type { Timestamp } from './time';
 import { idSchema } from './validation';
 
@@ -31,7 +31,7 @@ export const moveQuerySchema = z.object({
 
 export type MoveQuery = z.infer<typeof moveQuerySchema>;
 
-/** Where `move` happened. `reports` are its vessel's, and `lastKnown` is the barge's after the move. */
+/** Where `move` happened. `reports` are its vessel's, and `lastKnown` is the barge's after it. */
 export function locateMove(
   move: Move,
   reports: readonly Position[],

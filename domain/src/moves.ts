@@ -8,7 +8,7 @@ import type { TowAssignment } from './tows';
 const MOVE_TYPES = ['assignment', 'release', 'placement'] as const;
 export type MoveType = (typeof MOVE_TYPES)[number];
 
-/** One fact that a person recorded about one barge. Only `voided_by` and `voided_at` ever change. */
+/** One fact that a person recorded about one barge. Only `voided_by` and `voided_at` change. */
 export interface Move {
   id: string;
   type: MoveType;
@@ -101,7 +101,7 @@ function endAssignment(
   return { state: { openAssignment: null, lastKnown }, endedAssignment };
 }
 
-/** Ends the open assignment if its vessel was deleted, at or before `untilTime` when that is given. */
+/** Ends the open assignment if its vessel was deleted, at or before `untilTime` if that is set. */
 function applyVesselDeletion(
   state: BargeState,
   context: FoldContext,

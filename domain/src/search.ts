@@ -84,7 +84,7 @@ export function searchItems<Item extends Searchable>(
   return flattenLists(matchesByRank.flatMap(matches => [matches.literal, matches.unpadded]));
 }
 
-/** Finds the items that have a field equal to a query. It prefers the zeros and digit runs as typed. */
+/** Finds the items with a field equal to a query, and prefers its zeros and digit runs as typed. */
 export function createExactMatcher<Item extends Searchable>(
   items: readonly Item[],
 ): (query: string) => Item[] {

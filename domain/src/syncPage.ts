@@ -2,14 +2,14 @@ import { z } from 'zod';
 
 import { type Asset, ASSET_TYPES } from './assets';
 import type { Facility } from './facilities';
-import type { ModuleInterest } from './modules';
+import type { ModuleInterest } from './moduleRequests';
 import type { Position, TrackPoint } from './positions';
+import { createLimitSchema, integerParameterSchema, omitEmptyParameter } from './queryParameters';
 import type { Timestamp } from './time';
 import type { TowAssignment } from './tows';
 import { idSchema } from './validation';
 import type { Member, Workspace } from './workspaces';
 
-export const MAX_PAGE_SIZE = 2000;
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_WAIT_SECONDS = 30;
 
@@ -43,11 +43,6 @@ export interface SyncPage extends PageProgress, Partial<WorkspaceRecords> {
   tow_assignments: TowAssignment[];
 }
 
-const integerParameterSchema = z
-  .string()
-  .regex(/^\d{1,15}$/, 'Expected an integer')
-  .transform(Number);
-
 const cursorSchema = z
   .string()
   .transform(cursor => cursor.split('.'))
@@ -63,18 +58,6 @@ const cursorSchema = z
   .transform(([type, id, fetched, total, nextSince]) => ({ type, id, fetched, total, nextSince }));
 
 export type Cursor = z.infer<typeof cursorSchema>;
-
-/** An empty query parameter, as in `?since=&cursor=`, means the same as an absent one. */
-export function omitEmptyParameter(value: unknown): unknown {
-  return value === '' ? undefined : value;
-}
-
-export function createLimitSchema(defaultLimit: number): z.ZodType<number> {
-  return z.preprocess(
-    omitEmptyParameter,
-    integerParameterSchema.pipe(z.number().min(1).max(MAX_PAGE_SIZE)).default(defaultLimit),
-  );
-}
 
 export const syncQuerySchema = z.object({
   since: z.preprocess(omitEmptyParameter, integerParameterSchema.default(0)),

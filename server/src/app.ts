@@ -16,7 +16,7 @@ import { createMembersRouter } from './members/routes';
 import { createMileMarkersRouter } from './mileMarkers/routes';
 import { createModulesRouter } from './modules/routes';
 import { createMovesRouter } from './moves/routes';
-import { ChangeListener } from './sync/ChangeListener';
+import type { ChangeListener } from './sync/ChangeListener';
 import { createSyncRouter } from './sync/routes';
 import { createWorkspacesRouter } from './workspaces/routes';
 

@@ -11,8 +11,9 @@ function createUrlSchema(isAllowed: (url: URL) => boolean, message: string): z.Z
 }
 
 /**
- * The token request sends `redirect_uri` normalized and without query or fragment, and it must equal
- * the phone's. Entra ID appends "/" to an empty path, and AppAuth on iOS then ignores the redirect.
+ * The token request sends `redirect_uri` normalized and without query or fragment, and it must
+ * equal the phone's. Entra ID appends "/" to an empty path, and AppAuth on iOS then ignores the
+ * redirect.
  */
 function isAppRedirectUri(text: string): boolean {
   if (!URL.canParse(text)) return false;

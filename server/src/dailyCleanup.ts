@@ -10,5 +10,8 @@ export async function runDailyCleanup(pool: Pool): Promise<string> {
   const sessionCount = await deleteExpiredSessions(pool, nowMs);
   const inviteCount = await deleteExpiredInvites(pool, nowMs);
   const reportCount = await thinPositions(pool, nowMs);
-  return `Removed ${reportCount} reports\nRemoved ${sessionCount} sessions and ${inviteCount} invites\n`;
+  return (
+    `Removed ${reportCount} reports\n` +
+    `Removed ${sessionCount} sessions and ${inviteCount} invites\n`
+  );
 }

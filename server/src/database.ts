@@ -46,7 +46,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     options: '-c jit=off',
     types: createTypeParsers(),
   });
-  // Without listeners, a PostgreSQL restart would crash the process. The pool only covers idle clients.
+  // Without these listeners, a PostgreSQL restart would crash the process. The pool's own `error`
+  // event covers only idle clients.
   pool.on('error', err => logger.debug({ err }, 'Removed an idle database connection'));
   pool.on('connect', client => {
     client.on('error', err => logger.warn({ err }, 'Lost a database connection'));

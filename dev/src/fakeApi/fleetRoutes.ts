@@ -11,13 +11,13 @@ import {
   type SyncQuery,
   syncQuerySchema,
 } from '@towboard/domain';
-import { type IngestCounts, ReportBatch } from '@towboard/server/ais/ReportBatch';
+import type { IngestCounts, ReportBatch } from '@towboard/server/ais/ReportBatch';
 import { parseAisBody } from '@towboard/server/ais/requestBody';
 import { generateToken, getBearerToken } from '@towboard/server/auth/tokens';
 import { parseChangesBody } from '@towboard/server/changes/requestBody';
 
 import type { FakeDatabase } from './FakeDatabase';
-import { FakeWorkspace } from './FakeWorkspace';
+import type { FakeWorkspace } from './FakeWorkspace';
 import { readMovePage } from './readMovePage';
 import { readSyncPage } from './readSyncPage';
 

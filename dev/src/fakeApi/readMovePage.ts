@@ -7,7 +7,7 @@ import {
   type MoveQuery,
 } from '@towboard/domain';
 
-import { FakeWorkspace } from './FakeWorkspace';
+import type { FakeWorkspace } from './FakeWorkspace';
 
 export function readMovePage(
   workspace: FakeWorkspace,

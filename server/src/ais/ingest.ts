@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import type { Pool } from 'pg';
 
 import { listTrackingWorkspaces } from './queries';
-import { type IngestCounts, ReportBatch } from './ReportBatch';
+import type { IngestCounts, ReportBatch } from './ReportBatch';
 import { storeReports } from './storeReports';
 
 /** Leaves most of the pool's connections to the phones. */

@@ -1,6 +1,6 @@
 import type { RejectionReason } from './parseResult';
 
-/** A logger's prefix, any `\tag blocks\`, and the sentence with its checksum and a logger's suffix. */
+/** A logger's prefix, any `\tag blocks\`, the sentence, its checksum and a logger's suffix. */
 const LINE = /^([^\\!${]*)((?:\\[^\\]*\\){0,9})(?:[!$]([^*]+)\*([\dA-F]{2})(.*))?$/i;
 
 export interface NmeaLine {

@@ -101,7 +101,7 @@ export async function insertPositions(
 ): Promise<void> {
   const lines = vesselReports.map(({ vesselId, report }) => {
     const { mmsi, lat, lon, sog_knots, cog_deg, heading_deg, reportedAtMs } = report;
-    const motion = `${sog_knots ?? COPY_NULL}\t${cog_deg ?? COPY_NULL}\t${heading_deg ?? COPY_NULL}`;
+    const motion = [sog_knots, cog_deg, heading_deg].map(value => value ?? COPY_NULL).join('\t');
     const position = `${mmsi}\t${lat}\t${lon}\t${motion}\t${toTimestamp(reportedAtMs)}`;
     return `${workspaceId}\t${vesselId}\t${isSuspectReport(report)}\t${position}\n`;
   });
@@ -123,7 +123,7 @@ export async function insertTrackPoints(
   );
 }
 
-/** Keeps a stored position with a later `reported_at`, and sets `version` either way for the track. */
+/** Keeps a newer stored position, but still sets its `version`, because the track has changed. */
 export async function updateLatestPositions(
   { database, workspaceId, version }: WorkspaceTransaction,
   newestReports: VesselReport[],

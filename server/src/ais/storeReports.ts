@@ -24,7 +24,7 @@ import {
   updateLatestPositions,
   type VesselReport,
 } from './queries';
-import { ReportBatch } from './ReportBatch';
+import type { ReportBatch } from './ReportBatch';
 
 /** For each of `vessels`, the reports that it does not have yet, oldest first. */
 async function listNewReports(
@@ -53,7 +53,7 @@ function listFirstOfEachBucket(vesselReports: VesselReport[]): VesselReport[] {
   return Array.from(buckets.values(), ([first]) => first);
 }
 
-/** Splits one vessel's sorted reports at long gaps, so that a misdated one does not widen a range. */
+/** Splits one vessel's sorted reports at long gaps, so that a misdated one widens no range. */
 function listReportRanges(vesselReports: VesselReport[]): ReportRange[] {
   const ranges: { vesselId: string; firstMs: number; lastMs: number }[] = [];
   for (const { vesselId, report } of vesselReports) {

@@ -24,9 +24,8 @@ export async function importMileMarkers(
       .slice(0, MAX_LISTED_ROW_COUNT)
       .map(row => row.rowNumber)
       .join(', ');
-    lines.push(
-      `Skipped ${formatCount(rows.length)} (${reason}): row ${rowNumbers}${rows.length > MAX_LISTED_ROW_COUNT ? ', …' : ''}`,
-    );
+    const ellipsis = rows.length > MAX_LISTED_ROW_COUNT ? ', …' : '';
+    lines.push(`Skipped ${formatCount(rows.length)} (${reason}): row ${rowNumbers}${ellipsis}`);
   }
   return `${lines.join('\n')}\n`;
 }

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { type Coordinate, coordinateSchema, type MileMarker } from '@towboard/domain';
 
-/** Longitude and latitude, by preference: `LON` and `LAT` have typing errors that `x` and `y` lack. */
+/** In order of preference: `LON` and `LAT` have typing errors that `X` and `Y` lack. */
 const COORDINATE_COLUMNS = [
   ['X', 'Y'],
   ['LONGITUDE1', 'LATITUDE1'],
@@ -55,7 +55,8 @@ export function parseMarkerFile(text: string): MarkerFile {
   const missingColumns = ['RIVER_NAME', 'MILE'].filter(name => !columns.includes(name));
   if (missingColumns.length > 0) {
     throw new Error(
-      `The first row has no comma-separated column ${missingColumns.join(' or ')}. Expected the River Mile Markers CSV as published`,
+      `The first row has no comma-separated column ${missingColumns.join(' or ')}. ` +
+        'Expected the River Mile Markers CSV as published',
     );
   }
   if (errors[0]) throw new Error(`Row ${(errors[0].row ?? 0) + 1}: ${errors[0].message}`);

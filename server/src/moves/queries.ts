@@ -59,7 +59,7 @@ export async function loadMoves(
   return indexById(moves);
 }
 
-/** For each barge that is not deleted: its last stored state before `from_time`, and its later moves. */
+/** For each undeleted barge: its last stored state before `from_time`, and its later moves. */
 export async function loadFoldInputs(
   database: Database,
   starts: FoldStart[],

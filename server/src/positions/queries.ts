@@ -2,6 +2,7 @@ import {
   type FoldContext,
   groupByKey,
   type Position,
+  REPORT_WINDOW_MS,
   type StoredAsset,
   type Timestamp,
 } from '@towboard/domain';
@@ -29,12 +30,14 @@ export const CURRENT_POSITION_COLUMNS = listColumns<Position>({
 export const REPLACE_CURRENT_POSITION = `ON CONFLICT (asset_id) DO UPDATE
   SET ${formatReplacements(['version', ...CURRENT_POSITION_COLUMNS])}`;
 
+export const REPORT_WINDOW = `interval '${REPORT_WINDOW_MS} milliseconds'`;
+
 /** On each side of a time. This many leave a plausible report after a run of outliers. */
 export const NEARBY_REPORT_COUNT = 12;
 
 /**
- * The condition for a report with `mmsi` that is not suspect. As a plain AND, the planner would take
- * `mmsi` as independent of `asset_id`, expect few rows, and sort a vessel's whole history.
+ * The condition for a report with `mmsi` that is not suspect. As a plain AND, the planner would
+ * take `mmsi` as independent of `asset_id`, expect few rows, and sort a vessel's whole history.
  */
 export function formatUsableCondition(mmsi: string): string {
   return `CASE WHEN mmsi = ${mmsi} THEN NOT is_suspect END`;
@@ -97,7 +100,7 @@ export async function saveLastKnownPositions(
   return rows.map(row => row.asset_id);
 }
 
-/** Loads the reports nearest to each of `requests`, from the MMSI that the vessel had at that time. */
+/** Loads the reports nearest to each of `requests`, from the vessel's MMSI at that time. */
 export async function loadNearbyReports(
   database: Database,
   requests: { vesselId: string; time: Timestamp }[],

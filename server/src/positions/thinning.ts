@@ -3,7 +3,6 @@ import type { Pool } from 'pg';
 import {
   DAY_MS,
   getTrackBucket,
-  REPORT_WINDOW_MS,
   type Timestamp,
   toTimestamp,
   TRACK_INTERVAL_MS,
@@ -11,6 +10,7 @@ import {
 
 import { queryRow, queryRows } from '../database';
 import { runWorkspaceWrite } from '../workspaces/transactions';
+import { REPORT_WINDOW } from './queries';
 
 const FULL_HISTORY_MS = 30 * DAY_MS;
 
@@ -18,18 +18,24 @@ const FULL_HISTORY_MS = 30 * DAY_MS;
 const CHUNK_REPORT_COUNT = 2000;
 
 const TRACK_INTERVAL = `interval '${TRACK_INTERVAL_MS} milliseconds'`;
-const REPORT_WINDOW = `interval '${REPORT_WINDOW_MS} milliseconds'`;
 const MARGIN = `greatest(${TRACK_INTERVAL}, ${REPORT_WINDOW})`;
 
 const CHUNK_WITH_MARGINS = `BETWEEN $2::timestamptz - ${MARGIN} AND $3::timestamptz + ${MARGIN}`;
 
-/** For a report of vessel $1 from $2 to $3: whether no move or ended assignment is within its window. */
+/**
+ * Whether a report of vessel $1, in the chunk from $2 to $3, is over `REPORT_WINDOW_MS` from each
+ * of the vessel's moves and assignment ends.
+ */
 const IS_AWAY_FROM_MOVES = `NOT reported_at <@ (
-  SELECT coalesce(range_agg(tstzrange(time - ${REPORT_WINDOW}, time + ${REPORT_WINDOW}, '[]')), '{}')
+  SELECT coalesce(
+    range_agg(tstzrange(time - ${REPORT_WINDOW}, time + ${REPORT_WINDOW}, '[]')),
+    '{}'
+  )
   FROM (
     SELECT occurred_at FROM moves WHERE vessel_id = $1 AND occurred_at ${CHUNK_WITH_MARGINS}
     UNION
-    SELECT released_at FROM tow_assignments WHERE vessel_id = $1 AND released_at ${CHUNK_WITH_MARGINS}
+    SELECT released_at FROM tow_assignments
+    WHERE vessel_id = $1 AND released_at ${CHUNK_WITH_MARGINS}
   ) AS times (time)
 )`;
 

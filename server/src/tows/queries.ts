@@ -1,13 +1,8 @@
-import {
-  REPORT_WINDOW_MS,
-  type Timestamp,
-  toTimestamp,
-  type TowAssignment,
-} from '@towboard/domain';
+import { type Timestamp, toTimestamp, type TowAssignment } from '@towboard/domain';
 
 import { type Database, formatReplacements, listColumns, queryRows } from '../database';
 import type { FoldStart } from '../moves/queries';
-import { formatUsableCondition, NEARBY_REPORT_COUNT } from '../positions/queries';
+import { formatUsableCondition, NEARBY_REPORT_COUNT, REPORT_WINDOW } from '../positions/queries';
 import type { WorkspaceTransaction } from '../workspaces/queries';
 
 const ASSIGNMENT_COLUMNS = listColumns<TowAssignment>({
@@ -71,8 +66,8 @@ function formatMidpoint(left: string, right: string): string {
 
 /**
  * The barges whose last known position can depend on a report in `ranges`: those released within
- * `REPORT_WINDOW_MS` of one, or nearer to it than to the vessel's previous or next report. A fold reads
- * only `NEARBY_REPORT_COUNT` reports after a release, so later ones cannot affect it.
+ * `REPORT_WINDOW_MS` of one, or nearer to it than to the vessel's previous or next report. A fold
+ * reads only `NEARBY_REPORT_COUNT` reports after a release, so later ones cannot affect it.
  */
 export function listBargesReleasedNear(
   database: Database,
@@ -84,14 +79,16 @@ export function listBargesReleasedNear(
     database,
     `WITH periods AS MATERIALIZED (
        SELECT vessel_id,
-         least(first_time - $4::interval, coalesce(
-           (SELECT ${formatMidpoint('max(reported_at)', 'first_time')} ${usableReports} AND reported_at < first_time),
+         least(first_time - ${REPORT_WINDOW}, coalesce(
+           (SELECT ${formatMidpoint('max(reported_at)', 'first_time')}
+            ${usableReports} AND reported_at < first_time),
            '-infinity'
          )) AS start_time,
          (SELECT reported_at ${usableReports} AND reported_at < first_time
           ORDER BY reported_at DESC OFFSET ${NEARBY_REPORT_COUNT - 1} LIMIT 1) AS min_time,
-         greatest(last_time + $4::interval, coalesce(
-           (SELECT ${formatMidpoint('min(reported_at)', 'last_time')} ${usableReports} AND reported_at > last_time),
+         greatest(last_time + ${REPORT_WINDOW}, coalesce(
+           (SELECT ${formatMidpoint('min(reported_at)', 'last_time')}
+            ${usableReports} AND reported_at > last_time),
            'infinity'
          )) AS end_time
        FROM unnest($1::uuid[], $2::timestamptz[], $3::timestamptz[])
@@ -99,14 +96,14 @@ export function listBargesReleasedNear(
      )
      SELECT released.* FROM periods, LATERAL (
        SELECT barge_id, released_at AS from_time FROM tow_assignments
-       WHERE vessel_id = periods.vessel_id AND released_at BETWEEN greatest(start_time, min_time) AND end_time
+       WHERE vessel_id = periods.vessel_id
+         AND released_at BETWEEN greatest(start_time, min_time) AND end_time
        ORDER BY released_at
      ) AS released`,
     [
       ranges.map(range => range.vessel_id),
       ranges.map(range => range.first_time),
       ranges.map(range => range.last_time),
-      `${REPORT_WINDOW_MS} milliseconds`,
     ],
   );
 }

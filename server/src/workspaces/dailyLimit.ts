@@ -11,7 +11,8 @@ export async function checkDailyLimit(
 ): Promise<void> {
   const { count } = await queryRow<{ count: number }>(
     database,
-    `SELECT count(*) FROM ${table} WHERE workspace_id = $1 AND created_at > now() - interval '24 hours'`,
+    `SELECT count(*) FROM ${table}
+     WHERE workspace_id = $1 AND created_at > now() - interval '24 hours'`,
     [workspaceId],
   );
   if (count > MAX_DAILY_ROW_COUNT) {
