@@ -27,6 +27,19 @@ it.each([
 });
 
 it.each([
+  ['QX', '101', 'QX-101'],
+  ['QX', 'QX-101', 'QX-101'],
+  ['QX', 'QX101', 'QX101'],
+  ['M/G', 'm-g 11', 'M-G-11'],
+  ['Q', 'QX101', 'Q-QX101'],
+  ['1', '1-A', '1-1-A'],
+])('reads the prefix "%s" and the number "%s" as %s', async (prefix, number, expectedNumber) => {
+  const { newAssets } = await previewFile(`Prefix,Number\n${prefix},${number}`);
+
+  expect(newAssets).toMatchObject([{ number: expectedNumber }]);
+});
+
+it.each([
   ['mv 1,,', 'Duplicate of row 3'],
   ['MV-2,368000001,', 'Same MMSI as row 3'],
   ['MV-2,368000009,', 'MMSI already used by MV-9'],

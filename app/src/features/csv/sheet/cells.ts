@@ -22,3 +22,14 @@ export function removeNumberFormat(text: string): string {
 export function readMmsi(text: string): string {
   return Number(text) === 0 ? '' : text.replace(FORMATTED_MMSI, '$1$2$3');
 }
+
+function splitIntoTokens(text: string): string[] {
+  return text.toUpperCase().match(/[A-Z]+|\d+/g) ?? [];
+}
+
+/** True for "QX" with "QX 101" or "QX101", but not for "Q" with "QX101", or "1" with "101". */
+export function startsWithPrefix(number: string, prefix: string): boolean {
+  if (!/[a-z]/i.test(prefix)) return false;
+  const numberTokens = splitIntoTokens(number);
+  return splitIntoTokens(prefix).every((token, index) => token === numberTokens[index]);
+}

@@ -1,4 +1,4 @@
-import { isSpreadsheetError, readCellText, readMmsi } from './cells';
+import { isSpreadsheetError, readCellText, readMmsi, startsWithPrefix } from './cells';
 import {
   type ColumnMapping,
   countKnownHeaders,
@@ -73,6 +73,7 @@ export function createRecordReader(
     for (const field of IMPORT_FIELDS) {
       texts[field] = getCell(field) && readCellText(getCell(field));
     }
+    if (startsWithPrefix(texts.number, texts.prefix)) texts.prefix = '';
     return {
       ...texts,
       mmsi: readMmsi(texts.mmsi),
