@@ -3,6 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { FIELD_LABELS } from '../fieldLabels';
+import { assignColumn } from '../plan/importPlan';
 import type { ImportOptions } from '../plan/types';
 import { IMPORT_FIELDS, type ImportField } from '../sheet/columns';
 import { summarizeColumns } from '../sheet/columnSummaries';
@@ -32,7 +33,7 @@ export function ColumnsGroup({ sheet, options, hasYearLastDates, onChange }: Pro
 
   function selectColumn(field: ImportField, columnIndex: number | undefined): void {
     setEditedField(null);
-    onChange({ ...options, columns: { ...columns, [field]: columnIndex } });
+    onChange(assignColumn(sheet, options, field, columnIndex));
   }
 
   return (

@@ -3,7 +3,7 @@ import { selectFacilities } from '../../../data/fleet/facilities';
 import { selectAssets, selectIdentifierIndex } from '../../../data/fleet/selectors';
 import type { AppThunk } from '../../../data/types';
 import { mapInSlices, type ProgressListener } from '../../../mapInSlices';
-import { detectColumns } from '../sheet/columns';
+import { type ColumnMapping, detectColumns, type ImportField } from '../sheet/columns';
 import { requiresDayFirst } from '../sheet/dates';
 import type { Sheet } from '../sheet/readSheet';
 import { createRecordReader } from '../sheet/records';
@@ -12,12 +12,27 @@ import { planFacilities } from './newFacilities';
 import { canImportMove, createMoveReader } from './rowMoves';
 import type { ImportOptions, ImportPlan } from './types';
 
-export function getDefaultOptions({ headerCells, rows }: Sheet): ImportOptions {
-  const columns = detectColumns(headerCells ?? []);
-  const { reported_at: timeColumn } = columns;
-  const isDayFirst =
-    timeColumn !== undefined && rows.some(({ cells }) => requiresDayFirst(cells[timeColumn] ?? ''));
-  return { columns, isDayFirst };
+function detectDayFirst({ rows }: Sheet, { reported_at: timeColumn }: ColumnMapping): boolean {
+  return (
+    timeColumn !== undefined && rows.some(({ cells }) => requiresDayFirst(cells[timeColumn] ?? ''))
+  );
+}
+
+export function getDefaultOptions(sheet: Sheet): ImportOptions {
+  const columns = detectColumns(sheet.headerCells ?? []);
+  return { columns, isDayFirst: detectDayFirst(sheet, columns) };
+}
+
+/** `isDayFirst` describes the `reported_at` column, so it is detected again when that changes. */
+export function assignColumn(
+  sheet: Sheet,
+  options: ImportOptions,
+  field: ImportField,
+  columnIndex: number | undefined,
+): ImportOptions {
+  const columns = { ...options.columns, [field]: columnIndex };
+  if (columns.reported_at === options.columns.reported_at) return { ...options, columns };
+  return { columns, isDayFirst: detectDayFirst(sheet, columns) };
 }
 
 /** Works out what importing `sheet` would do. It writes nothing. */
