@@ -167,6 +167,14 @@ it('creates a separate labelled marker for a towed barge that matches the search
   ]);
 });
 
+it('counts the whole tow of a vessel that matches the search', async () => {
+  await api.admin.postReports([buildReport(vessel)]);
+
+  expect(await listAppearances({ query: 'V-1' })).toMatchObject([
+    { shape: 'vessel', captions: ['V-1'], bargeCount: 3 },
+  ]);
+});
+
 it('puts every asset into fewer than 150 markers on a crowded, wide map', async () => {
   const vessels = await api.admin.createAssets(Array.from({ length: 400 }, () => buildVessel()));
   await api.admin.postReports(

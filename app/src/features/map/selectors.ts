@@ -59,9 +59,20 @@ export const selectSearchMatches = createAppSelector(
   (entries, query) => (query === '' ? null : searchItems(entries, query)),
 );
 
+/** A vessel that is its group's best match keeps its whole tow, which its badge counts. */
 const selectMatchingPartition = createAppSelector(
   [selectSearchMatches, selectPartition, selectPositionedVesselIds],
-  (matches, partition, vesselIds) => (matches ? partitionEntries(matches, vesselIds) : partition),
+  (matches, fleetPartition, vesselIds) => {
+    if (!matches) return fleetPartition;
+    const partition = partitionEntries(matches, vesselIds);
+    for (const [vesselId, [bestMatch]] of partition.entriesByVessel) {
+      if (bestMatch.asset.id !== vesselId) continue;
+      const entries = fleetPartition.entriesByVessel.get(vesselId) ?? [];
+      const tow = entries.filter(entry => entry.towingVessel);
+      partition.entriesByVessel.set(vesselId, [bestMatch, ...tow]);
+    }
+    return partition;
+  },
 );
 
 /** During a search, matching barges are shown where they lie, and not as part of their facility. */
