@@ -17,6 +17,7 @@ import {
   selectBargeLists,
   selectBoardEntries,
   selectBoardSections,
+  selectUntowedBarges,
 } from '../../src/features/board/selectors';
 import { setUpFakeApi } from '../support/fakeApi';
 
@@ -131,6 +132,10 @@ describe('a fleet with barges in every state', () => {
     ]);
     expect(listNumbers(selectBargeLists(phone.state).approximate)).toEqual(['B-2']);
     expect(listNumbers(selectBargeLists(phone.state).unpositioned)).toEqual(['B-1', 'B-5']);
+  });
+
+  it('does not suggest a towed barge without a position for Set location', () => {
+    expect(listNumbers(selectUntowedBarges(phone.state, 'unpositioned'))).toEqual(['B-1']);
   });
 
   it('lists the barges that are in no tow and at no facility after the facilities', () => {

@@ -43,6 +43,10 @@ function sortInRiverOrder<Item>(
   return locatedItems.map(({ item }) => item);
 }
 
+function excludeTowedBarges(barges: readonly FleetEntry[]): FleetEntry[] {
+  return barges.filter(barge => !barge.towingVessel);
+}
+
 const selectVesselsInRiverOrder = createAppSelector(
   [selectEntries, selectVesselPositions, selectRiverMileFinder],
   (entries, positions, findMile) =>
@@ -71,10 +75,14 @@ export const selectBargeLists = createAppSelector(
   (barges, { unpositionedEntries }, { otherGroups }): Record<BargeListName, FleetEntry[]> => ({
     approximate: barges.filter(getApproximateDropTime),
     unpositioned: unpositionedEntries.filter(entry => entry.asset.type === 'barge'),
-    elsewhere: sortByLongestStay(
-      listGroupEntries(otherGroups).filter(barge => !barge.towingVessel),
-    ),
+    elsewhere: sortByLongestStay(excludeTowedBarges(listGroupEntries(otherGroups))),
   }),
+);
+
+/** The barges of a list that Set location suggests. A placement would end an open assignment. */
+export const selectUntowedBarges = createAppSelector(
+  [(state, name: BargeListName) => selectBargeLists(state)[name]],
+  excludeTowedBarges,
 );
 
 /** The vessels that are lost or have never reported. */
@@ -129,7 +137,7 @@ export const selectBoardEntries = createAppSelector(
       ...vessels.map(vessel => [vessel, ...(tows.get(vessel.asset.id) ?? [])]),
       ...facilityItems.map(item => item.barges),
       elsewhere,
-      unpositioned.filter(barge => !barge.towingVessel),
+      excludeTowedBarges(unpositioned),
     ]),
 );
 

@@ -12,13 +12,14 @@ import { MoveSheet } from '../../moves/components/MoveSheet';
 import { ShareButton } from '../../sharing/ShareButton';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { BARGE_LISTS } from '../bargeLists';
-import { selectBargeLists } from '../selectors';
+import { selectBargeLists, selectUntowedBarges } from '../selectors';
 
 export function BargeListScreen({ route }: ScreenProps<'BargeList'>): ReactElement {
   const { name } = route.params;
   const { title } = BARGE_LISTS[name];
   const openAsset = useOpenAsset();
   const barges = useAppSelector(state => selectBargeLists(state)[name]);
+  const untowedBarges = useAppSelector(state => selectUntowedBarges(state, name));
   const [isPlacing, setIsPlacing] = useState(false);
 
   const header = (
@@ -29,7 +30,7 @@ export function BargeListScreen({ route }: ScreenProps<'BargeList'>): ReactEleme
   return (
     <ScreenLayout header={header} hasOwnList>
       <SyncBanner />
-      {barges.length > 0 && (
+      {untowedBarges.length > 0 && (
         <Button label="Set location" variant="secondary" onPress={() => setIsPlacing(true)} />
       )}
       <AssetList
@@ -39,7 +40,7 @@ export function BargeListScreen({ route }: ScreenProps<'BargeList'>): ReactEleme
       />
       {isPlacing && (
         <MoveSheet
-          action={{ kind: 'place', suggestedBarges: barges }}
+          action={{ kind: 'place', suggestedBarges: untowedBarges }}
           onClose={() => setIsPlacing(false)}
         />
       )}
