@@ -68,7 +68,8 @@ export function useImport(): FleetImport {
   async function showPlan(fileName: string, sheet: Sheet, options: ImportOptions): Promise<void> {
     const plan = await dispatch(planImport(sheet, options, reportProgress));
     setPreview({ fileName, sheet, options, plan });
-    setChoices(DEFAULT_CHOICES);
+    // Other `columns` can hold other rows and make other edits, whereas `isDayFirst` cannot.
+    if (options.columns !== preview?.options.columns) setChoices(DEFAULT_CHOICES);
     setPercent(0);
   }
 
