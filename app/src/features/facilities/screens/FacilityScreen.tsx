@@ -14,7 +14,7 @@ import { selectUnsentSubjectKeys } from '../../../data/queue/selectors';
 import { formatQuantity, joinDetails } from '../../../formatting';
 import { usePermission } from '../../../hooks/usePermission';
 import { useAppSelector } from '../../../hooks/useStore';
-import { useAppNavigation, useOpenAsset } from '../../../navigation/hooks';
+import { useAppNavigation, useOpenAsset, useShowOnMap } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { FACILITY_TILE, UNSENT_STYLE } from '../../fleet/appearance';
 import { AssetList } from '../../fleet/components/AssetList';
@@ -26,6 +26,7 @@ export function FacilityScreen({ route }: ScreenProps<'Facility'>): ReactElement
   const { facilityId } = route.params;
   const navigation = useAppNavigation();
   const openAsset = useOpenAsset();
+  const showOnMap = useShowOnMap();
   const canEdit = usePermission('editFacilities');
   const facility = useAppSelector(state => selectFacilities(state).get(facilityId));
   const barges = useAppSelector(state => selectFacilityBarges(state, facilityId), shallowEqual);
@@ -68,13 +69,7 @@ export function FacilityScreen({ route }: ScreenProps<'Facility'>): ReactElement
           detail={`Within ${facility.radius_miles} mi, longest stay first`}
           status={isUnsent && <StatusLabel {...UNSENT_STYLE} />}
           hasChevron
-          onPress={() =>
-            navigation.navigate('MapTab', {
-              screen: 'FleetMap',
-              params: { focus: { lat: facility.lat, lon: facility.lon } },
-              pop: true,
-            })
-          }
+          onPress={() => showOnMap(facility)}
         />
       </ListGroup>
       <AssetList

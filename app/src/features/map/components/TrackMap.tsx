@@ -6,7 +6,7 @@ import type { AssetLocation, FleetEntry } from '../../../data/fleet/entries';
 import { selectAssignments, selectStaleMinutes } from '../../../data/fleet/selectors';
 import { useIsDark } from '../../../hooks/usePalette';
 import { useAppSelector } from '../../../hooks/useStore';
-import { useAppNavigation } from '../../../navigation/hooks';
+import { useShowOnMap } from '../../../navigation/hooks';
 import type { MapViewHandle } from '../../../services/mapTypes';
 import { createGroupCluster } from '../clusters';
 import { buildMarker } from '../markers';
@@ -23,7 +23,7 @@ export function TrackMap({
   entry: FleetEntry;
   location: AssetLocation;
 }): ReactElement {
-  const navigation = useAppNavigation();
+  const showOnMap = useShowOnMap();
   const isDark = useIsDark();
   const mapRef = useRef<MapViewHandle>(null);
   const nowMs = useAppSelector(selectNow);
@@ -31,7 +31,6 @@ export function TrackMap({
   const tracks = useAppSelector(state => state.cache.tables.tracks);
   const assignments = useAppSelector(selectAssignments);
 
-  const { lat, lon, reported_at: reportedAt } = location.position;
   const coordinates = getTrackCoordinates(
     entry.asset,
     location.position,
@@ -42,7 +41,7 @@ export function TrackMap({
   const cluster = createGroupCluster({
     ...location,
     id: entry.asset.id,
-    reportedAtMs: Date.parse(reportedAt),
+    reportedAtMs: Date.parse(location.position.reported_at),
     entries: [entry],
   });
 
@@ -55,13 +54,7 @@ export function TrackMap({
     <Pressable
       role="button"
       aria-label="Show on the fleet map"
-      onPress={() =>
-        navigation.navigate('MapTab', {
-          screen: 'FleetMap',
-          params: { focus: { lat, lon } },
-          pop: true,
-        })
-      }
+      onPress={() => showOnMap(location.position)}
       style={({ pressed }) => pressed && styles.pressed}
     >
       <View style={styles.map}>
