@@ -8,7 +8,7 @@ interface State {
   hasFailed: boolean;
 }
 
-/** A restart mounts `children` afresh. The store lives outside it, so the queue is untouched. */
+/** A restart remounts `children`. The store is outside the boundary, so the queue is kept. */
 export class ErrorBoundary extends Component<PropsWithChildren, State> {
   state: State = { hasFailed: false };
 

@@ -28,7 +28,7 @@ interface Props {
   status?: ReactNode;
   value?: string;
   valueVariant?: TextVariant;
-  /** Takes the place of `value`. */
+  /** Used instead of `value`. */
   accessory?: ReactNode;
   tile?: Tile;
   selection?: RowSelection;

@@ -8,7 +8,7 @@ import { PAGE_MARGIN } from '../theme';
 interface Props extends PropsWithChildren {
   /** Without a header, the content is centred vertically. */
   header?: ReactNode;
-  /** Set when `children` bring their own scrolling list. */
+  /** Set when `children` contain their own scrolling list. */
   hasOwnList?: boolean;
 }
 

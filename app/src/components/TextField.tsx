@@ -13,7 +13,7 @@ interface Props extends TextInputProps {
   isIdentifier?: boolean;
 }
 
-/** A row of a `ListGroup`. Enter calls `onSubmitEditing`, or adds a line when `multiline` is set. */
+/** A row of a `ListGroup`. Enter calls `onSubmitEditing`, unless `multiline` is set. */
 export function TextField({
   label,
   errorMessage,

@@ -3,7 +3,7 @@ import { useLayoutEffect } from 'react';
 import { formClosed, formOpened } from '../data/overlays/slice';
 import { useAppDispatch } from './useStore';
 
-/** Holds back toasts and the sync overlay while the component is mounted. */
+/** Defers toasts and the sync overlay while the component is mounted. */
 export function useFormPresence(): void {
   const dispatch = useAppDispatch();
   useLayoutEffect(() => {

@@ -19,7 +19,7 @@ export function createFacility(id: string, fields: FacilityFields): AppThunk<Pro
   return enqueueChanges([buildFacilityCreation(id, fields)]);
 }
 
-/** `original` is the facility as the form opened it, so a colleague's edit of another field stays. */
+/** `original` is the form's initial value, so a concurrent edit of another field is kept. */
 export function updateFacility(
   original: Facility,
   { name, lat, lon, radius_miles }: FacilityFields,

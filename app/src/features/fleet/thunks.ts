@@ -46,7 +46,7 @@ export function buildAssetEdit(original: Asset, edit: AssetEdit): ChangeDraft {
   };
 }
 
-/** `original` is the asset as the form opened it, so a colleague's edit of another field stays. */
+/** `original` is the form's initial value, so a concurrent edit of another field is kept. */
 export function updateAsset(original: Asset, fields: AssetFields): AppThunk<Promise<unknown>> {
   const edit = getChangedFields(fields, original);
   return enqueueChanges(Object.keys(edit).length > 0 ? [buildAssetEdit(original, edit)] : []);

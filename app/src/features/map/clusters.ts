@@ -35,7 +35,7 @@ export function createFacilityCluster(facility: Facility, entries: readonly Flee
   };
 }
 
-/** Merges clusters that would overlap at `zoom`. Indexing that one level is what keeps this fast. */
+/** Merges clusters that would overlap at `zoom`. For speed, only that level is indexed. */
 export function mergeClusters(clusters: readonly Cluster[], zoom: number): Cluster[] {
   const index = new Supercluster<{ member: Cluster }, Pick<Cluster, 'items'>>({
     // Supercluster's levels are whole numbers, so one level gets the world's width at `zoom`.
@@ -60,7 +60,7 @@ export function mergeClusters(clusters: readonly Cluster[], zoom: number): Clust
   });
 }
 
-/** `clusters` are already merged for the zoom. Above `maxCount` in view, they are merged further. */
+/** Returns the `clusters` in view, merged at lower zooms until at most `maxCount` remain. */
 export function getVisibleClusters(
   clusters: readonly Cluster[],
   viewport: Viewport,

@@ -13,7 +13,7 @@ import {
 } from './markerSizes';
 import { type Point, projectCoordinate, unprojectPoint } from './projection';
 
-/** Tried in order, in units of `BODY_HEIGHT`. A marker that fits at none stays in place. */
+/** Tried in order, in units of `BODY_HEIGHT`. A marker that fits at none is not moved. */
 const OFFSETS = [
   [0, -0.5],
   [0, 0.5],

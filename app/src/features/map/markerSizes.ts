@@ -19,7 +19,7 @@ export interface Size {
 }
 
 /** The width of an icon followed by `count`. */
-export function getCountWidth(count: number): number {
+function getCountWidth(count: number): number {
   return BODY_HEIGHT + formatCount(count).length * DIGIT_WIDTH;
 }
 

@@ -30,13 +30,13 @@ export interface FleetMarker {
   cluster: Cluster;
   /** Differs from the cluster's coordinate where the marker would cover another. */
   coordinate: Coordinate;
-  /** The asset that a tap opens. Null for a facility, and when the user has to zoom in or choose. */
+  /** The asset that a tap opens. Null for a facility, a cluster or several barges. */
   assetId: string | null;
   appearance: MarkerAppearance;
   accessibilityLabel: string;
 }
 
-/** A native marker is redrawn whenever its look changes, so the course is rounded. */
+/** A native marker is redrawn whenever its appearance changes, so the course is rounded. */
 const COURSE_STEP_DEGREES = 15;
 
 const MAX_NAMED_VESSEL_COUNT = 3;
@@ -71,7 +71,7 @@ function countBarges({ group, entries }: MapItem): number {
   return entries.length - (hasVessel ? 1 : 0);
 }
 
-function getIdentity(
+function getShapeAndCaptions(
   { items }: Cluster,
   isSearching: boolean,
 ): Pick<MarkerAppearance, 'shape' | 'captions'> {
@@ -128,10 +128,10 @@ export function buildMarker(
   }
   const group = items.length === 1 ? items[0].group : undefined;
   const asset = group && getLabelledAsset(group, isSearching);
-  // The course of a report that is hours old says nothing about the present.
+  // A lost report is hours old, so its course is not drawn.
   const courseDegrees = group && freshnessCounts.lost === 0 ? getCourseDegrees(group) : null;
   const appearance: MarkerAppearance = {
-    ...getIdentity(cluster, isSearching),
+    ...getShapeAndCaptions(cluster, isSearching),
     captionSide: 'below',
     freshnessCounts,
     bargeCount,

@@ -35,7 +35,7 @@ export function createViewport(bounds: Bounds, widthDp: number): Viewport {
   return { bounds, zoom: clampNumber(zoom, 0, MAX_ZOOM) };
 }
 
-export function expandBounds(bounds: Bounds, marginRatio: number, minSpanDegrees = 0): Bounds {
+function expandBounds(bounds: Bounds, marginRatio: number, minSpanDegrees = 0): Bounds {
   function getMargin(span: number): number {
     return Math.max(span * marginRatio, (minSpanDegrees - span) / 2);
   }

@@ -14,7 +14,7 @@ const MIN_LABEL_SPACING_DP = 90;
 const LABEL_INTERVALS_MILES = [1, 2, 5, 10, 20];
 const MAX_LABEL_COUNT = 30;
 
-export interface WaterwayPath {
+interface WaterwayPath {
   id: string;
   coordinates: MilePoint[];
 }
@@ -24,7 +24,7 @@ export interface MileLabel {
   coordinate: Coordinate;
 }
 
-export interface WaterwayLayer {
+interface WaterwayLayer {
   paths: WaterwayPath[];
   labels: MileLabel[];
 }

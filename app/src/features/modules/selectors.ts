@@ -4,7 +4,7 @@ import { createAppSelector } from '../../data/createSelector';
 import type { PendingChange } from '../../data/queue/types';
 
 export interface OpenModuleRequest extends Omit<ModuleInterest, 'id'> {
-  /** The ids of the synced request and of the user's queued one, which may be different requests. */
+  /** The ids of the synced request and of the user's queued one, which may differ. */
   ids: string[];
   status: PendingChange['status'];
   /** The queued change that makes the user's request, until a pull has confirmed it. */
@@ -41,7 +41,7 @@ export const selectModuleRequests = createAppSelector(
   },
 );
 
-/** The withdrawals that the server has not confirmed. A module's oldest one blocks its later ones. */
+/** The status of each module's oldest unconfirmed withdrawal, which blocks its later ones. */
 export const selectWithdrawalStatuses = createAppSelector([state => state.queue.changes], queue => {
   const statuses = new Map<ModuleId, WithdrawalStatus>();
   for (const { change, status } of queue.values()) {

@@ -31,7 +31,7 @@ function describePosition(
 }
 
 /** A heading, and one line for each of `entries`. Times are in the phone's zone. */
-export async function formatReport(
+async function formatReport(
   state: RootState,
   title: string,
   entries: readonly FleetEntry[],

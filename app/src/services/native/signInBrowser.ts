@@ -7,7 +7,7 @@ import type { SignInBrowser } from '../types';
 const ANDROID_CANCELLATION_MESSAGE = 'User cancelled flow';
 const IOS_CANCELLATION_PATTERN = /org\.openid\.appauth\.general\D+-3\b/;
 
-/** The launcher icon clears the activities above a singleTask MainActivity, the browser included. */
+/** The launcher icon clears the browser, like any activity above a singleTask MainActivity. */
 const ANDROID_INTERRUPTION_MESSAGE = 'Data intent is null';
 
 const SIGN_IN_INTERRUPTED_MESSAGE =

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { useOpenAsset } from '../../../navigation/hooks';
 import { AssetRow } from '../../fleet/components/AssetRow';
 
-/** A vessel's whole tow. Its barges share the vessel's position and status, so only numbers show. */
+/** A vessel's whole tow. The rows omit the position and status, which are the vessel's. */
 export function TowGrid({ vesselId }: { vesselId: string }): ReactElement | null {
   const openAsset = useOpenAsset();
   const hasLargeText = useHasLargeText();

@@ -19,7 +19,7 @@ import type { AssetRowPlan, ImportPlan, RowProblem } from './types';
 
 const VESSEL_TYPE = /boat|vessel|tug|towing|push|ship|^m[/.]?v\b/i;
 
-/** Returns undefined for a type such as "hopper", which does not say. */
+/** Returns undefined when `mmsi` is empty and `type` is inconclusive, such as "hopper". */
 function getStatedType({ type, mmsi }: ImportRecord): AssetType | undefined {
   if (VESSEL_TYPE.test(type)) return 'vessel';
   if (/barge/i.test(type)) return 'barge';

@@ -35,7 +35,7 @@ export function assignColumn(
   return { columns, isDayFirst: detectDayFirst(sheet, columns) };
 }
 
-/** Works out what importing `sheet` would do. It writes nothing. */
+/** Computes what importing `sheet` would do. It writes nothing. */
 export function planImport(
   sheet: Sheet,
   { columns, isDayFirst } = getDefaultOptions(sheet),

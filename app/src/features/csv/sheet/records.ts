@@ -32,7 +32,7 @@ function getHeaderKey(cells: readonly string[]): string {
   return cells.map(normalizeHeader).join(' ').trimEnd();
 }
 
-/** Returns a function for the rows of `sheet`, in order. It returns null for a further header row. */
+/** The reader is stateful: call it in row order. It returns null for a later header row. */
 export function createRecordReader(
   { headerCells }: Sheet,
   columns: ColumnMapping,

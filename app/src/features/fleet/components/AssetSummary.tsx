@@ -42,7 +42,7 @@ function CopyNumberButton({ number }: { number: string }): ReactElement {
   );
 }
 
-/** What the title does not already say: a barge's name, or a vessel's number unless it repeats the name. */
+/** A barge's `name`, or a named vessel's `number` unless it is derived from `name`. */
 function getSecondaryName({ type, name, number }: Asset): string | null | undefined {
   if (type === 'barge') return name;
   return name && deriveVesselNumber(name) !== number ? number : null;

@@ -40,7 +40,7 @@ function toLabelMarker({ text, coordinate }: MileLabel, palette: Palette): MapVi
   };
 }
 
-/** The platform's map with the waterways drawn from the phone's copy, so that it is useful without tiles. */
+/** The platform's map with the cached waterways, so that it is usable without tiles. */
 export function RiverMap({ markers, track, onViewportChange, ...props }: Props): ReactElement {
   const { MapView } = useServices();
   const { width } = useWindowDimensions();

@@ -50,7 +50,7 @@ export function createDotMarker(coordinate: Coordinate, accessibilityLabel: stri
   };
 }
 
-/** Only this dot has a halo: in the point picker, a halo would intercept the taps around the point. */
+/** Only this dot has a halo: in the point picker, one would intercept taps near the point. */
 export function createUserLocationMarker(coordinate: Coordinate): MapViewMarker {
   return {
     ...createDotMarker(coordinate, 'You are here'),

@@ -1,7 +1,7 @@
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { NavigationContext } from '@react-navigation/native';
 
-/** Returns true in the root portal, which has no navigation context: `useIsFocused` throws there. */
+/** Returns true in the root portal, where `useIsFocused` throws for lack of a context. */
 export function useIsScreenFocused(): boolean {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(

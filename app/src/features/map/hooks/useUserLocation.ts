@@ -9,14 +9,14 @@ import type { Services } from '../../../services/types';
 
 const PROMPTED_KEY = 'location-prompted';
 
-/** Writes `PROMPTED_KEY` before the prompt, so that failing storage cannot cause one at each start. */
+/** Writes `PROMPTED_KEY` first, so that failing storage cannot cause a prompt at each start. */
 async function requestPermissionOnce({ storage, location }: Services): Promise<void> {
   if (await readItem(storage, PROMPTED_KEY)) return;
   await writeItems(storage, { [PROMPTED_KEY]: 'true' });
   await location.requestPermission();
 }
 
-/** Lives in component state only, so it is never stored or sent. Null without the permission. */
+/** Kept in component state only, so it is never stored or sent. Null without the permission. */
 export function useUserLocation(): Coordinate | null {
   const services = useServices();
   const isFocused = useIsFocused();

@@ -198,7 +198,7 @@ const styles = StyleSheet.create({
     gap: 8,
     pointerEvents: 'box-none',
   },
-  // The platform's map draws its logo and legal link along the bottom edge, and they must stay visible.
+  // The map's logo and legal link, along its bottom edge, must stay visible.
   bottomControls: { bottom: 34 },
   buttons: { alignSelf: 'flex-end', gap: 8 },
 });

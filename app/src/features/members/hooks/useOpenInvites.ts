@@ -20,7 +20,7 @@ export function useOpenInvites(): { state: OpenInvitesState; reloadInvites: () =
   const [state, setState] = useState<OpenInvitesState>({ status: 'loading' });
   const [reloadCount, setReloadCount] = useState(0);
 
-  // `members` is a dependency because a join uses an invite, and a removal or demotion cancels some.
+  // Depends on `members`: a join uses an invite, and a removal or demotion cancels some.
   useEffect(() => {
     if (isOffline) return;
     let isCurrent = true;
