@@ -16,7 +16,7 @@ function getNoticeKey({ user }: Account): string {
   return `sign-in-notice/${user.id}`;
 }
 
-/** Stores `notice` for the next time that the user of `account` signs in on this phone. */
+/** Stores `notice` for the user of `account`, who may be signed out or not looking at the app. */
 export function saveSignInNotice(
   { storage }: Services,
   account: Account,
@@ -25,12 +25,10 @@ export function saveSignInNotice(
   return writeItems(storage, { [getNoticeKey(account)]: notice });
 }
 
-/** Returns the stored notice, and deletes it. */
-export async function takeSignInNotice(
-  { storage }: Services,
-  account: Account,
-): Promise<string | null> {
-  const notice = await readItem(storage, getNoticeKey(account));
-  if (notice !== null) await storage.removeMany([getNoticeKey(account)]);
-  return notice;
+export function loadSignInNotice({ storage }: Services, account: Account): Promise<string | null> {
+  return readItem(storage, getNoticeKey(account));
+}
+
+export function deleteSignInNotice({ storage }: Services, account: Account): Promise<void> {
+  return storage.removeMany([getNoticeKey(account)]);
 }

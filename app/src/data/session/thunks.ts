@@ -12,7 +12,7 @@ import { EMPTY_QUEUE_STATE, queueReplaced } from '../queue/slice';
 import { syncRequested } from '../sync/slice';
 import type { AppThunk } from '../types';
 import { createApiClient } from './apiAccess';
-import { takeSignInNotice } from './removalNotice';
+import { deleteSignInNotice, loadSignInNotice, saveSignInNotice } from './removalNotice';
 import { getOwnerKey, selectSession } from './selectors';
 import { clearSession, loadSession, saveAccount, saveSession } from './sessionStorage';
 import { addSignedOutSession } from './signedOutSessions';
@@ -60,12 +60,26 @@ export function discardUnreadableQueue(session: Session): AppThunk<Promise<void>
   };
 }
 
+/** The notice stays stored while `account.member` is null, as a start can be in the background. */
+function showSignInNotice(account: Account): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    const message = await loadSignInNotice(services, account).catch(() => null);
+    if (!message) return;
+    dispatch(account.member ? toastShown({ message }) : membershipEnded(message));
+    if (account.member) await deleteSignInNotice(services, account);
+  };
+}
+
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     // The app works without either, and the next start tries again.
     await Promise.allSettled([dispatch(migrateStoredToasts()), dispatch(loadMyVessel())]);
     const session = await loadSession(services).catch(() => null);
-    if (session) return dispatch(openSession(session));
+    if (session) {
+      await dispatch(openSession(session));
+      if (!session.account.member) await dispatch(showSignInNotice(session.account));
+      return;
+    }
     dispatch(signedOut(null));
     // A signed-out session may still have changes to send.
     dispatch(syncRequested());
@@ -95,8 +109,7 @@ export function signIn(): AppThunk<Promise<void>> {
     const session = { token: reply.token, account: { user: reply.user, member: reply.member } };
     await saveSession(services, session);
     await dispatch(openSession(session, reply.asset_count));
-    const message = await takeSignInNotice(services, session.account);
-    if (message) dispatch(reply.member ? toastShown({ message }) : membershipEnded(message));
+    await dispatch(showSignInNotice(session.account));
   };
 }
 
@@ -113,6 +126,7 @@ function enterWorkspace(
       return { ...(await api.getAccount()), asset_count: 0 };
     });
     const account = { ...session.account, member: reply.member };
+    await deleteSignInNotice(services, account);
     await saveAccount(services, account);
     await dispatch(openSession({ ...session, account }, reply.asset_count));
   };
@@ -135,6 +149,7 @@ export function clearMembership(notice: string): AppThunk<Promise<void>> {
     await dispatch(closeAccount());
     await dispatch(deleteAccountQueue(account));
     await saveAccount(services, { ...account, member: null });
+    await saveSignInNotice(services, account, notice);
   };
 }
 
