@@ -4,12 +4,14 @@ import {
   type Asset,
   type EncodedWaterway,
   type Facility,
+  getLastMoveTime,
   groupByKey,
   indexById,
   type Member,
   mergeTrackPoints,
   type Position,
   type SyncPage,
+  type Timestamp,
   type TowAssignment,
   type TrackPoint,
 } from '@towboard/domain';
@@ -40,6 +42,14 @@ export const EMPTY_TABLES: CacheTables = {
   assignments: new Map(),
   waterways: new Map(),
 };
+
+/** `getLastMoveTime` without the queue applied. */
+export function getCachedLastMoveTime(
+  { assignments, lastKnownPositions }: Pick<CacheTables, 'assignments' | 'lastKnownPositions'>,
+  bargeId: string,
+): Timestamp {
+  return getLastMoveTime(assignments.get(bargeId), lastKnownPositions.get(bargeId));
+}
 
 /** Copies its table on the first write, so that an unchanged table keeps its identity. */
 class TableDraft<Value> {

@@ -3,7 +3,6 @@ import {
   clipTrack,
   type FoldContext,
   foldMoves,
-  getLastMoveTime,
   getOpenAssignment,
   groupByKey,
   isMoveChange,
@@ -14,7 +13,7 @@ import {
   toTimestamp,
 } from '@towboard/domain';
 
-import type { CacheTables } from '../cache/tables';
+import { type CacheTables, getCachedLastMoveTime } from '../cache/tables';
 import type { QueuedChange } from '../queue/types';
 
 export type TowTables = Pick<CacheTables, 'assignments' | 'lastKnownPositions'>;
@@ -63,12 +62,9 @@ export function listCachedReports(
  * The cache holds only the result of a barge's moves, so a queued move can be applied only after
  * them. An earlier one, and the void of a cached move, take effect with the next pull.
  */
-function isApplicable(move: Move, { assignments, lastKnownPositions }: TowTables): boolean {
-  const cachedAssignments = assignments.get(move.barge_id) ?? [];
-  if (cachedAssignments.some(({ id }) => id === move.id)) return false;
-  return (
-    move.occurred_at >= getLastMoveTime(cachedAssignments, lastKnownPositions.get(move.barge_id))
-  );
+function isApplicable(move: Move, cached: TowTables): boolean {
+  if (cached.assignments.get(move.barge_id)?.some(({ id }) => id === move.id)) return false;
+  return move.occurred_at >= getCachedLastMoveTime(cached, move.barge_id);
 }
 
 export function applyQueuedMoves(

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Move } from '@towboard/domain';
+import type { ListedMove, Move } from '@towboard/domain';
 
 import { cacheCleared } from '../cache/slice';
 import type { RootState } from '../types';
@@ -9,6 +9,8 @@ export interface ToastContent {
   message: string;
   /** The moves that the toast's Undo button voids. */
   undoableMoves?: Move[];
+  /** The voided moves that the toast's Restore button records again. */
+  restorableMoves?: ListedMove[];
   /** Replaces `message` while one of `changeIds` is in the queue. */
   whileQueued?: { changeIds: string[]; message: string };
 }

@@ -1,6 +1,6 @@
-import { getLastMoveTime, type Timestamp, toTimestamp } from '@towboard/domain';
+import { type Timestamp, toTimestamp } from '@towboard/domain';
 
-import type { CacheTables } from '../cache/tables';
+import { type CacheTables, getCachedLastMoveTime } from '../cache/tables';
 import { type ChangeDraft, getSubjectKey, type Queue } from './types';
 
 /**
@@ -24,10 +24,7 @@ export function createTimeAllocator(
     const knownTimes = [
       queuedTimes.get(subjectKey),
       (tables.assets.get(subjectKey) ?? tables.facilities.get(subjectKey))?.updated_at,
-      getLastMoveTime(
-        tables.assignments.get(subjectKey),
-        tables.lastKnownPositions.get(subjectKey),
-      ),
+      getCachedLastMoveTime(tables, subjectKey),
     ];
     let createdAt = now;
     for (const time of knownTimes) {

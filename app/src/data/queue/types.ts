@@ -20,7 +20,7 @@ interface LocalFields {
   description: string;
   /** What the change creates or frees. See `dependencies.ts`. */
   providedKeys?: string[];
-  /** Set on the new move of a correction: the id of the move that the correction voids. */
+  /** Set on the new move of a correction or a restore: the id of the voided move. */
   replacedMoveId?: string;
 }
 

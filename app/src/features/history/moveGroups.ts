@@ -1,7 +1,6 @@
 import {
   compareMoves,
   type Coordinate,
-  getLastMoveTime,
   type ListedMove,
   locateMove,
   type Move,
@@ -9,6 +8,7 @@ import {
   type Timestamp,
 } from '@towboard/domain';
 
+import { getCachedLastMoveTime } from '../../data/cache/tables';
 import { listCachedReports } from '../../data/fleet/queuedMoves';
 import { selectQueuedMoves, selectQueuedVoidTimes } from '../../data/fleet/selectors';
 import { selectUnsentMoveIds } from '../../data/queue/selectors';
@@ -27,10 +27,7 @@ export type MoveGroup = [HistoryMove, ...HistoryMove[]];
 
 /** Adds to a queued move what `GET /moves` would, as far as the cache has it. */
 function toListedMove({ cache: { tables } }: RootState, move: Move): ListedMove {
-  const lastTime = getLastMoveTime(
-    tables.assignments.get(move.barge_id),
-    tables.lastKnownPositions.get(move.barge_id),
-  );
+  const lastTime = getCachedLastMoveTime(tables, move.barge_id);
   return {
     ...move,
     ...locateMove(move, move.vessel_id ? listCachedReports(tables, move.vessel_id) : [], null),

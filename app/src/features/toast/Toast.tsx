@@ -2,17 +2,22 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { type Move, SECOND_MS } from '@towboard/domain';
+import { SECOND_MS } from '@towboard/domain';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { describeError } from '../../data/errorMessages';
-import { selectIsFormOpen, toastDismissed, toastShown } from '../../data/overlays/slice';
+import {
+  selectIsFormOpen,
+  type ToastContent,
+  toastDismissed,
+  toastShown,
+} from '../../data/overlays/slice';
 import { selectMember } from '../../data/session/selectors';
-import type { RootState } from '../../data/types';
+import type { AppThunk, RootState } from '../../data/types';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { MIN_TARGET_SIZE, TAB_BAR_HEIGHT } from '../../theme';
-import { voidMoves } from '../moves/corrections';
+import { restoreMoves, voidMoves } from '../moves/corrections';
 
 /** Long enough to take a glove off. What a toast reports stays in History or on the Sync screen. */
 const DURATION_MS = 20 * SECOND_MS;
@@ -23,6 +28,14 @@ function selectToastText(state: RootState): string | undefined {
   return isQueued ? whileQueued?.message : message;
 }
 
+function getToastAction({
+  undoableMoves,
+  restorableMoves,
+}: ToastContent): { label: string; thunk: AppThunk<Promise<void>> } | undefined {
+  if (undoableMoves) return { label: 'Undo', thunk: voidMoves(undoableMoves) };
+  return restorableMoves && { label: 'Restore', thunk: restoreMoves(restorableMoves) };
+}
+
 function CloseIcon(): ReactElement {
   return <Icon name="close" color="surface" />;
 }
@@ -30,14 +43,16 @@ function CloseIcon(): ReactElement {
 export function Toast(): ReactElement | null {
   const dispatch = useAppDispatch();
   const text = useAppSelector(selectToastText);
-  const undoableMoves = useAppSelector(state => state.overlays.toast?.undoableMoves);
+  const toast = useAppSelector(state => state.overlays.toast);
   const isFormOpen = useAppSelector(selectIsFormOpen);
   const isMember = useAppSelector(state => selectMember(state) !== null);
-  if (!text || isFormOpen || !isMember) return null;
+  if (!toast || isFormOpen || !isMember) return null;
+  const { undoableMoves, restorableMoves } = toast;
+  const action = getToastAction(toast);
 
-  function undoMoves(moves: Move[]): void {
-    dispatch(voidMoves(moves)).catch((error: unknown) =>
-      dispatch(toastShown({ message: describeError(error), undoableMoves: moves })),
+  function runAction(thunk: AppThunk<Promise<void>>): void {
+    dispatch(thunk).catch((error: unknown) =>
+      dispatch(toastShown({ message: describeError(error), undoableMoves, restorableMoves })),
     );
   }
 
@@ -48,10 +63,10 @@ export function Toast(): ReactElement | null {
       visible
       duration={DURATION_MS}
       action={
-        undoableMoves && {
-          label: 'Undo',
+        action && {
+          label: action.label,
           contentStyle: styles.action,
-          onPress: () => undoMoves(undoableMoves),
+          onPress: () => runAction(action.thunk),
         }
       }
       icon={CloseIcon}

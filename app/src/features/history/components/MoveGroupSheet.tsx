@@ -12,7 +12,7 @@ import { selectAssets, selectQueuedMoves } from '../../../data/fleet/selectors';
 import { selectSyncedMember } from '../../../data/session/selectors';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { voidMoves } from '../../moves/corrections';
+import { voidListedMoves } from '../../moves/corrections';
 import { listNeighbourTimes, type MoveGroup } from '../moveGroups';
 import { CorrectionStep } from './CorrectionStep';
 import { MoveGroupRow } from './MoveGroupRow';
@@ -41,7 +41,9 @@ function MoveGroupSteps({ group, assetId, onClose }: Props): ReactElement {
   const followedMoves = moves.filter(
     move => listNeighbourTimes(move, queuedMoves).later.length > 0,
   );
-  const submission = useFormSubmission(moves, values => dispatch(voidMoves(values)).then(onClose));
+  const submission = useFormSubmission(moves, values =>
+    dispatch(voidListedMoves(values)).then(onClose),
+  );
   const isAllowed = member !== null && canVoidMove(member, group[0]);
   const areAllSelected = moves.length === group.length;
   if (step === 'confirmVoid' && followedMoves.length === 0) setStep('choose');
