@@ -23,7 +23,7 @@ interface MoveHistory {
   isLoading: boolean;
   hasOlderMoves: boolean;
   errorMessage: string | null;
-  /** Loads the next page, or the first again when none follows. */
+  /** Repeats a failed request, or else loads the next page. */
   loadMore: () => void;
 }
 
@@ -32,7 +32,7 @@ export function useMoveHistory(assetId: string): MoveHistory {
   const isOffline = useAppSelector(selectIsOffline);
   const [pages, setPages] = useState<LoadedPages>({ moves: new Map() });
   const [isLoading, setIsLoading] = useState(!isOffline);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ message: string; cursor?: string } | null>(null);
   const lastRequestNumber = useRef(0);
   const moves = useAppSelector(
     state => selectHistoryMoves(state, assetId, pages.moves),
@@ -49,7 +49,7 @@ export function useMoveHistory(assetId: string): MoveHistory {
       );
       if (requestNumber !== lastRequestNumber.current) return;
       setIsLoading(false);
-      setErrorMessage(typeof result === 'string' ? result : null);
+      setFailure(typeof result === 'string' ? { message: result, cursor } : null);
       if (typeof result === 'string') return;
       const rows = result.moves.map(move => [move.id, move] as const);
       setPages(previous => ({
@@ -77,7 +77,7 @@ export function useMoveHistory(assetId: string): MoveHistory {
     isOffline,
     isLoading,
     hasOlderMoves,
-    errorMessage,
-    loadMore: () => void loadPage(pages.cursor ?? undefined),
+    errorMessage: failure?.message ?? null,
+    loadMore: () => void loadPage((failure ?? pages).cursor ?? undefined),
   };
 }

@@ -32,6 +32,8 @@ export function HistoryScreen({ route }: ScreenProps<'History'>): ReactElement {
   const openGroup = groups
     .filter(isCorrectable)
     .find(group => group.some(move => move.id === openMoveId));
+  // A reload drops the older pages, and the sheet must not open again when they are loaded.
+  if (openMoveId !== null && !openGroup) setOpenMoveId(null);
 
   if (!asset) {
     return (
