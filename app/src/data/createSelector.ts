@@ -11,7 +11,7 @@ function hasSameItems(left: unknown[], right: unknown[]): boolean {
 
 export const createAppSelector = createSelectorCreator(LAST_RESULT_ONLY).withTypes<RootState>();
 
-/** For a selector that returns a list: it returns the previous list while the items are the same. */
+/** Creates a selector that returns its previous list while the items are identical. */
 export const createListSelector = createSelectorCreator({
   ...LAST_RESULT_ONLY,
   memoizeOptions: { resultEqualityCheck: hasSameItems },

@@ -25,7 +25,7 @@ import { type HttpRequest, sendWithTimeout } from './timeout';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 
-export interface ApiSession {
+interface ApiSession {
   token: string;
   workspaceId: string | undefined;
   /** Called on a 401, before the request rejects. */
@@ -39,7 +39,7 @@ export interface PageRequest {
   wait_seconds?: number;
 }
 
-/** Calls the API as one session, or with none for a sign-in. Methods reject with a `RequestError`. */
+/** Methods reject with a `RequestError`. `session` is null for the requests of a sign-in. */
 export class ApiClient {
   private readonly apiUrl: string;
   private readonly timeoutMs: number;

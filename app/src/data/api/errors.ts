@@ -3,7 +3,7 @@ import { isAxiosError, isCancel } from 'axios';
 import { ERROR_STATUSES, type ErrorCode, type ErrorReply } from '@towboard/domain';
 
 /** `unreachable` covers a network error and any reply that is not the API's. */
-export type RequestErrorKind = 'cancelled' | 'timeout' | 'unreachable' | 'api';
+type RequestErrorKind = 'cancelled' | 'timeout' | 'unreachable' | 'api';
 
 export class RequestError extends Error {
   readonly kind: RequestErrorKind;

@@ -13,7 +13,7 @@ import {
 import { INITIAL_REQUEST_SIZES, type RequestSizes } from '../sync/requestSizes';
 import { applyPageToTables, type CacheTables, EMPTY_TABLES } from './tables';
 
-export interface PartialPull {
+interface PartialPull {
   cursor: string;
   fetched: number;
   total: number;
@@ -33,7 +33,7 @@ export interface CacheState {
   workspace: Workspace | null;
   moduleInterests: ModuleInterest[];
   mileMarkersVersion: string | null;
-  /** Set on a cache migrated from format 1, which may have synced past facilities and dropped them. */
+  /** Set on a cache migrated from format 1, whose pulls advanced `since` but stored no facility. */
   lacksFacilities?: boolean;
   tables: CacheTables;
 }

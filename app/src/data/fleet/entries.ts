@@ -22,7 +22,7 @@ export interface LastKnown {
   groupKey: string;
 }
 
-/** An asset with its derived fields. None depends on a vessel's position, so a refresh reuses it. */
+/** An asset with derived fields. None depends on a vessel's position, so a refresh reuses it. */
 export interface FleetEntry {
   asset: Asset;
   searchKey: SearchKey;

@@ -25,7 +25,7 @@ export const selectFacilityFinder = createAppSelector([selectFacilities], facili
 
 interface FacilityOccupancy {
   bargesByFacility: Map<string, FleetEntry[]>;
-  /** The last known groups that are at no facility, or in the tow of a vessel without a position. */
+  /** The last known groups at no facility, or in the tow of a vessel without a position. */
   otherGroups: AssetGroup[];
 }
 

@@ -43,7 +43,7 @@ function addLastKnownEntry(
   groups.set(id, { id, position, reportedAtMs, isLastKnown: true, entries: [entry] });
 }
 
-/** Depends only on which vessels have a position, so a routine refresh does not repeat this work. */
+/** Depends only on which vessels have a position, so a routine refresh reuses the result. */
 export function partitionEntries(
   entries: readonly FleetEntry[],
   positionedVesselIds: readonly string[],

@@ -72,7 +72,7 @@ export function describeLocation(state: RootState, entry: FleetEntry): string | 
   ]);
 }
 
-/** Measures along the river when both coordinates are on one waterway, and otherwise in a straight line. */
+/** Measures along the waterway when `from` and `to` share one, and otherwise in a straight line. */
 export const selectDistanceMeasure = createAppSelector(
   [selectRiverMileFinder],
   findMile =>

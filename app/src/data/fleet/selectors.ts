@@ -29,7 +29,7 @@ import {
   type TowTables,
 } from './queuedMoves';
 
-/** Freshness applies to vessels and their tows. An old last known position is normal, and no alarm. */
+/** Freshness applies only to vessels and their tows, as an old last known position is normal. */
 export const POSITION_STATUSES = [...FRESHNESS_LEVELS, 'lastKnown', 'unknown'] as const;
 export type PositionStatus = (typeof POSITION_STATUSES)[number];
 

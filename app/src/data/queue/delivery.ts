@@ -10,7 +10,7 @@ export function isRefusal({ status }: ChangeResult): boolean {
   return status === 403 || status === 409;
 }
 
-/** The API refuses a change only in its result, so an error for a whole request discards nothing. */
+/** The API refuses a change only in its result, so a failed request discards nothing. */
 export function applyFailure(
   queue: Queue,
   batch: Batch,

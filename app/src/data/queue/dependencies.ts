@@ -9,9 +9,9 @@ import {
 
 import type { QueuedChange } from './types';
 
-// A change provides a key when it creates a record (the key is its id), frees a number, an MMSI or a
-// name, records or voids a move, or withdraws a module request. A later change that requires the key
-// must not be sent before it.
+// A change provides a key when it creates a record (the key is its id), frees a number, an MMSI or
+// a name, records or voids a move, or withdraws a module request. A later change that requires the
+// key must not be sent before it.
 
 export function getIdentifierKeys({
   number,

@@ -24,7 +24,7 @@ interface LocalFields {
   replacedMoveId?: string;
 }
 
-export type QueuedFleetChange = (Exclude<Change, VoidChange> | (VoidChange & { bargeId: string })) &
+type QueuedFleetChange = (Exclude<Change, VoidChange> | (VoidChange & { bargeId: string })) &
   LocalFields;
 export type QueuedChange = QueuedFleetChange | (VendorMessage & LocalFields);
 
@@ -56,7 +56,7 @@ export interface Notice {
   reason: string;
 }
 
-/** One owner's changes and notices. They are stored together, so a discard never loses its notice. */
+/** One owner's changes and notices, stored together so that a discard never loses its notice. */
 export type QueueState = {
   changes: Queue;
   notices: ReadonlyMap<string, Notice>;

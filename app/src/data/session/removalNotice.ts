@@ -16,7 +16,7 @@ function getNoticeKey({ user }: Account): string {
   return `sign-in-notice/${user.id}`;
 }
 
-/** Stores `notice` for the user of `account`, who may be signed out or not looking at the app. */
+/** Stores `notice` for the user of `account`, to show at a later sign-in or app start. */
 export function saveSignInNotice(
   { storage }: Services,
   account: Account,

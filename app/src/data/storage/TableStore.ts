@@ -13,7 +13,7 @@ interface Manifest {
   chunkCounts: Record<string, number>;
 }
 
-export interface StoredState {
+interface StoredState {
   tables: Record<string, Table>;
 }
 

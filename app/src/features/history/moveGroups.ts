@@ -17,7 +17,7 @@ import type { RootState } from '../../data/types';
 /** `createTimeAllocator` can delay some moves of one action by a few milliseconds. */
 const MAX_ACTION_SPAN_MS = SECOND_MS;
 
-export interface HistoryMove extends ListedMove {
+interface HistoryMove extends ListedMove {
   isUnsent: boolean;
   isVoidQueued: boolean;
 }

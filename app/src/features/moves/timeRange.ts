@@ -4,7 +4,10 @@ import type { TimeRange } from './types';
 
 const MAX_BACKDATING_DAYS = 7;
 
-/** A time from `MAX_BACKDATING_DAYS` before `referenceMs`, and strictly between the neighbouring moves. */
+/**
+ * The range strictly after `earlierTimes` and before `laterTimes`. It starts at most
+ * `MAX_BACKDATING_DAYS` before `referenceMs`.
+ */
 export function getTimeRange(
   referenceMs: number,
   earlierTimes: readonly Timestamp[],
@@ -21,7 +24,7 @@ export function getTimeRange(
   };
 }
 
-/** Adds `stepMs` within `range`. Returns undefined, meaning now, when the result is not in the past. */
+/** Adds `stepMs` within `range`. Returns undefined, meaning now, for a result from `nowMs` on. */
 export function stepTime(
   time: Timestamp | undefined,
   stepMs: number,

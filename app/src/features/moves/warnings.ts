@@ -17,7 +17,7 @@ import type { MoveAction } from './types';
 
 const MAX_PICK_UP_MILES = 5;
 
-export interface MoveWarning {
+interface MoveWarning {
   title: string;
   message: string;
 }

@@ -25,10 +25,10 @@ function joinLines(lines: (string | false | null)[]): string {
 /** The one thing that the user should know about sync, or null when all is well. */
 export function selectBannerContent(state: RootState): BannerContent | null {
   const { partialPull, lastSyncedAt } = state.cache;
-  const waitingCount = selectUnsentChanges(state).length;
+  const unsentCount = selectUnsentChanges(state).length;
   const attentionCount = selectChangesNeedingAttention(state).length;
   const noticeCount = state.queue.notices.size;
-  const waiting = waitingCount > 0 && `${formatQuantity(waitingCount, 'change')} waiting`;
+  const unsentLine = unsentCount > 0 && `${formatQuantity(unsentCount, 'change')} waiting`;
   const fraction = partialPull && formatFraction(partialPull);
   const problem = selectSyncProblem(state);
 
@@ -36,7 +36,11 @@ export function selectBannerContent(state: RootState): BannerContent | null {
     return {
       kind: 'paused',
       title: fraction ? `Paused at ${fraction}` : 'Download paused',
-      detail: joinLines(['The fleet isn’t complete', selectIsOffline(state) && 'Offline', waiting]),
+      detail: joinLines([
+        'The fleet isn’t complete',
+        selectIsOffline(state) && 'Offline',
+        unsentLine,
+      ]),
       actionLabel: 'Resume',
     };
   }
@@ -44,12 +48,17 @@ export function selectBannerContent(state: RootState): BannerContent | null {
     const lastSync = lastSyncedAt
       ? `Last sync ${formatTime(lastSyncedAt, selectNow(state))}`
       : 'Not synced yet';
-    const detail = joinLines([lastSync, fraction && `${fraction} downloaded`, waiting]);
+    const detail = joinLines([lastSync, fraction && `${fraction} downloaded`, unsentLine]);
     return { kind: 'offline', title: 'Offline', detail, actionLabel: 'Retry' };
   }
   if (problem) {
     const title = fraction ? `Stopped at ${fraction}` : 'Sync failed';
-    return { kind: 'failed', title, detail: joinLines([problem, waiting]), actionLabel: 'Retry' };
+    return {
+      kind: 'failed',
+      title,
+      detail: joinLines([problem, unsentLine]),
+      actionLabel: 'Retry',
+    };
   }
   if (state.sync.hasCacheSaveFailed) {
     const detail = 'Free up some storage, or the fleet won’t be here offline.';
@@ -59,7 +68,7 @@ export function selectBannerContent(state: RootState): BannerContent | null {
     return {
       kind: 'failed',
       title: 'Needs attention',
-      detail: joinLines([waiting]),
+      detail: joinLines([unsentLine]),
       actionLabel: 'Review',
     };
   }
@@ -75,10 +84,10 @@ export function selectBannerContent(state: RootState): BannerContent | null {
     return { kind: 'failed', title: 'Not as you recorded', detail, actionLabel: 'Review' };
   }
   const hasFailedAttempt = selectUnsentChanges(state).some(item => item.last_error);
-  if (waitingCount >= MIN_ANNOUNCED_PUSH_COUNT || hasFailedAttempt) {
+  if (unsentCount >= MIN_ANNOUNCED_PUSH_COUNT || hasFailedAttempt) {
     return {
       kind: 'working',
-      title: `Sending ${formatQuantity(waitingCount, 'change')}`,
+      title: `Sending ${formatQuantity(unsentCount, 'change')}`,
       detail: 'You can keep working',
     };
   }

@@ -39,7 +39,7 @@ export function CorrectionStep({ moves, onBack, onSaved }: Props): ReactElement 
   );
 
   if (editedField) {
-    const neighbours = moves.map(each => listNeighbourTimes(each, queuedMoves));
+    const neighbours = moves.map(groupMove => listNeighbourTimes(groupMove, queuedMoves));
     const timeRange = getTimeRange(
       Date.parse(move.occurred_at),
       neighbours.flatMap(times => times.earlier),

@@ -64,7 +64,7 @@ function buildSaveThunk(
   }
 }
 
-/** Keeps only ids and the user's choices. Everything else follows the store, so it is never outdated. */
+/** Keeps only ids and the user's choices, and derives the rest from the store's current state. */
 export function useMoveForm(action: MoveAction): MoveForm {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
     new Set(action.barge ? [action.barge.id] : []),

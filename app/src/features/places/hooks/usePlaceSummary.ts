@@ -4,7 +4,7 @@ import { describePlace, measureMiles } from '../../../data/fleet/places';
 import { formatMiles, joinDetails } from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
 
-/** Names `place` with its distance from `origin`, so that a typing error shows before it is saved. */
+/** Names `place` with its distance from `origin`, so that a typing error shows before a save. */
 export function usePlaceSummary(
   place: Coordinate | undefined,
   origin: Coordinate | undefined,
