@@ -52,6 +52,24 @@ it('orders simultaneous assignments by id', () => {
   expect(assignments.at(-1)).toMatchObject({ id: 'b', released_at: null });
 });
 
+it('orders simultaneous moves by type before id', () => {
+  const [assignment] = resolveHistory(
+    [buildAssignment('V1', 1, 'b')],
+    [{ ...buildRelease('V1', 1), id: 'a' }],
+  );
+
+  expect(assignment.released_at).toBe(getTime(1));
+});
+
+it('orders moves with equal occurred_at by recorded_at before type', () => {
+  const [assignment] = resolveHistory(
+    [{ ...buildAssignment('V1', 1), recorded_at: getTime(2) }],
+    [buildRelease('V1', 1)],
+  );
+
+  expect(assignment.released_at).toBeNull();
+});
+
 it('ends an assignment at its first release', () => {
   const [assignment] = resolveHistory(
     [buildAssignment('V1', 1)],
@@ -85,8 +103,8 @@ it('ends an assignment when its vessel is deleted', () => {
   );
 });
 
-it('skips an assignment that is dated after the deletion of its vessel', () => {
-  expect(resolveHistory([buildAssignment('V1', 3)], [], { V1: getTime(2) })).toEqual([]);
+it.each([2, 3])('skips an assignment at hour %d to a vessel deleted at hour 2', hour => {
+  expect(resolveHistory([buildAssignment('V1', hour)], [], { V1: getTime(2) })).toEqual([]);
 });
 
 it('builds a barge track from each vessel while it towed the barge', () => {

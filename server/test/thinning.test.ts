@@ -72,6 +72,24 @@ it('uses the nearest track point for a release that arrives after thinning', asy
   expect(await admin.findPosition(barge)).toMatchObject({ reported_at: getTime(45) });
 });
 
+it('keeps the report that locates an assignment', async () => {
+  const [otherBarge] = await admin.createAssets([buildBarge()]);
+  await admin.applyChanges([buildAssignment(otherBarge, vessel, getTime(22))]);
+
+  await thinPositions(server.pool, Date.now());
+
+  expect(await listStoredMinutes()).toContain(22);
+});
+
+it('keeps the report that locates a transfer to another vessel', async () => {
+  const [otherVessel] = await admin.createAssets([buildVessel()]);
+  await admin.applyChanges([buildAssignment(barge, otherVessel, getTime(22))]);
+
+  await thinPositions(server.pool, Date.now());
+
+  expect(await listStoredMinutes()).toContain(22);
+});
+
 describe('with more reports than one chunk of 2,000', () => {
   const MINUTES = Array.from({ length: 2200 }, (_, minute) => minute);
 

@@ -2,7 +2,9 @@ import {
   buildAssetCreate,
   buildAssignment,
   buildBarge,
+  buildPlacement,
   buildVessel,
+  getTimeAgo,
 } from '@towboard/dev/testing/builders';
 
 import { applyQueueToAssets } from '../../src/data/fleet/applyQueue';
@@ -30,4 +32,24 @@ it('does not duplicate a queued assignment that a pull has delivered', () => {
   const { assignments } = applyQueuedMoves(cached, moves, new Map(), () => []);
 
   expect(assignments.get(barge.id)).toMatchObject([assignment]);
+});
+
+describe('a queued move', () => {
+  const barge = buildBarge();
+  const EMPTY_TABLES = { assignments: new Map(), lastKnownPositions: new Map() };
+
+  function applyMove(tables, change) {
+    return applyQueuedMoves(tables, listQueuedMoves([change], 'user'), new Map(), () => []);
+  }
+
+  it.each([
+    ['assignment', buildAssignment(barge, buildVessel(), getTimeAgo(10))],
+    ['placement', buildPlacement(barge, { lat: 30, lon: -91 }, getTimeAgo(10))],
+  ])('is skipped when it is older than the cached %s', (_type, cachedChange) => {
+    const cached = applyMove(EMPTY_TABLES, cachedChange);
+
+    const tables = applyMove(cached, buildAssignment(barge, buildVessel(), getTimeAgo(20)));
+
+    expect(tables).toEqual(cached);
+  });
 });

@@ -118,3 +118,24 @@ it('gives different stated coordinates different times', async () => {
 
   expect(getLastKnown(towedBarge).reported_at).not.toBe(getLastKnown(placedBarge).reported_at);
 });
+
+it('dates a stated drop 1 ms after another coordinate that has its time', async () => {
+  const occurredAt = getTimeAgo(50);
+  await phone.dispatch(placeBarges([phone.getEntry(placedBarge)], COORDINATE, occurredAt));
+
+  await phone.dispatch(
+    dropBarges([phone.getEntry(towedBarge)], vessel, { occurredAt, place: OTHER_COORDINATE }),
+  );
+
+  expect(Date.parse(getLastKnown(towedBarge).reported_at)).toBe(Date.parse(occurredAt) + 1);
+});
+
+it('dates a correction 1 ms after another coordinate that has its time', async () => {
+  const { moves } = await api.admin.getMovePage(placedBarge);
+  const occurredAt = getTimeAgo(50);
+  await phone.dispatch(placeBarges([phone.getEntry(towedBarge)], COORDINATE, occurredAt));
+
+  await phone.dispatch(correctMoves(moves, { occurredAt, place: OTHER_COORDINATE }));
+
+  expect(Date.parse(getLastKnown(placedBarge).reported_at)).toBe(Date.parse(occurredAt) + 1);
+});

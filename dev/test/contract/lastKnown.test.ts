@@ -1,4 +1,5 @@
 import { DAY_MS, toTimestamp } from '@towboard/domain';
+import { NEARBY_REPORT_COUNT } from '@towboard/server/positions/queries';
 
 import {
   buildAssignment,
@@ -90,5 +91,32 @@ describeContract(backend => {
     await towBarge('08:00', '12:00');
 
     expect(await getLastKnown()).toEqual({ lat: 31, isApproximate: false });
+  });
+
+  describe('a late report', () => {
+    it.each([
+      ['14:59', '09:00'],
+      ['10:00', '14:00'],
+    ])('at %s replaces the one at %s for a release at 12:00', async (lateTime, storedTime) => {
+      await reportLatitudes(vessel, { [storedTime]: 31 });
+      await towBarge('08:00', '12:00');
+
+      await reportLatitudes(vessel, { [lateTime]: 32 });
+
+      expect(await getLastKnown()).toEqual({ lat: 32, isApproximate: true });
+    });
+
+    it('is used when NEARBY_REPORT_COUNT - 1 outliers separate it from the release', async () => {
+      const outliers = Array.from({ length: NEARBY_REPORT_COUNT - 1 }, (_, index) => [
+        `12:${10 + index}`,
+        40 + index,
+      ]);
+      await reportLatitudes(vessel, { '11:55': 31, ...Object.fromEntries(outliers) });
+      await towBarge('08:00', '12:09');
+
+      await reportLatitudes(vessel, { '12:22': 31.001 });
+
+      expect(await getLastKnown()).toEqual({ lat: 31.001, isApproximate: false });
+    });
   });
 });

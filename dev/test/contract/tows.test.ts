@@ -108,6 +108,14 @@ describeContract(backend => {
     ).toMatchObject({ status: 200 });
   });
 
+  it('accepts an assignment that is back-dated to before the deletion of its vessel', async () => {
+    await admin.applyChanges([buildAssetDelete(otherVessel, getTimeAgo(60))]);
+    const assignment = buildAssignment(barge, otherVessel);
+    assignment.payload.occurred_at = getTimeAgo(61);
+
+    expect(await admin.postChange(assignment)).toMatchObject({ status: 200 });
+  });
+
   describe('a vessel deletion dated between an assignment and its release', () => {
     let towChanges, deletion;
 
@@ -160,6 +168,15 @@ describeContract(backend => {
     expect(
       await admin.postChange(buildAssignment(barge, otherVessel, getTimeAgo(59))),
     ).toMatchObject({ code: 'asset_deleted' });
+  });
+
+  it("refuses an assignment whose occurred_at equals its vessel's deleted_at", async () => {
+    const deletedAt = getTimeAgo(60);
+    await admin.applyChanges([buildAssetDelete(otherVessel, deletedAt)]);
+
+    const result = await admin.postChange(buildAssignment(barge, otherVessel, deletedAt));
+
+    expect(result).toMatchObject({ code: 'asset_deleted' });
   });
 
   it('refuses to assign a vessel to a barge', async () => {
