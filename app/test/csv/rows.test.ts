@@ -1,6 +1,7 @@
+import { startPhone } from '@towboard/dev/testing/HeadlessPhone';
 import { MAX_ASSET_COUNT, MAX_FACILITY_COUNT } from '@towboard/domain';
 
-import { selectLimitError } from '../../src/features/csv/plan/importActions';
+import { selectImportError } from '../../src/features/csv/plan/importActions';
 import { setUpImporter } from './importer';
 
 const importer = setUpImporter();
@@ -75,7 +76,7 @@ it.each([
   await importFile('number,location,lat,lon\nB-1,Dock,35,-90');
 
   const errors = [maxCount - 1, maxCount].map(length =>
-    selectLimitError(importer.phone.state, {
+    selectImportError(importer.phone.state, {
       newAssets: [],
       newFacilities: [],
       [field]: Array.from({ length }),
@@ -83,4 +84,12 @@ it.each([
   );
 
   expect(errors).toEqual([null, expect.stringContaining('go over by 1')]);
+});
+
+it('refuses an import before the first sync has ended', async () => {
+  const phone = await startPhone(importer.api.admin);
+
+  const error = selectImportError(phone.state, await previewFile('number\nB-1'));
+
+  expect(error).toContain('hasn’t finished downloading');
 });

@@ -10,7 +10,7 @@ import {
   DEFAULT_CHOICES,
   type ImportActions,
   listImportActions,
-  selectLimitError,
+  selectImportError,
 } from '../plan/importActions';
 import { getDefaultOptions, planImport } from '../plan/importPlan';
 import type { ImportChoices, ImportOptions, ImportPlan } from '../plan/types';
@@ -53,9 +53,9 @@ export function useImport(): FleetImport {
     () => preview && listImportActions(preview.plan, choices),
     [preview, choices],
   );
-  const limitError = useAppSelector(state => actions && selectLimitError(state, actions));
+  const importError = useAppSelector(state => actions && selectImportError(state, actions));
   const canImport =
-    actions !== null && countImportActions(actions) > 0 && !limitError && !isRunning;
+    actions !== null && countImportActions(actions) > 0 && !importError && !isRunning;
   const submission = useFormSubmission(canImport ? actions : null, validActions => {
     setPercent(0);
     return dispatch(applyImport(validActions, reportProgress));
@@ -88,7 +88,7 @@ export function useImport(): FleetImport {
     actions,
     canImport,
     progress: isRunning || submission.isSaving ? { label, percent } : null,
-    errorMessage: errorMessage ?? limitError,
+    errorMessage: errorMessage ?? importError,
     submission,
     chooseFile: () => runTask(loadFile),
     setOptions: options =>

@@ -50,7 +50,11 @@ export function countImportActions({
   return newAssets.length + edits.length + newFacilities.length + moves.length;
 }
 
-export function selectLimitError(state: RootState, actions: ImportActions): string | null {
+/** Returns why none of `actions` can be applied. */
+export function selectImportError(state: RootState, actions: ImportActions): string | null {
+  if (state.cache.since === 0) {
+    return 'The fleet hasn’t finished downloading, so Towboard can’t tell what is new. Choose the file again when it has.';
+  }
   const limits = [
     {
       noun: 'asset',
