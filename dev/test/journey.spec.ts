@@ -1,7 +1,11 @@
+import path from 'node:path';
+
 import { expect, test } from '@playwright/test';
 
 import { createTemporaryDatabase } from '../src/databases';
 import { startEnvironment } from '../src/environment';
+
+const SAMPLE_FLEET_PATH = path.join(import.meta.dirname, '../sample-fleet.csv');
 
 let database, environment;
 
@@ -19,24 +23,35 @@ test.afterAll(async () => {
   await database?.drop();
 });
 
-test('in a new workspace, a towed barge inherits the vessel position and stays visible offline', async ({
+test('a new workspace imports a fleet, records and corrects moves, and opens offline', async ({
   page,
 }) => {
   const phone = page.frameLocator('iframe');
   const marker = phone.getByRole('button', { name: 'MV-ALTON, 1 barge, fresh' });
   const coordinates = phone.getByText(/^\d+\.\d{5}, -\d+\.\d{5}$/);
 
-  function pressControl(name, role = 'button') {
-    return phone.getByRole(role, { name, exact: true }).click();
+  function getControl(name, role = 'button') {
+    return phone.getByRole(role, { name, exact: true });
+  }
+
+  function pressControl(name, role) {
+    return getControl(name, role).click();
   }
 
   function getField(name) {
-    return phone.getByRole('textbox', { name, exact: true });
+    return getControl(name, 'textbox');
   }
 
   async function submitField(name, text) {
     await getField(name).fill(text);
     await getField(name).press('Enter');
+  }
+
+  /** A position report does not end a waiting refresh, but a return to the foreground does. */
+  function startFrequentSyncs() {
+    return phone.locator('html').evaluate(() => {
+      setInterval(() => document.dispatchEvent(new Event('visibilitychange')), 1000);
+    });
   }
 
   await test.step('sign in and create a workspace', async () => {
@@ -63,14 +78,34 @@ test('in a new workspace, a towed barge inherits the vessel position and stays v
     await pressControl('Assign to a vessel');
     await pressControl(/^MV-ALTON/, 'radio');
     await pressControl('Assign to MV-ALTON');
-    await expect(phone.getByRole('button', { name: /^With MV-ALTON/ })).toBeVisible();
+    await expect(getControl(/^With MV-ALTON/)).toBeVisible();
+  });
+
+  await test.step('undo a drop', async () => {
+    await pressControl('Drop from tow');
+    await pressControl('Drop 1 barge');
+    await expect(getControl('Drop from tow')).toBeHidden();
+    await pressControl('Undo');
+    await expect(phone.getByText('Undone', { exact: true })).toBeVisible();
+    await expect(getControl(/^With MV-ALTON/)).toBeVisible();
+  });
+
+  await test.step('correct the time of the pick-up', async () => {
+    await pressControl('Dismiss');
+    await pressControl('History');
+    await pressControl(/^Picked up by MV-ALTON/);
+    await pressControl('Change time or place');
+    await pressControl(/^When:/);
+    await pressControl('1 hour earlier');
+    await pressControl('Done');
+    await pressControl('Save correction');
+    await expect(phone.getByText(/^Undone by /)).toHaveCount(2);
+    await expect(phone.getByText('Picked up by MV-ALTON')).toHaveCount(2);
+    await pressControl('Back');
   });
 
   await test.step('watch the barge move with its vessel', async () => {
-    // A return to the foreground syncs at once, which saves waiting for two 30-second refreshes.
-    await phone.locator('html').evaluate(() => {
-      setInterval(() => document.dispatchEvent(new Event('visibilitychange')), 1000);
-    });
+    await startFrequentSyncs();
     const firstCoordinates = await coordinates.textContent();
     await expect(coordinates).not.toHaveText(firstCoordinates);
     await pressControl('Map', 'tab');
@@ -82,5 +117,22 @@ test('in a new workspace, a towed barge inherits the vessel position and stays v
     await page.reload();
     await expect(phone.getByText(/^Last sync .* at/)).toBeVisible();
     await expect(marker).toBeInViewport();
+  });
+
+  await test.step('restart the server and import the sample fleet', async () => {
+    await environment.restartServer();
+    await pressControl('Fleet', 'tab');
+    await pressControl('Import a spreadsheet');
+    const fileChooser = page.waitForEvent('filechooser');
+    await pressControl('Choose a file');
+    await (await fileChooser).setFiles(SAMPLE_FLEET_PATH);
+    await pressControl('Import');
+  });
+
+  await test.step('read locations and river miles on the Board', async () => {
+    await startFrequentSyncs();
+    await pressControl('Board', 'tab');
+    await expect(getControl(/^Port Allen Fleet/)).toContainText('34 barges');
+    await expect(getControl(/^Memphis Spirit [LU]MR \d+\.\d.* · \d+ barges/)).toBeVisible();
   });
 });
