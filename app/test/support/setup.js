@@ -2,6 +2,9 @@ const { configure } = require('@testing-library/react-native');
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// React's development build captures a stack trace for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 // The test renderer has no native views, and the bottom sheet warns about a list without a handle.
 jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
 
