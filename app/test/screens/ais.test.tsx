@@ -31,7 +31,7 @@ it('shows how many vessels are reporting, and the age of the last report', async
   expect(screen.getByText(/^3 min/)).toBeOnTheScreen();
 });
 
-it('lets an admin create a token and copy the command that contains it', async () => {
+it('copies a receiver command that contains the new token', async () => {
   const device = await openAisScreen(api.admin);
   await pressControl('Make a receiver token');
   await pressControl('Make token');

@@ -76,7 +76,7 @@ it('copies the number', async () => {
   expect(device.clipboardText).toBe('B-TOWED');
 });
 
-it('links a barge and its vessel both ways', async () => {
+it('navigates from a barge to its vessel, and from the vessel to the barge', async () => {
   await openAsset('B-TOWED');
 
   await pressControl('With MV-ALTON');
@@ -110,6 +110,14 @@ it('uses the name of a vessel as the title, and omits a number that repeats it',
 
   expect(await screen.findByRole('heading', { name: 'MV Alton' })).toBeOnTheScreen();
   expect(screen.queryByText(/MV-ALTON/)).toBeNull();
+});
+
+it('shows the edit of another user through the waiting refresh', async () => {
+  await openAsset('MV-ALTON');
+
+  await api.admin.applyChanges([buildAssetUpdate(vessel, { notes: 'New radar' })]);
+
+  expect(await screen.findByText('New radar')).toBeOnTheScreen();
 });
 
 it('shows the user and the time of a release', async () => {

@@ -60,11 +60,14 @@ describe('adding an asset', () => {
     await waitFor(() => expect(api.workspace.fleet.assetsByNumber.has('CBC-1')).toBe(true));
   });
 
-  it('gives the reason when the server refuses the open asset', async () => {
-    await api.admin.createAssets([buildBarge({ number: 'CBC-1', name: 'Wheat Queen' })]);
+  it('shows the reason when the server refuses the open asset', async () => {
+    device.setOnline(false);
     await typeText('Number', 'CBC-1');
-
     await pressControl('Save');
+    await screen.findByRole('heading', { name: 'CBC-1' });
+    await api.admin.createAssets([buildBarge({ number: 'CBC-1', name: 'Wheat Queen' })]);
+
+    device.setOnline(true);
     await pressControl('Dismiss');
 
     expect(await screen.findByText('This asset isn’t in the fleet')).toBeOnTheScreen();
@@ -84,7 +87,7 @@ describe('adding an asset', () => {
     expect(api.listRequests('POST /changes').flatMap(({ body }) => body.changes)).toHaveLength(1);
   });
 
-  it('lets Enter add a line in the notes', () => {
+  it('treats Enter in the notes as a line break', () => {
     expect(screen.getByLabelText('Notes')).toHaveProp('submitBehavior', 'newline');
   });
 
@@ -96,7 +99,7 @@ describe('adding an asset', () => {
     expect(screen.getByLabelText('Number')).toHaveDisplayValue('CBC-212');
   });
 
-  it('keeps unsaved text when the user decides not to leave', async () => {
+  it('keeps unsaved text when the discard confirmation is cancelled', async () => {
     await typeText('Number', 'CBC-1');
 
     await pressControl('Close');
@@ -105,7 +108,7 @@ describe('adding an asset', () => {
     expect(await screen.findByLabelText('Number')).toHaveDisplayValue('CBC-1');
   });
 
-  it('leaves after the user agrees to discard', async () => {
+  it('closes the form when the discard is confirmed', async () => {
     await typeText('Number', 'CBC-1');
 
     await pressControl('Close');
@@ -131,18 +134,27 @@ describe('editing an asset', () => {
     await pressControl('Edit');
   });
 
-  it('shows an offline rename at once, and delivers it in one sync after reconnecting', async () => {
-    device.setOnline(false);
-    await typeText('Name', 'Soy King');
-    await pressControl('Save');
-    expect(await screen.findByText('Barge · Soy King')).toBeOnTheScreen();
-    expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
+  describe('offline', () => {
+    beforeEach(async () => {
+      device.setOnline(false);
+      await typeText('Name', 'Soy King');
+      await pressControl('Save');
+    });
 
-    device.setOnline(true);
-    await openTab('Settings');
+    it('shows the new name as unsent', async () => {
+      expect(await screen.findByText('Barge · Soy King')).toBeOnTheScreen();
+      expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText('Up to date')).toBeOnTheScreen();
-    expect(api.workspace.fleet.assets.get(barge.id).name).toBe('Soy King');
+    it('sends the new name in one sync after reconnecting', async () => {
+      await screen.findByText('Not sent yet');
+
+      device.setOnline(true);
+      await openTab('Settings');
+
+      expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+      expect(api.workspace.fleet.assets.get(barge.id).name).toBe('Soy King');
+    });
   });
 
   it('shows "BX-1234 is no longer in the fleet" when a sync deletes the asset', async () => {

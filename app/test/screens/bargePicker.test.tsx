@@ -57,7 +57,7 @@ function waitForRows(expectedNumbers, filter) {
   });
 }
 
-it('ranks a whole run of digits above a part of one', async () => {
+it('ranks a match of a whole digit sequence above a substring match', async () => {
   await createBarges('CBC-1400', 'CBY-0000400', 'CBC-7');
   await openPicker();
 
@@ -98,7 +98,7 @@ describe('Enter', () => {
     ['CBC-20', 'Already in this tow'],
     ['CBX', 'More than one match'],
     ['X-999', 'No match'],
-  ])('selects nothing for %s, and says "%s"', async (text, expectedReason) => {
+  ])('selects nothing for %s, and shows "%s"', async (text, expectedReason) => {
     await submitNumber(text);
 
     expect(await screen.findByText(`${expectedReason}: ${text}`)).toBeOnTheScreen();
@@ -131,7 +131,7 @@ describe('with B-1 in a passing tow and B-2 left 109 miles away', () => {
     );
   });
 
-  it('asks about the other tow and the distance in one dialog', async () => {
+  it('shows the other tow and the distance in one confirmation dialog', async () => {
     await pressControl('B-2', 'checkbox');
 
     await pressControl('Add 2 barges');
@@ -157,7 +157,7 @@ describe('with B-1 in a passing tow and B-2 left 109 miles away', () => {
   });
 });
 
-it('selects the exact matches of a list, and names the rest', async () => {
+it('selects the exact matches of a list, and shows the unmatched entries', async () => {
   await createBarges('CBC-46', 'CBC-460', 'CBX-2019', 'CBY-0000285');
   await openPicker();
 

@@ -79,26 +79,35 @@ it('lets a dispatcher add a location by mile', async () => {
   );
 });
 
-it('names the location of a barge offline, keeps it across a restart and then syncs it', async () => {
-  const device = await signInWithRole('dispatcher');
-  device.setOnline(false);
-  await openAsset('B-2');
+describe('a location that is named offline', () => {
+  let device;
 
-  await pressControl('Name this location');
-  await typeText('Name', 'Port Allen Fleet');
-  await pressControl('Save');
-  await screen.findByText('All barges at this location');
-  await restartApp(device, api.url);
-  await openTab('Fleet');
+  beforeEach(async () => {
+    device = await signInWithRole('dispatcher');
+    device.setOnline(false);
+    await openAsset('B-2');
+    await pressControl('Name this location');
+    await typeText('Name', 'Port Allen Fleet');
+    await pressControl('Save');
+    await screen.findByText('All barges at this location');
+    await restartApp(device, api.url);
+  });
 
-  expect(await screen.findByText('Port Allen Fleet · last known · 11 days')).toBeOnTheScreen();
-  expect(findServerFacility('Port Allen Fleet')).toBeUndefined();
+  it('is shown in the row of its barge after a restart', async () => {
+    await openTab('Fleet');
 
-  device.setOnline(true);
+    expect(await screen.findByText('Port Allen Fleet · last known · 11 days')).toBeOnTheScreen();
+  });
 
-  await waitFor(() =>
-    expect(findServerFacility('Port Allen Fleet')).toMatchObject({ lat: 34.9, lon: -90 }),
-  );
+  it('is sent on reconnect', async () => {
+    expect(findServerFacility('Port Allen Fleet')).toBeUndefined();
+
+    device.setOnline(true);
+
+    await waitFor(() =>
+      expect(findServerFacility('Port Allen Fleet')).toMatchObject({ lat: 34.9, lon: -90 }),
+    );
+  });
 });
 
 it('rejects a duplicate name that differs only in case and spacing', async () => {
@@ -113,7 +122,7 @@ it('rejects a duplicate name that differs only in case and spacing', async () =>
   expect(screen.getByLabelText('Name')).toHaveDisplayValue(/convent\s+FLEET/);
 });
 
-describe('the place editor', () => {
+describe('the position editor', () => {
   it('offers the locations nearest to the vessel first in Where', async () => {
     await signInWithRole('crew');
     await openAsset('B-1');
@@ -158,18 +167,27 @@ describe('roles', () => {
     expect(screen.queryByText('Name this location')).toBeNull();
   });
 
-  it('lets a dispatcher rename a location, but not delete it', async () => {
-    await signInWithRole('dispatcher');
-    await openTab('Board');
-    await pressControl('Arlington Fleet');
+  describe('a dispatcher in the form of a location', () => {
+    beforeEach(async () => {
+      await signInWithRole('dispatcher');
+      await openTab('Board');
+      await pressControl('Arlington Fleet');
+      await pressControl('Edit');
+      await screen.findByLabelText('Name');
+    });
 
-    await pressControl('Edit');
-    await typeText('Name', 'Arlington Dock');
-    const deleteControl = screen.queryByText('Delete location');
-    await pressControl('Save');
+    it('renames it', async () => {
+      await typeText('Name', 'Arlington Dock');
+      await pressControl('Save');
 
-    expect(deleteControl).toBeNull();
-    await waitFor(() => expect(findServerFacility('Arlington Dock')).toMatchObject({ lat: 34.85 }));
+      await waitFor(() =>
+        expect(findServerFacility('Arlington Dock')).toMatchObject({ lat: 34.85 }),
+      );
+    });
+
+    it('has no control that deletes it', () => {
+      expect(screen.queryByText('Delete location')).toBeNull();
+    });
   });
 
   it('lets an admin delete a location, whose barges are then at no location', async () => {

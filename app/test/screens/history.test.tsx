@@ -63,7 +63,7 @@ it('groups the moves of one action on a vessel', async () => {
   expect(screen.getByText('Dropped 1 barge')).toBeOnTheScreen();
 });
 
-it('shows only the unsent moves offline, and says so', async () => {
+it('lists only the unsent moves under a notice while offline', async () => {
   const device = await signInAndSync(api.admin);
   device.setOnline(false);
 
@@ -97,7 +97,7 @@ it('voids only the selected moves of a group', async () => {
   expect(barges.map(barge => api.getFold(barge).assignments.length)).toEqual([1, 1, 0]);
 });
 
-it('asks before it voids a move that has a later one', async () => {
+it('requires a confirmation to void a move that has a later one', async () => {
   await openHistory('B-1');
 
   await pressControl('Picked up by MV-ALTON');
@@ -109,7 +109,7 @@ it('asks before it voids a move that has a later one', async () => {
 });
 
 describe('a correction', () => {
-  it('replaces the time and the place of a drop, and keeps the original visible', async () => {
+  it('replaces the time and the position of a drop, and keeps the original visible', async () => {
     await openHistory('B-1');
     await screen.findByText('Picked up by MV-ALTON');
 
@@ -131,7 +131,7 @@ describe('a correction', () => {
     expect(screen.getAllByText('Dropped from MV-ALTON')).toHaveLength(2);
   });
 
-  it('keeps a pick-up before the drop that follows it', async () => {
+  it('clamps the time of a pick-up to before the drop that follows it', async () => {
     await openHistory('B-1');
 
     await pressControl('Picked up by MV-ALTON');

@@ -77,7 +77,7 @@ it('advances freshness offline when the app returns to the foreground', async ()
   await waitForMarkers([{ label: 'MV-ALTON, 1 barge, lost' }]);
 });
 
-it('shows the fleet under the offline banner after a restart without signal', async () => {
+it('shows the fleet under the offline banner after an offline restart', async () => {
   const device = await signInAndSync(api.admin);
   device.setOnline(false);
 
@@ -102,7 +102,7 @@ it('opens fitted to the whole fleet after a first sync of several pages', async 
   );
 });
 
-describe('after a sync brings a distant vessel', () => {
+describe('after a sync adds a distant vessel', () => {
   let initialBounds;
 
   beforeEach(async () => {
@@ -123,7 +123,7 @@ describe('after a sync brings a distant vessel', () => {
     await waitFor(() => expect(listMarkers()).toHaveLength(2));
   });
 
-  it('brings the markers of a filter into the viewport', async () => {
+  it('fits the viewport to the markers of a filter', async () => {
     await pressControl('Fresh: 1');
 
     await waitForMarkers([{ label: 'MV-CAIRO, fresh' }]);

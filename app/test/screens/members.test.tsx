@@ -36,7 +36,7 @@ describe('an admin with a crew member', () => {
     expect(await screen.findByText('1 member')).toBeOnTheScreen();
   });
 
-  it('is told why the last admin cannot leave', () => {
+  it('sees the reason that the last admin cannot leave', () => {
     expect(screen.getByText(/make another member an admin first/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Leave workspace' })).toBeNull();
   });
@@ -80,7 +80,7 @@ describe('invites', () => {
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
-  it('says that the list needs a connection', async () => {
+  it('shows a notice that the list needs a connection', async () => {
     const device = await openMembers(api.admin);
 
     device.setOnline(false);

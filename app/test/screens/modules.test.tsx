@@ -41,13 +41,13 @@ it('lists every module of the catalog', () => {
   }
 });
 
-it('describes the work on the page of a module', async () => {
+it('shows the description of a module on its screen', async () => {
   await pressControl('Stevedoring');
 
   expect(screen.getByText(getModule('stevedoring').description)).toBeOnTheScreen();
 });
 
-it('states no threshold after an offline cache clear', async () => {
+it('shows no threshold after an offline cache clear', async () => {
   device.setOnline(false);
   await pressControl('Back');
   await pressControl('Clear and download again');

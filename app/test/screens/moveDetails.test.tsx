@@ -66,7 +66,7 @@ describe('When', () => {
     await waitForDropAge(barges[0], 25 * 60 - 10);
   });
 
-  it('stops at 7 days', async () => {
+  it('clamps the time to 7 days ago', async () => {
     await openDrop('B-1');
 
     await pressControl('When: Now');
@@ -77,7 +77,7 @@ describe('When', () => {
     await waitForDropAge(barges[0], 7 * 24 * 60);
   });
 
-  it('stops at the last move of the barge', async () => {
+  it('clamps the time to the last move of the barge', async () => {
     await openDrop('B-2');
 
     await pressControl('When: Now');
@@ -95,7 +95,7 @@ describe('Where', () => {
     await pressControl('Where: at the vessel');
   });
 
-  it('takes typed coordinates', async () => {
+  it('accepts typed coordinates', async () => {
     await enterCoordinates('35.1° N 90.2° W');
     await pressControl('Drop 1 barge');
 
@@ -108,7 +108,7 @@ describe('Where', () => {
     expect(await screen.findByText(/^Enter decimal degrees/)).toBeOnTheScreen();
   });
 
-  it('takes a point on the map', async () => {
+  it('accepts a point on the map', async () => {
     const map = await screen.findByTestId('fleet-map');
 
     await act(async () => fireEvent(map, 'mapPress', { lat: 35.1234567, lon: -90.2 }));
@@ -137,7 +137,7 @@ describe('a drop long after the last report', () => {
 });
 
 describe('Set location', () => {
-  it('places a barge that was never towed, offline, and names who stated it', async () => {
+  it('shows an offline placement with its position and author', async () => {
     device.setOnline(false);
     await openAsset('B-3');
 
@@ -162,7 +162,7 @@ describe('Set location', () => {
     await waitForPosition(barges[3], { lat: 35.1, lon: -90.2 });
   });
 
-  it('asks before it takes a barge out of its tow', async () => {
+  it('requires a confirmation to release a barge from its tow', async () => {
     await openAsset('B-1');
 
     await pressControl('Set location');

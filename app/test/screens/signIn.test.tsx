@@ -67,16 +67,19 @@ it.each([
   ['mistyped', { code: 'AAAAAAAA' }, /isn’t right/],
   ['used', { used_by: 'someone' }, /already used/],
   ['expired', { expires_at: '2020-01-01T00:00:00.000Z' }, /has expired/],
-])('explains that an invite code is %s', async (_description, fields, expectedMessage) => {
-  const invite = Object.assign(
-    api.database.invites.get(await api.admin.createInviteCode('crew')),
-    fields,
-  );
+])(
+  'shows an error for an invite code that is %s',
+  async (_description, fields, expectedMessage) => {
+    const invite = Object.assign(
+      api.database.invites.get(await api.admin.createInviteCode('crew')),
+      fields,
+    );
 
-  await joinWithCode(invite.code);
+    await joinWithCode(invite.code);
 
-  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  },
+);
 
 it('shows a connection error when sign-in cannot reach the server', async () => {
   api.faults.setFault('*', { kind: 'disconnect' });

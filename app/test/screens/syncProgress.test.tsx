@@ -134,15 +134,21 @@ describe('a first sync of 200 assets', () => {
   });
 });
 
+/** In the foreground, the waiting GET /sync would deliver the barges without being held. */
+async function createBargesInBackground(bargeCount) {
+  device.setForeground(false);
+  await api.admin.createAssets(buildBarges(bargeCount));
+  device.setForeground(true);
+}
+
 describe('after the first sync', () => {
   beforeEach(async () => {
     device = await signInAndSync(api.admin);
     holdPages();
   });
 
-  it('shows no overlay for a routine refresh', async () => {
-    await api.admin.createAssets(buildBarges(3));
-    device.setForeground(true);
+  it('shows no overlay for a short catch-up', async () => {
+    await createBargesInBackground(3);
 
     await releasePage();
     await screen.findByRole('button', { name: 'No position: 3', includeHiddenElements: true });
@@ -151,8 +157,7 @@ describe('after the first sync', () => {
   });
 
   it('shows the overlay for a long catch-up', async () => {
-    await api.admin.createAssets(buildBarges(200));
-    device.setForeground(true);
+    await createBargesInBackground(200);
 
     await releasePage();
 
@@ -161,8 +166,7 @@ describe('after the first sync', () => {
 
   it('does not open the overlay over a form', async () => {
     await pressControl('Add');
-    await api.admin.createAssets(buildBarges(200));
-    device.setForeground(true);
+    await createBargesInBackground(200);
 
     await releasePage();
     await screen.findByText('Downloading 50 of 200', { includeHiddenElements: true });
@@ -180,7 +184,7 @@ describe('after the first sync', () => {
     });
   });
 
-  it('does not flash the overlay when a requested sync has nothing to fetch', async () => {
+  it('shows no overlay when a requested sync has nothing to fetch', async () => {
     api.faults.clearFaults();
     await openTab('Settings');
     await pressControl('Sync');

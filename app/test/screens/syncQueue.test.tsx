@@ -160,7 +160,7 @@ describe('when both changes need attention', () => {
     api.faults.clearFaults();
   });
 
-  it('puts a badge on the Settings tab', () => {
+  it('shows a badge on the Settings tab', () => {
     expect(screen.getByLabelText('Settings, 2 changes needing attention')).toHaveTextContent(/2/);
   });
 

@@ -140,7 +140,7 @@ describe('an offline pick-up', () => {
     await pressControl('Move to MV-CAIRO');
   });
 
-  it('shows at once', async () => {
+  it('is shown before it is sent', async () => {
     expect(await screen.findByText('With MV-CAIRO')).toBeOnTheScreen();
   });
 
@@ -154,7 +154,7 @@ describe('an offline pick-up', () => {
   });
 });
 
-it('says that the undo of a sent move is waiting, until the server has it', async () => {
+it('shows the undo of a sent move as waiting until the server accepts it', async () => {
   await openAsset('MV-ALTON');
   await dropWholeTow();
   await pressControl('History');
