@@ -19,7 +19,9 @@ const SHUTDOWN_POLL_INTERVAL_MS = 50;
 
 export interface RunningServer {
   port: number;
-  /** Ends the waiting syncs, finishes the requests in flight and stores the buffered AIS reports. */
+  /**
+   * Ends the waiting syncs, finishes the requests in flight and stores the buffered AIS reports.
+   */
   stop(): Promise<void>;
 }
 

@@ -77,7 +77,10 @@ function makeRandomEdit(phone, random, recordedMoves) {
   return random.pickItem(edits)();
 }
 
-/** Runs one sync in small pages, with `interceptReply` called once, before the first reply to `method`. */
+/**
+ * Runs one sync in small pages, with `interceptReply` called once, before the first reply to
+ * `method`.
+ */
 async function syncWithEvent({ phone, proxy }, method, interceptReply) {
   let interception;
   proxy.interceptReply = requestMethod => {

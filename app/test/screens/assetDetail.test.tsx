@@ -18,7 +18,8 @@ import { openAsset, pressControl, signInAndSync, typeText } from '../support/scr
 const api = setUpFakeApi();
 let device, vessel;
 
-// The vessel's latitude goes from 34° to 35°. B-TOWED is assigned at 34.5°, B-DROPPED released at 34.9°.
+// The vessel's latitude goes from 34° to 35°. B-TOWED is assigned at 34.5°, B-DROPPED released at
+// 34.9°.
 beforeEach(async () => {
   const [towed, dropped] = await api.admin.createAssets([
     buildBarge({ number: 'B-TOWED', notes: 'Leaks aft' }),

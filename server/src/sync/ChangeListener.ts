@@ -33,7 +33,9 @@ export class ChangeListener {
     await this.completion;
   }
 
-  /** Calls `onWake` for a version after `since`, and at `stop`. Returns the function to unsubscribe. */
+  /**
+   * Calls `onWake` for a version after `since`, and at `stop`. Returns the function to unsubscribe.
+   */
   subscribe(workspaceId: string, since: number, onWake: () => void): () => void {
     function handleVersion(version: number): void {
       if (version > since) onWake();

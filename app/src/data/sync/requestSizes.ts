@@ -30,7 +30,9 @@ export function scalePushBatchSize(batchSize: number, durationMs: number): numbe
   return scaleSize(batchSize, durationMs, MAX_CHANGES_PER_REQUEST);
 }
 
-/** A timeout does not show how slow the link is, so the next request fits the slowest usable one. */
+/**
+ * A timeout does not show how slow the link is, so the next request fits the slowest usable one.
+ */
 export function getSizeAfterTimeout(size: number): number {
   return Math.min(Math.ceil(size / 2), MAX_SIZE_AFTER_TIMEOUT);
 }

@@ -31,7 +31,8 @@ export function startSyncScheduler(): AppThunk<Unsubscribe> {
   return (dispatch, getState, { services, syncRunner, startListening }) => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     let isForeground = true;
-    // Prevents a loop when a refresh ends early without a change, as in a pause or a server shutdown.
+    // Prevents a loop when a refresh ends early without a change, as in a pause or a server
+    // shutdown.
     let earliestRefreshMs = 0;
 
     function startSync(): void {
