@@ -13,7 +13,7 @@ const FEATURE_ORDER = [
   'auth',
   'fleet',
   'map',
-  'places',
+  'coordinates',
   'moves',
   'history',
   'toast',

@@ -33,7 +33,7 @@ export type RootStackParams = {
   QueueRecovery: undefined;
   Tabs: NavigatorScreenParams<TabParams>;
   AssetForm: { assetId: string } | undefined;
-  FacilityForm: { facilityId?: string; place?: Coordinate } | undefined;
+  FacilityForm: { facilityId?: string; coordinate?: Coordinate } | undefined;
   Import: undefined;
   Feedback: undefined;
   ModuleRequest: { moduleId: ModuleId } | undefined;

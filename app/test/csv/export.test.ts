@@ -16,7 +16,7 @@ import { exportFleet } from '../../src/features/csv/exportFleet';
 import { setUpImporter } from './importer';
 
 const BARGE_FIELDS = { type: 'barge', number: '0012', name: '=1+1', notes: 'Two\nlines, "quoted"' };
-const PLACE = { lat: 35, lon: -90 };
+const COORDINATE = { lat: 35, lon: -90 };
 const VESSEL_FIELDS = { type: 'vessel', number: 'MV-ALTON', mmsi: '036800001' };
 
 const { api, importFile } = setUpImporter();
@@ -32,8 +32,8 @@ beforeEach(async () => {
   report = buildReport(vessel, { lat: 35.5, lon: -90.25 });
   await admin.applyChanges([
     buildAssignment(barge, vessel),
-    buildPlacement(placedBarge, PLACE),
-    buildFacilityCreate(buildFacility({ name: 'Dock', ...PLACE })),
+    buildPlacement(placedBarge, COORDINATE),
+    buildFacilityCreate(buildFacility({ name: 'Dock', ...COORDINATE })),
   ]);
   await admin.postReports([report]);
   api.database.replaceMileMarkers([{ river_name: 'OHIO', mile: -1.24, lat: 35.5, lon: -90.25 }]);
@@ -64,7 +64,7 @@ it('restores assets, tows, positions and locations into an empty workspace', asy
   );
   expect(entries).toMatchObject({
     '0012': { asset: BARGE_FIELDS, towingVessel: VESSEL_FIELDS },
-    'QX-1': { lastKnown: { position: PLACE } },
+    'QX-1': { lastKnown: { position: COORDINATE } },
   });
-  expect([...selectFacilities(state).values()]).toMatchObject([{ name: 'Dock', ...PLACE }]);
+  expect([...selectFacilities(state).values()]).toMatchObject([{ name: 'Dock', ...COORDINATE }]);
 });

@@ -12,9 +12,9 @@ const { previewFile, importFile } = importer;
 
 it.each([
   ['towed_by', 'Miss Dot,36,-90,LMR,120,Dock', { vessel: { number: 'MV-1' } }],
-  ['lat', ',36,-90,LMR,120,Dock', { place: { lat: 36, lon: -90 } }],
-  ['river', ',,,LMR,120,Dock', { place: { lat: expect.closeTo(35) } }],
-  ['location', ',,,,,dock', { place: { lat: 37 } }],
+  ['lat', ',36,-90,LMR,120,Dock', { coordinate: { lat: 36, lon: -90 } }],
+  ['river', ',,,LMR,120,Dock', { coordinate: { lat: expect.closeTo(35) } }],
+  ['location', ',,,,,dock', { coordinate: { lat: 37 } }],
 ])('uses %s when it is the first filled position column', async (_column, cells, move) => {
   await importFile('number,name,mmsi,location,lat,lon\nMV-1,Miss Dot,999000301\nB-9,,,Dock,37,-90');
 

@@ -1,4 +1,4 @@
-import { parseCoordinate } from '../../src/features/places/parseCoordinate';
+import { parseCoordinate } from '../../src/features/coordinates/parseCoordinate';
 
 it.each(['29.943, -90.314', ' 29.943 −90.314 ', '29.943° N 90.314° W', '29.943n,-90.314w'])(
   'parses "%s"',

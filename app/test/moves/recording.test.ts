@@ -80,7 +80,7 @@ it('records a correction as a void and a new move', async () => {
   const { moves } = await api.admin.getMovePage(placedBarge);
   const occurredAt = getTimeAgo(400);
 
-  await phone.dispatch(correctMoves(moves, { occurredAt, place: OTHER_COORDINATE }));
+  await phone.dispatch(correctMoves(moves, { occurredAt, coordinate: OTHER_COORDINATE }));
   await phone.syncNow();
 
   expect(getLastKnown(placedBarge)).toMatchObject({ ...OTHER_COORDINATE, occurred_at: occurredAt });
@@ -124,7 +124,7 @@ it('dates a stated drop 1 ms after another coordinate that has its time', async 
   await phone.dispatch(placeBarges([phone.getEntry(placedBarge)], COORDINATE, occurredAt));
 
   await phone.dispatch(
-    dropBarges([phone.getEntry(towedBarge)], vessel, { occurredAt, place: OTHER_COORDINATE }),
+    dropBarges([phone.getEntry(towedBarge)], vessel, { occurredAt, coordinate: OTHER_COORDINATE }),
   );
 
   expect(Date.parse(getLastKnown(towedBarge).reported_at)).toBe(Date.parse(occurredAt) + 1);
@@ -135,7 +135,7 @@ it('dates a correction 1 ms after another coordinate that has its time', async (
   const occurredAt = getTimeAgo(50);
   await phone.dispatch(placeBarges([phone.getEntry(towedBarge)], COORDINATE, occurredAt));
 
-  await phone.dispatch(correctMoves(moves, { occurredAt, place: OTHER_COORDINATE }));
+  await phone.dispatch(correctMoves(moves, { occurredAt, coordinate: OTHER_COORDINATE }));
 
   expect(Date.parse(getLastKnown(placedBarge).reported_at)).toBe(Date.parse(occurredAt) + 1);
 });

@@ -1,7 +1,7 @@
 import { buildBarges, buildMileMarkers } from '@towboard/dev/testing/builders';
 import { startPhone } from '@towboard/dev/testing/HeadlessPhone';
 
-import { describePlace } from '../../src/data/fleet/places';
+import { describeCoordinate } from '../../src/data/fleet/geography';
 import { selectIsOffline } from '../../src/data/sync/selectors';
 import { setUpFakeApi } from '../support/fakeApi';
 
@@ -38,7 +38,7 @@ it('downloads the markers once, and keeps them through a restart', async () => {
   await phone.restartApp();
   await phone.syncNow();
 
-  expect(describePlace(phone.state, COORDINATE)).toBe('LMR 120.0');
+  expect(describeCoordinate(phone.state, COORDINATE)).toBe('LMR 120.0');
   expect(api.listRequests(ROUTE)).toHaveLength(1);
 });
 
@@ -48,7 +48,7 @@ it('downloads changed markers', async () => {
 
   await phone.syncNow();
 
-  expect(describePlace(phone.state, COORDINATE)).toBe('OHR 120.0');
+  expect(describeCoordinate(phone.state, COORDINATE)).toBe('OHR 120.0');
 });
 
 describe.each(['disconnect', 'captive_portal'])('after a download fails with %s', kind => {
@@ -61,12 +61,12 @@ describe.each(['disconnect', 'captive_portal'])('after a download fails with %s'
   it('leaves the sync successful, and shows coordinates', () => {
     expect(phone.state.sync.failure).toBeNull();
     expect(selectIsOffline(phone.state)).toBe(false);
-    expect(describePlace(phone.state, COORDINATE)).toBe('35.00000, -90.00000');
+    expect(describeCoordinate(phone.state, COORDINATE)).toBe('35.00000, -90.00000');
   });
 
   it('retries in the next sync', async () => {
     await phone.syncNow();
 
-    expect(describePlace(phone.state, COORDINATE)).toBe('LMR 120.0');
+    expect(describeCoordinate(phone.state, COORDINATE)).toBe('LMR 120.0');
   });
 });

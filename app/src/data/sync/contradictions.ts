@@ -1,6 +1,6 @@
 import { type Asset, getAssetLabel, getOpenAssignment, isMoveChange } from '@towboard/domain';
 
-import { describePlace } from '../fleet/places';
+import { describeCoordinate } from '../fleet/geography';
 import { isSynced } from '../queue/delivery';
 import { getSubjectKey, type Notice } from '../queue/types';
 import type { RootState } from '../types';
@@ -10,7 +10,7 @@ function describeCachedBarge(state: RootState, barge: Asset, vesselId: string | 
   const vessel = assets.get(vesselId ?? '');
   if (vessel) return `${barge.number} is with ${getAssetLabel(vessel)}.`;
   const position = lastKnownPositions.get(barge.id);
-  return `${barge.number} is not in a tow${position ? `, at ${describePlace(state, position)}` : ''}.`;
+  return `${barge.number} is not in a tow${position ? `, at ${describeCoordinate(state, position)}` : ''}.`;
 }
 
 /**

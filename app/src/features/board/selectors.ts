@@ -4,8 +4,8 @@ import { selectNow } from '../../data/clock/slice';
 import { createAppSelector, createListSelector } from '../../data/createSelector';
 import type { FleetEntry } from '../../data/fleet/entries';
 import { selectFacilities, selectFacilityOccupancy } from '../../data/fleet/facilities';
+import { selectRiverMileFinder } from '../../data/fleet/geography';
 import { getGroupFreshness, listGroupEntries } from '../../data/fleet/groups';
-import { selectRiverMileFinder } from '../../data/fleet/places';
 import {
   selectBarges,
   selectEntries,

@@ -29,8 +29,8 @@ function buildMoveDrafts(
       ? buildAssignmentDraft(barge, move.vessel)
       : buildPlacementDraft(
           barge,
-          move.place,
-          allocateTime(move.occurredAt ?? defaultTime, move.place),
+          move.coordinate,
+          allocateTime(move.occurredAt ?? defaultTime, move.coordinate),
         ),
   );
 }

@@ -6,7 +6,7 @@ import { formatCsv, roundRiverMile } from '@towboard/domain';
 import { selectNow } from '../../data/clock/slice';
 import { type FleetEntry, getEntryLocation } from '../../data/fleet/entries';
 import { selectBargeFacility } from '../../data/fleet/facilities';
-import { selectRiverMile } from '../../data/fleet/places';
+import { selectRiverMile } from '../../data/fleet/geography';
 import { selectVesselPositions } from '../../data/fleet/selectors';
 import type { AppThunk } from '../../data/types';
 import { mapInSlices } from '../../mapInSlices';

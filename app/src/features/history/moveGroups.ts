@@ -100,6 +100,6 @@ export function listNeighbourTimes(
   return { earlier, later };
 }
 
-export function getMovePlace({ lat, lon }: Move): Coordinate | undefined {
+export function getMoveCoordinate({ lat, lon }: Move): Coordinate | undefined {
   return lat === null || lon === null ? undefined : { lat, lon };
 }

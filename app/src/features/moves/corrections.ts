@@ -67,8 +67,10 @@ export function voidListedMoves(moves: ListedMove[]): AppThunk<Promise<void>> {
 function buildReplacementDraft(state: RootState, move: Move, details: MoveDetails): ChangeDraft {
   const barge = getAssetReference(state, move.barge_id);
   if (!move.vessel_id) {
-    if (!details.place) throw new Error(`The correction of placement ${move.id} has no place`);
-    return buildPlacementDraft(barge, details.place, details.occurredAt);
+    if (!details.coordinate) {
+      throw new Error(`The correction of placement ${move.id} has no coordinate`);
+    }
+    return buildPlacementDraft(barge, details.coordinate, details.occurredAt);
   }
   const vessel = getAssetReference(state, move.vessel_id);
   return move.type === 'release'
@@ -100,7 +102,7 @@ export function correctMoves(
 
 function getMoveDetails({ occurred_at: occurredAt, is_stated, lat, lon }: ListedMove): MoveDetails {
   return is_stated && lat !== null && lon !== null
-    ? { occurredAt, place: { lat, lon } }
+    ? { occurredAt, coordinate: { lat, lon } }
     : { occurredAt };
 }
 

@@ -36,7 +36,7 @@ export function buildAssignmentDraft(
 export function buildReleaseDraft(
   barge: AssetReference,
   vessel: AssetReference,
-  { occurredAt, place }: MoveDetails,
+  { occurredAt, coordinate }: MoveDetails,
 ): MoveDraft {
   return {
     entity: 'tow_release',
@@ -45,8 +45,8 @@ export function buildReleaseDraft(
       barge_id: barge.id,
       vessel_id: vessel.id,
       occurred_at: occurredAt,
-      lat: place?.lat,
-      lon: place?.lon,
+      lat: coordinate?.lat,
+      lon: coordinate?.lon,
     },
     description: `Drop ${barge.number} from ${getAssetLabel(vessel)}`,
   };

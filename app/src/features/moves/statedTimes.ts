@@ -10,16 +10,16 @@ import type { MoveDetails } from './types';
  */
 export function createStatedTimeAllocator(
   state: RootState,
-): (time: Timestamp, place: Coordinate) => Timestamp {
+): (time: Timestamp, coordinate: Coordinate) => Timestamp {
   const statedPositions = [...selectLastKnownPositions(state).values()].filter(
     ({ mmsi }) => mmsi === '',
   );
-  const placesByTime = new Map<number, Coordinate>(
+  const coordinatesByTime = new Map<number, Coordinate>(
     statedPositions.map(position => [Date.parse(position.reported_at), position]),
   );
 
   function isAvailable(timeMs: number, { lat, lon }: Coordinate): boolean {
-    const other = placesByTime.get(timeMs);
+    const other = coordinatesByTime.get(timeMs);
     return !other || (other.lat === lat && other.lon === lon);
   }
 
@@ -27,13 +27,13 @@ export function createStatedTimeAllocator(
   const allocatedTimes = new Map<string, number>();
   const latestTimes = new Map<Timestamp, number>();
 
-  return (time, place) => {
-    const key = `${time} ${place.lat} ${place.lon}`;
+  return (time, coordinate) => {
+    const key = `${time} ${coordinate.lat} ${coordinate.lon}`;
     let timeMs = allocatedTimes.get(key);
     if (timeMs === undefined) {
       timeMs = latestTimes.get(time) ?? Date.parse(time);
-      while (!isAvailable(timeMs, place)) timeMs += 1;
-      placesByTime.set(timeMs, place);
+      while (!isAvailable(timeMs, coordinate)) timeMs += 1;
+      coordinatesByTime.set(timeMs, coordinate);
       allocatedTimes.set(key, timeMs);
       latestTimes.set(time, timeMs);
     }
@@ -43,8 +43,8 @@ export function createStatedTimeAllocator(
 
 export function allocateStatedTime(
   state: RootState,
-  { occurredAt, place }: MoveDetails,
+  { occurredAt, coordinate }: MoveDetails,
 ): MoveDetails {
-  if (!occurredAt || !place) return { occurredAt, place };
-  return { occurredAt: createStatedTimeAllocator(state)(occurredAt, place), place };
+  if (!occurredAt || !coordinate) return { occurredAt, coordinate };
+  return { occurredAt: createStatedTimeAllocator(state)(occurredAt, coordinate), coordinate };
 }

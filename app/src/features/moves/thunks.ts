@@ -69,14 +69,14 @@ export function getApproximateDropTime({
 
 export function placeBarges(
   barges: readonly FleetEntry[],
-  place: Coordinate,
+  coordinate: Coordinate,
   occurredAt?: Timestamp,
 ): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
     const allocateTime = createStatedTimeAllocator(getState());
     const drafts = barges.map(barge => {
       const time = occurredAt ?? getApproximateDropTime(barge);
-      return buildPlacementDraft(barge.asset, place, time && allocateTime(time, place));
+      return buildPlacementDraft(barge.asset, coordinate, time && allocateTime(time, coordinate));
     });
     return dispatch(recordMoves(drafts, `Set the location of ${nameBarges(barges)}`));
   };

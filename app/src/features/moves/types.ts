@@ -7,7 +7,7 @@ export interface MoveDetails {
   /** Undefined means now. */
   occurredAt?: Timestamp;
   /** Undefined means at the vessel. */
-  place?: Coordinate;
+  coordinate?: Coordinate;
 }
 
 export interface TimeRange {

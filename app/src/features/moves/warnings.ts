@@ -9,7 +9,7 @@ import {
 
 import { selectNow } from '../../data/clock/slice';
 import type { FleetEntry } from '../../data/fleet/entries';
-import { measureMiles, selectPosition } from '../../data/fleet/places';
+import { measureMiles, selectPosition } from '../../data/fleet/geography';
 import { selectFreshness } from '../../data/fleet/selectors';
 import type { RootState } from '../../data/types';
 import { formatAge, formatMiles } from '../../formatting';

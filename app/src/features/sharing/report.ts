@@ -5,7 +5,7 @@ import { getAssetLabel } from '@towboard/domain';
 import { selectNow } from '../../data/clock/slice';
 import { type AssetLocation, type FleetEntry, getEntryLocation } from '../../data/fleet/entries';
 import { selectBargeFacility } from '../../data/fleet/facilities';
-import { describeLocation, describeRiverPlace } from '../../data/fleet/places';
+import { describeLocation, describeRiverPosition } from '../../data/fleet/geography';
 import { selectVesselPositions } from '../../data/fleet/selectors';
 import { selectIsFleetPartial } from '../../data/sync/selectors';
 import type { AppThunk, RootState } from '../../data/types';
@@ -24,7 +24,7 @@ function describePosition(
 ): string {
   return joinDetails([
     describeLocation(state, entry),
-    selectBargeFacility(state, entry) && describeRiverPlace(state, position),
+    selectBargeFacility(state, entry) && describeRiverPosition(state, position),
     isLastKnown && 'last known',
     dayjs(position.reported_at).format(TIME_FORMAT),
   ]);

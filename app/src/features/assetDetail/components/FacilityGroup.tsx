@@ -4,7 +4,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import type { FleetEntry } from '../../../data/fleet/entries';
 import { selectBargeFacility } from '../../../data/fleet/facilities';
-import { describeRiverPlace } from '../../../data/fleet/places';
+import { describeRiverPosition } from '../../../data/fleet/geography';
 import { usePermission } from '../../../hooks/usePermission';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useAppNavigation } from '../../../navigation/hooks';
@@ -16,7 +16,7 @@ export function FacilityGroup({ entry }: { entry: FleetEntry }): ReactElement | 
   const canEdit = usePermission('editFacilities');
   const position = entry.towingVessel ? undefined : entry.lastKnown?.position;
   const facility = useAppSelector(state => selectBargeFacility(state, entry));
-  const riverPlace = useAppSelector(state => position && describeRiverPlace(state, position));
+  const riverPosition = useAppSelector(state => position && describeRiverPosition(state, position));
   if (!position || !(facility || canEdit)) return null;
   const { lat, lon } = position;
 
@@ -26,7 +26,7 @@ export function FacilityGroup({ entry }: { entry: FleetEntry }): ReactElement | 
         <ListRow
           tile={FACILITY_TILE}
           label="All barges at this location"
-          detail={riverPlace}
+          detail={riverPosition}
           hasChevron
           onPress={() => navigation.push('Facility', { facilityId: facility.id })}
         />
@@ -35,7 +35,7 @@ export function FacilityGroup({ entry }: { entry: FleetEntry }): ReactElement | 
           tile={FACILITY_TILE}
           label="Name this location"
           detail="Every barge that lies here is then listed under the name."
-          onPress={() => navigation.navigate('FacilityForm', { place: { lat, lon } })}
+          onPress={() => navigation.navigate('FacilityForm', { coordinate: { lat, lon } })}
         />
       )}
     </ListGroup>

@@ -4,8 +4,8 @@ import type { Coordinate } from '@towboard/domain';
 
 import { ListGroup } from '../../../components/ListGroup';
 import { type FleetEntry, getPositionSourceId } from '../../../data/fleet/entries';
+import { selectDistanceMeasure } from '../../../data/fleet/geography';
 import { listEntriesByDistance } from '../../../data/fleet/groups';
-import { selectDistanceMeasure } from '../../../data/fleet/places';
 import { selectGroups } from '../../../data/fleet/selectors';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useOpenAsset } from '../../../navigation/hooks';

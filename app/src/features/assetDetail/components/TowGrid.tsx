@@ -19,7 +19,7 @@ export function TowGrid({ vesselId }: { vesselId: string }): ReactElement | null
       <View style={styles.grid}>
         {tow.map(barge => (
           <View key={barge.asset.id} style={hasLargeText ? styles.fullCell : styles.halfCell}>
-            <AssetRow entry={barge} hasSharedPlace onPress={openAsset} />
+            <AssetRow entry={barge} hasSharedLocation onPress={openAsset} />
           </View>
         ))}
       </View>

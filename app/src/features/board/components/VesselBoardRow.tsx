@@ -5,7 +5,7 @@ import { getAssetLabel } from '@towboard/domain';
 import { ListRow } from '../../../components/ListRow';
 import { StatusLabel } from '../../../components/StatusLabel';
 import type { FleetEntry } from '../../../data/fleet/entries';
-import { describeRiverPlace, describeTravel } from '../../../data/fleet/places';
+import { describeRiverPosition, describeTravel } from '../../../data/fleet/geography';
 import { selectTow } from '../../../data/fleet/selectors';
 import { formatQuantity, joinDetails } from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -19,10 +19,10 @@ export function VesselBoardRow({ entry }: { entry: FleetEntry }): ReactElement {
   const openAsset = useOpenAsset();
   const { status, age, position, hasUnsentChanges } = useAssetStatus(entry);
   const towSize = useAppSelector(state => selectTow(state, entry.asset.id).length);
-  const place = useAppSelector(
+  const coordinate = useAppSelector(
     state =>
       position &&
-      [describeRiverPlace(state, position), status !== 'lost' && describeTravel(state, position)]
+      [describeRiverPosition(state, position), status !== 'lost' && describeTravel(state, position)]
         .filter(Boolean)
         .join(' '),
   );
@@ -31,7 +31,10 @@ export function VesselBoardRow({ entry }: { entry: FleetEntry }): ReactElement {
       tile={ASSET_TILES.vessel}
       label={getAssetLabel(entry.asset)}
       labelVariant="strong"
-      detail={joinDetails([place, towSize > 0 ? formatQuantity(towSize, 'barge') : 'no barges'])}
+      detail={joinDetails([
+        coordinate,
+        towSize > 0 ? formatQuantity(towSize, 'barge') : 'no barges',
+      ])}
       status={hasUnsentChanges && <StatusLabel {...UNSENT_STYLE} />}
       accessory={status !== 'fresh' && <FreshnessLabel status={status} age={age} />}
       hasChevron

@@ -5,7 +5,7 @@ import { type FacilityFields, getAssetLabel } from '@towboard/domain';
 import { ListRow } from '../../../components/ListRow';
 import { PagedListGroup } from '../../../components/PagedListGroup';
 import { selectNow } from '../../../data/clock/slice';
-import { describeRiverPlace } from '../../../data/fleet/places';
+import { describeRiverPosition } from '../../../data/fleet/geography';
 import { formatTime, joinDetails } from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
 import { ASSET_TILES, FACILITY_TILE } from '../../fleet/appearance';
@@ -15,7 +15,9 @@ function PlannedRow({ row }: { row: AssetRowPlan }): ReactElement {
   const { record, asset, move } = row;
   const nowMs = useAppSelector(selectNow);
   const placement = move?.type === 'placement' ? move : undefined;
-  const place = useAppSelector(state => placement && describeRiverPlace(state, placement.place));
+  const coordinate = useAppSelector(
+    state => placement && describeRiverPosition(state, placement.coordinate),
+  );
   const { sourceNumber } = record;
   return (
     <ListRow
@@ -25,7 +27,7 @@ function PlannedRow({ row }: { row: AssetRowPlan }): ReactElement {
       detail={joinDetails([
         asset.name,
         move?.type === 'assignment' && `With ${getAssetLabel(move.vessel)}`,
-        place,
+        coordinate,
         placement?.occurredAt && `since ${formatTime(placement.occurredAt, nowMs)}`,
         sourceNumber && sourceNumber !== asset.number && `Converted from “${sourceNumber}”`,
       ])}
@@ -38,8 +40,8 @@ function renderRow(row: AssetRowPlan): ReactElement {
 }
 
 function NewFacilityRow({ facility }: { facility: FacilityFields }): ReactElement {
-  const place = useAppSelector(state => describeRiverPlace(state, facility));
-  return <ListRow tile={FACILITY_TILE} label={facility.name} detail={place} />;
+  const coordinate = useAppSelector(state => describeRiverPosition(state, facility));
+  return <ListRow tile={FACILITY_TILE} label={facility.name} detail={coordinate} />;
 }
 
 export function ResultGroups({ plan }: { plan: ImportPlan }): ReactElement {

@@ -10,7 +10,7 @@ import { selectFacilities } from '../../../data/fleet/facilities';
 import type { RootState } from '../../../data/types';
 import { mapInSlices } from '../../../mapInSlices';
 import type { ImportRecord } from '../sheet/records';
-import { createPlaceReader } from './statedPlaces';
+import { createCoordinateReader } from './statedCoordinates';
 
 const RADIUS_STEPS_MILES = [DEFAULT_RADIUS_MILES, 1, 2];
 
@@ -22,7 +22,7 @@ export async function planFacilities(
   state: RootState,
   records: readonly ImportRecord[],
 ): Promise<FacilityFields[]> {
-  const readPlace = createPlaceReader(state);
+  const readStatedCoordinate = createCoordinateReader(state);
   const existingNames = new Set(
     Array.from(selectFacilities(state).values(), ({ name }) => normalizeFacilityName(name)),
   );
@@ -30,17 +30,19 @@ export async function planFacilities(
 
   await mapInSlices(records, record => {
     const key = normalizeFacilityName(record.location);
-    const place = key && !existingNames.has(key) && readPlace(record);
-    if (typeof place !== 'object') return;
+    const coordinate = key && !existingNames.has(key) && readStatedCoordinate(record);
+    if (typeof coordinate !== 'object') return;
     const facility =
       facilities.get(key) ??
       facilityFieldsSchema.safeParse({
-        ...place,
+        ...coordinate,
         name: record.location,
         radius_miles: DEFAULT_RADIUS_MILES,
       }).data;
     if (!facility) return;
-    const radius = RADIUS_STEPS_MILES.find(miles => getDistanceMiles(facility, place) <= miles);
+    const radius = RADIUS_STEPS_MILES.find(
+      miles => getDistanceMiles(facility, coordinate) <= miles,
+    );
     facilities.set(key, {
       ...facility,
       radius_miles: Math.max(facility.radius_miles, radius ?? 0),

@@ -10,7 +10,7 @@ import type { RootState } from '../../../data/types';
 import type { AssetReference } from '../../moves/drafts';
 import { parseSheetTime } from '../sheet/dates';
 import type { ImportRecord } from '../sheet/records';
-import { createPlaceReader, type StatedPlace } from './statedPlaces';
+import { createCoordinateReader, type StatedCoordinate } from './statedCoordinates';
 import type { PlannedMove } from './types';
 
 /** A move, the reason why the position columns give none, or undefined when they are empty. */
@@ -33,7 +33,7 @@ export function createMoveReader({
   isDayFirst,
   nowMs,
 }: MoveSources): (record: ImportRecord) => MoveResult {
-  const readPlace = createPlaceReader(state);
+  const readStatedCoordinate = createCoordinateReader(state);
   const matchVessels = createExactMatcher(
     vessels.map(vessel => ({
       vessel,
@@ -54,7 +54,7 @@ export function createMoveReader({
       : `Several vessels are called “${text}”. Use the vessel’s number`;
   }
 
-  function readFacility({ location, lat, lon, river, mile }: ImportRecord): StatedPlace {
+  function readFacility({ location, lat, lon, river, mile }: ImportRecord): StatedCoordinate {
     if (location) {
       return (
         facilitiesByName.get(normalizeFacilityName(location)) ??
@@ -66,13 +66,13 @@ export function createMoveReader({
   }
 
   function readPlacement(record: ImportRecord): MoveResult {
-    const place = readPlace(record) ?? readFacility(record);
-    if (typeof place !== 'object') return place;
-    if (!record.reported_at) return { type: 'placement', place };
+    const coordinate = readStatedCoordinate(record) ?? readFacility(record);
+    if (typeof coordinate !== 'object') return coordinate;
+    if (!record.reported_at) return { type: 'placement', coordinate };
     const occurredAt = parseSheetTime(record.reported_at, isDayFirst);
     if (!occurredAt) return `“${record.reported_at}” isn’t a date such as 2026-12-31 14:30`;
     if (Date.parse(occurredAt) > nowMs) return `“${record.reported_at}” is in the future`;
-    return { type: 'placement', place, occurredAt };
+    return { type: 'placement', coordinate, occurredAt };
   }
 
   return record => (record.towed_by ? readAssignment(record.towed_by) : readPlacement(record));

@@ -25,7 +25,7 @@ export interface ImportChoices {
 
 export type PlannedMove =
   | { type: 'assignment'; vessel: AssetReference }
-  | { type: 'placement'; place: Coordinate; occurredAt?: Timestamp };
+  | { type: 'placement'; coordinate: Coordinate; occurredAt?: Timestamp };
 
 export interface AssetRowPlan {
   record: ImportRecord;

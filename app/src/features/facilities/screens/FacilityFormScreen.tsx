@@ -21,13 +21,13 @@ import { ListRow } from '../../../components/ListRow';
 import { SheetHeader, TallSheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
 import { selectFacilities } from '../../../data/fleet/facilities';
-import { describeRiverPlace } from '../../../data/fleet/places';
+import { describeRiverPosition } from '../../../data/fleet/geography';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { usePermission } from '../../../hooks/usePermission';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
-import { PlaceEditor } from '../../places/components/PlaceEditor';
+import { CoordinateEditor } from '../../coordinates/components/CoordinateEditor';
 import { createFacility, deleteFacility, updateFacility } from '../thunks';
 
 const RADIUS_CHOICES_MILES = [0.25, DEFAULT_RADIUS_MILES, 1, 2];
@@ -40,16 +40,20 @@ export function FacilityFormScreen({ route }: ScreenProps<'FacilityForm'>): Reac
   const [id] = useState(() => route.params?.facilityId ?? generateUuid());
   const [original] = useState(facilities.get(id));
   const [name, setName] = useState(original?.name ?? '');
-  const [place, setPlace] = useState<Coordinate | undefined>(original ?? route.params?.place);
+  const [coordinate, setCoordinate] = useState<Coordinate | undefined>(
+    original ?? route.params?.coordinate,
+  );
   const [radius, setRadius] = useState(original?.radius_miles ?? DEFAULT_RADIUS_MILES);
-  const [initialValues] = useState({ name, place, radius });
-  const [overlay, setOverlay] = useState<'place' | 'delete' | null>(null);
-  const riverPlace = useAppSelector(state => place && describeRiverPlace(state, place));
+  const [initialValues] = useState({ name, coordinate, radius });
+  const [overlay, setOverlay] = useState<'coordinate' | 'delete' | null>(null);
+  const riverPosition = useAppSelector(
+    state => coordinate && describeRiverPosition(state, coordinate),
+  );
 
   const { data, error } = facilityFieldsSchema.safeParse({
     name,
-    lat: place?.lat,
-    lon: place?.lon,
+    lat: coordinate?.lat,
+    lon: coordinate?.lon,
     radius_miles: radius,
   });
   const duplicateError = getFacilityNameError(facilities.values(), { id, name });
@@ -58,8 +62,8 @@ export function FacilityFormScreen({ route }: ScreenProps<'FacilityForm'>): Reac
     dispatch(original ? updateFacility(original, fields) : createFacility(id, fields)),
   );
 
-  function selectPlace(coordinate: Coordinate): void {
-    setPlace(coordinate);
+  function selectCoordinate(selected: Coordinate): void {
+    setCoordinate(selected);
     setOverlay(null);
   }
 
@@ -74,7 +78,7 @@ export function FacilityFormScreen({ route }: ScreenProps<'FacilityForm'>): Reac
       submitLabel="Save"
       submission={submission}
       hasUnsavedChanges={
-        overlay !== 'delete' && !shallowEqual({ name, place, radius }, initialValues)
+        overlay !== 'delete' && !shallowEqual({ name, coordinate, radius }, initialValues)
       }
     >
       {isAtLimit && (
@@ -82,7 +86,9 @@ export function FacilityFormScreen({ route }: ScreenProps<'FacilityForm'>): Reac
           message={`A workspace holds at most ${MAX_FACILITY_COUNT} locations. Delete one first.`}
         />
       )}
-      <ListGroup errorMessage={submission.wasAttempted && !place ? 'Choose where it is' : null}>
+      <ListGroup
+        errorMessage={submission.wasAttempted && !coordinate ? 'Choose where it is' : null}
+      >
         <TextField
           label="Name"
           placeholder="A fleeting area or a dock"
@@ -96,9 +102,9 @@ export function FacilityFormScreen({ route }: ScreenProps<'FacilityForm'>): Reac
           }
         />
         <ListRow
-          label={`Where: ${riverPlace ?? 'not chosen yet'}`}
+          label={`Where: ${riverPosition ?? 'not chosen yet'}`}
           hasChevron
-          onPress={() => setOverlay('place')}
+          onPress={() => setOverlay('coordinate')}
         />
       </ListGroup>
       <ListGroup
@@ -122,10 +128,14 @@ export function FacilityFormScreen({ route }: ScreenProps<'FacilityForm'>): Reac
           />
         </ListGroup>
       )}
-      {overlay === 'place' && (
+      {overlay === 'coordinate' && (
         <TallSheet onClose={() => setOverlay(null)}>
           <SheetHeader title="Where" onClose={() => setOverlay(null)} />
-          <PlaceEditor offersFacilities={false} origin={place} onSelect={selectPlace} />
+          <CoordinateEditor
+            offersFacilities={false}
+            origin={coordinate}
+            onSelect={selectCoordinate}
+          />
         </TallSheet>
       )}
       {overlay === 'delete' && original && (

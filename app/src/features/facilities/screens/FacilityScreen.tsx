@@ -9,7 +9,7 @@ import { StackHeader } from '../../../components/ScreenHeader';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { StatusLabel } from '../../../components/StatusLabel';
 import { selectFacilities } from '../../../data/fleet/facilities';
-import { describeRiverPlace } from '../../../data/fleet/places';
+import { describeRiverPosition } from '../../../data/fleet/geography';
 import { selectUnsentSubjectKeys } from '../../../data/queue/selectors';
 import { formatQuantity, joinDetails } from '../../../formatting';
 import { usePermission } from '../../../hooks/usePermission';
@@ -30,7 +30,7 @@ export function FacilityScreen({ route }: ScreenProps<'Facility'>): ReactElement
   const canEdit = usePermission('editFacilities');
   const facility = useAppSelector(state => selectFacilities(state).get(facilityId));
   const barges = useAppSelector(state => selectFacilityBarges(state, facilityId), shallowEqual);
-  const riverPlace = useAppSelector(state => facility && describeRiverPlace(state, facility));
+  const riverPosition = useAppSelector(state => facility && describeRiverPosition(state, facility));
   const isUnsent = useAppSelector(state => selectUnsentSubjectKeys(state).has(facilityId));
 
   if (!facility) {
@@ -64,7 +64,7 @@ export function FacilityScreen({ route }: ScreenProps<'Facility'>): ReactElement
       <ListGroup>
         <ListRow
           tile={FACILITY_TILE}
-          label={joinDetails([riverPlace, formatQuantity(barges.length, 'barge')])}
+          label={joinDetails([riverPosition, formatQuantity(barges.length, 'barge')])}
           labelVariant="strong"
           detail={`Within ${facility.radius_miles} mi, longest stay first`}
           status={isUnsent && <StatusLabel {...UNSENT_STYLE} />}
@@ -74,7 +74,7 @@ export function FacilityScreen({ route }: ScreenProps<'Facility'>): ReactElement
       </ListGroup>
       <AssetList
         entries={barges}
-        hasSharedPlace
+        hasSharedLocation
         onPress={openAsset}
         emptyState={
           <ListRow

@@ -5,7 +5,7 @@ import { type Asset, type Coordinate, getAssetLabel } from '@towboard/domain';
 import { ListRow, type RowSelection } from '../../../components/ListRow';
 import { StatusLabel } from '../../../components/StatusLabel';
 import type { FleetEntry } from '../../../data/fleet/entries';
-import { measureMiles } from '../../../data/fleet/places';
+import { measureMiles } from '../../../data/fleet/geography';
 import { selectTow } from '../../../data/fleet/selectors';
 import { formatMiles, formatQuantity, joinDetails } from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -19,7 +19,7 @@ export interface AssetRowOptions {
   origin?: Coordinate;
   selectionRole?: RowSelection['role'];
   /** Set when all rows of the list are in one tow or at one facility, which they then omit. */
-  hasSharedPlace?: boolean;
+  hasSharedLocation?: boolean;
 }
 
 interface Props extends AssetRowOptions {
@@ -34,7 +34,7 @@ export const AssetRow = memo(function AssetRow({
   origin,
   isSelected,
   selectionRole = 'checkbox',
-  hasSharedPlace,
+  hasSharedLocation,
 }: Props): ReactElement {
   const { asset, towingVessel } = entry;
   const { status, position, isLastKnown, age, locationText, hasUnsentChanges } =
@@ -55,7 +55,7 @@ export const AssetRow = memo(function AssetRow({
     onPress: (): void => onPress(asset),
   };
 
-  if (hasSharedPlace) {
+  if (hasSharedLocation) {
     return (
       <ListRow
         {...rowProps}

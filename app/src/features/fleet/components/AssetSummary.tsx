@@ -9,7 +9,7 @@ import { IconTile } from '../../../components/IconTile';
 import { StatusLabel } from '../../../components/StatusLabel';
 import type { FleetEntry } from '../../../data/fleet/entries';
 import { selectBargeFacility } from '../../../data/fleet/facilities';
-import { selectRiverMile } from '../../../data/fleet/places';
+import { selectRiverMile } from '../../../data/fleet/geography';
 import { capitalizeText, joinDetails } from '../../../formatting';
 import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -52,7 +52,7 @@ function getSecondaryName({ type, name, number }: Asset): string | null | undefi
 export function AssetSummary({ entry }: { entry: FleetEntry }): ReactElement {
   const { asset } = entry;
   const { status, age, position, locationText, hasUnsentChanges } = useAssetStatus(entry);
-  const hasNamedPlace = useAppSelector(state =>
+  const hasNamedLocation = useAppSelector(state =>
     Boolean(position && (selectBargeFacility(state, entry) ?? selectRiverMile(state, position))),
   );
   const statusStyle = STATUS_STYLES[status];
@@ -60,7 +60,7 @@ export function AssetSummary({ entry }: { entry: FleetEntry }): ReactElement {
     <View style={styles.summary}>
       <IconTile tile={ASSET_TILES[asset.type]} size={48} />
       <View style={styles.text}>
-        {hasNamedPlace && <AppText variant="strong">{locationText}</AppText>}
+        {hasNamedLocation && <AppText variant="strong">{locationText}</AppText>}
         <AppText color="secondaryText">
           {joinDetails([capitalizeText(asset.type), getSecondaryName(asset)])}
         </AppText>

@@ -4,7 +4,7 @@ import type { Position } from '@towboard/domain';
 
 import { selectNow } from '../../../data/clock/slice';
 import { type FleetEntry, getEntryLocation, getStayStart } from '../../../data/fleet/entries';
-import { describeLocation } from '../../../data/fleet/places';
+import { describeLocation } from '../../../data/fleet/geography';
 import {
   type PositionStatus,
   selectFreshness,

@@ -14,7 +14,7 @@ import {
 import { correctMoves } from '../../moves/corrections';
 import { getTimeRange } from '../../moves/timeRange';
 import type { MoveDetails } from '../../moves/types';
-import { getMovePlace, listNeighbourTimes, type MoveGroup } from '../moveGroups';
+import { getMoveCoordinate, listNeighbourTimes, type MoveGroup } from '../moveGroups';
 
 interface Props {
   moves: MoveGroup;
@@ -26,10 +26,10 @@ export function CorrectionStep({ moves, onBack, onSaved }: Props): ReactElement 
   const [move] = moves;
   const dispatch = useAppDispatch();
   const queuedMoves = useAppSelector(selectQueuedMoves);
-  const [origin] = useState(getMovePlace(move));
+  const [origin] = useState(getMoveCoordinate(move));
   const initialDetails = {
     occurredAt: move.occurred_at,
-    place: move.is_stated ? origin : undefined,
+    coordinate: move.is_stated ? origin : undefined,
   };
   const [details, setDetails] = useState<MoveDetails>(initialDetails);
   const [editedField, setEditedField] = useState<DetailField | null>(null);

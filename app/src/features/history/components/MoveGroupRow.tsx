@@ -6,7 +6,7 @@ import { getAssetLabel } from '@towboard/domain';
 import { ListRow } from '../../../components/ListRow';
 import { StatusLabel, type StatusStyle } from '../../../components/StatusLabel';
 import { selectNow } from '../../../data/clock/slice';
-import { describePlace } from '../../../data/fleet/places';
+import { describeCoordinate } from '../../../data/fleet/geography';
 import { selectAssets } from '../../../data/fleet/selectors';
 import { selectMemberName } from '../../../data/session/selectors';
 import type { RootState } from '../../../data/types';
@@ -19,7 +19,7 @@ import {
 } from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
 import { MOVE_TILES, UNSENT_STYLE } from '../../fleet/appearance';
-import { getMovePlace, type MoveGroup } from '../moveGroups';
+import { getMoveCoordinate, type MoveGroup } from '../moveGroups';
 
 const WAITING_VOID_STYLE: StatusStyle = { ...UNSENT_STYLE, label: 'Undo waiting' };
 
@@ -37,10 +37,11 @@ function selectRowText(
 ): { label: string; detail: string } {
   const [move] = group;
   const assets = selectAssets(state);
-  const place = getMovePlace(move);
+  const coordinate = getMoveCoordinate(move);
   const facts = joinDetails([
     capitalizeText(formatTime(move.occurred_at, selectNow(state))),
-    place && describePlace(state, place) + (move.is_approximate ? ' (approximate)' : ''),
+    coordinate &&
+      describeCoordinate(state, coordinate) + (move.is_approximate ? ' (approximate)' : ''),
     `by ${selectMemberName(state, move.recorded_by)}`,
   ]);
   if (!move.vessel_id) return { label: 'Location set', detail: facts };

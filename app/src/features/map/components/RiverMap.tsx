@@ -3,7 +3,7 @@ import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 
 import type { Bounds, Coordinate } from '@towboard/domain';
 
-import { selectWaterwayIndex } from '../../../data/fleet/places';
+import { selectWaterwayIndex } from '../../../data/fleet/geography';
 import { useIsDark, usePalette } from '../../../hooks/usePalette';
 import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../hooks/useStore';

@@ -166,7 +166,7 @@ export function BargePicker({
         entries={entries}
         scrollKey={[isReviewing, search.query, ...problems].join()}
         origin={origin}
-        hasSharedPlace={scope.isWithinTow}
+        hasSharedLocation={scope.isWithinTow}
         selectedIds={selectedIds}
         onPress={toggleBarge}
         header={listHeader}

@@ -7,10 +7,10 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { SheetScrollView, SheetStepHeader } from '../../../components/Sheet';
 import { selectNow } from '../../../data/clock/slice';
-import { describePlace } from '../../../data/fleet/places';
+import { describeCoordinate } from '../../../data/fleet/geography';
 import { formatTime } from '../../../formatting';
 import { useAppSelector } from '../../../hooks/useStore';
-import { PlaceEditor } from '../../places/components/PlaceEditor';
+import { CoordinateEditor } from '../../coordinates/components/CoordinateEditor';
 import type { MoveDetails, TimeRange } from '../types';
 import { TimeEditor } from './TimeEditor';
 
@@ -35,7 +35,9 @@ export function MoveDetailRows({
   onEdit,
 }: RowsProps): ReactElement {
   const nowMs = useAppSelector(selectNow);
-  const placeName = useAppSelector(state => details.place && describePlace(state, details.place));
+  const locationText = useAppSelector(
+    state => details.coordinate && describeCoordinate(state, details.coordinate),
+  );
   return (
     <ListGroup footer={footer} errorMessage={errorMessage}>
       <ListRow
@@ -45,7 +47,7 @@ export function MoveDetailRows({
       />
       {type !== 'assignment' && (
         <ListRow
-          label={`Where: ${placeName ?? (type === 'release' ? 'at the vessel' : 'not chosen yet')}`}
+          label={`Where: ${locationText ?? (type === 'release' ? 'at the vessel' : 'not chosen yet')}`}
           hasChevron
           onPress={() => onEdit('where')}
         />
@@ -74,8 +76,8 @@ export function MoveDetailEditor({
   onChange,
   onDone,
 }: EditorProps): ReactElement {
-  function selectPlace(place: Coordinate | undefined): void {
-    onChange({ ...details, place });
+  function selectCoordinate(coordinate: Coordinate | undefined): void {
+    onChange({ ...details, coordinate });
     onDone();
   }
 
@@ -97,10 +99,14 @@ export function MoveDetailEditor({
   return (
     <>
       <SheetStepHeader title="Where" onBack={onDone} />
-      {type === 'release' && details.place && (
-        <Button label="At the vessel" variant="secondary" onPress={() => selectPlace(undefined)} />
+      {type === 'release' && details.coordinate && (
+        <Button
+          label="At the vessel"
+          variant="secondary"
+          onPress={() => selectCoordinate(undefined)}
+        />
       )}
-      <PlaceEditor offersFacilities origin={origin} onSelect={selectPlace} />
+      <CoordinateEditor offersFacilities origin={origin} onSelect={selectCoordinate} />
     </>
   );
 }

@@ -51,7 +51,7 @@ function getButtonLabel(
   const quantity = formatQuantity(barges.length, 'barge');
   if (isVesselStep) return target ? `Assign to ${getAssetLabel(target)}` : 'Select a vessel';
   if (barges.length === 0) return 'Select barges';
-  if (kind === 'place') return details.place ? `Place ${quantity}` : 'Choose the place';
+  if (kind === 'place') return details.coordinate ? `Place ${quantity}` : 'Choose the place';
   return `${{ pickUp: 'Add', drop: 'Drop', transfer: 'Transfer' }[kind]} ${quantity}`;
 }
 
@@ -70,21 +70,22 @@ function MoveSteps({ action, onClose }: Props): ReactElement {
     shallowEqual,
   );
   const oldReportNote = useAppSelector(state =>
-    kind === 'drop' && vessel && !details.place
+    kind === 'drop' && vessel && !details.coordinate
       ? selectOldReportNote(state, vessel, details.occurredAt)
       : undefined,
   );
   const submission = useFormSubmission(form.saveMove, saveMove => dispatch(saveMove).then(onClose));
 
   const needsVessel = kind === 'transfer' && !isVesselStep;
-  const needsPlace = kind === 'place' && !details.place;
-  const canContinue = needsVessel || needsPlace ? barges.length > 0 : form.saveMove !== undefined;
+  const needsCoordinate = kind === 'place' && !details.coordinate;
+  const canContinue =
+    needsVessel || needsCoordinate ? barges.length > 0 : form.saveMove !== undefined;
   if (isConfirming && !(warning && canContinue)) setIsConfirming(false);
 
   function handleContinue(): void {
     if (!canContinue) return;
     if (needsVessel) setIsVesselStep(true);
-    else if (needsPlace) setEditedField('where');
+    else if (needsCoordinate) setEditedField('where');
     else if (warning) setIsConfirming(true);
     else submission.submitForm();
   }

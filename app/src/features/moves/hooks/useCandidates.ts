@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 import type { Coordinate } from '@towboard/domain';
 
 import type { FleetEntry } from '../../../data/fleet/entries';
+import { selectDistanceMeasure } from '../../../data/fleet/geography';
 import { listEntriesByDistance } from '../../../data/fleet/groups';
-import { selectDistanceMeasure } from '../../../data/fleet/places';
 import { selectEntries, selectGroups, selectPartition } from '../../../data/fleet/selectors';
 import { useAppSelector } from '../../../hooks/useStore';
 

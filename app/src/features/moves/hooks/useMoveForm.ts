@@ -4,7 +4,7 @@ import { type Asset, type Coordinate, getLastMoveTime } from '@towboard/domain';
 
 import { selectNow } from '../../../data/clock/slice';
 import type { FleetEntry } from '../../../data/fleet/entries';
-import { selectPosition } from '../../../data/fleet/places';
+import { selectPosition } from '../../../data/fleet/geography';
 import { selectAssets, selectAssignments, selectBarges } from '../../../data/fleet/selectors';
 import type { AppThunk } from '../../../data/types';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -60,7 +60,7 @@ function buildSaveThunk(
     case 'drop':
       return vessel && dropBarges(barges, vessel, details);
     case 'place':
-      return details.place && placeBarges(barges, details.place, details.occurredAt);
+      return details.coordinate && placeBarges(barges, details.coordinate, details.occurredAt);
   }
 }
 

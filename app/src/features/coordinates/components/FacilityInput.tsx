@@ -7,14 +7,14 @@ import { PagedListGroup } from '../../../components/PagedListGroup';
 import { SearchField } from '../../../components/SearchField';
 import { SheetScrollView } from '../../../components/Sheet';
 import { selectFacilities } from '../../../data/fleet/facilities';
-import { selectDistanceMeasure } from '../../../data/fleet/places';
+import { selectDistanceMeasure } from '../../../data/fleet/geography';
 import { formatMiles } from '../../../formatting';
 import { useSearchText } from '../../../hooks/useSearchText';
 import { useAppSelector } from '../../../hooks/useStore';
 import { FACILITY_TILE } from '../../fleet/appearance';
-import type { PlaceInputProps } from '../types';
+import type { CoordinateInputProps } from '../types';
 
-export function FacilityInput({ origin, onSelect }: PlaceInputProps): ReactElement {
+export function FacilityInput({ origin, onSelect }: CoordinateInputProps): ReactElement {
   const facilities = useAppSelector(selectFacilities);
   const measureDistance = useAppSelector(selectDistanceMeasure);
   const search = useSearchText();

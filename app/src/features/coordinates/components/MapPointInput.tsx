@@ -11,29 +11,33 @@ import { CORNER_RADIUS } from '../../../theme';
 import { createDotMarker } from '../../map/components/mapViewMarkers';
 import { RiverMap } from '../../map/components/RiverMap';
 import { frameCoordinates } from '../../map/viewport';
-import { usePlaceSummary } from '../hooks/usePlaceSummary';
-import type { PlaceInputProps } from '../types';
+import { useCoordinateSummary } from '../hooks/useCoordinateSummary';
+import type { CoordinateInputProps } from '../types';
 
-export function MapPointInput({ origin, onSelect }: PlaceInputProps): ReactElement {
+export function MapPointInput({ origin, onSelect }: CoordinateInputProps): ReactElement {
   const groups = useAppSelector(selectGroups);
   const [initialBounds] = useState(() =>
     frameCoordinates(origin ? [origin] : groups.map(group => group.position)),
   );
-  const [place, setPlace] = useState<Coordinate>();
-  const summary = usePlaceSummary(place, origin);
+  const [coordinate, setCoordinate] = useState<Coordinate>();
+  const summary = useCoordinateSummary(coordinate, origin);
 
   return (
     <>
       <AppText color="secondaryText" aria-live="polite">
         {summary ?? 'Tap the place on the map.'}
       </AppText>
-      <Button label="Use this place" isDisabled={!place} onPress={() => place && onSelect(place)} />
+      <Button
+        label="Use this place"
+        isDisabled={!coordinate}
+        onPress={() => coordinate && onSelect(coordinate)}
+      />
       <View style={styles.map}>
         <RiverMap
           initialBounds={initialBounds}
-          markers={place ? [createDotMarker(place, 'Chosen place')] : []}
+          markers={coordinate ? [createDotMarker(coordinate, 'Chosen place')] : []}
           isInteractive
-          onMapPress={coordinate => setPlace(roundCoordinate(coordinate))}
+          onMapPress={point => setCoordinate(roundCoordinate(point))}
         />
       </View>
     </>

@@ -10,7 +10,7 @@ import {
 import { startSyncedPhone } from '@towboard/dev/testing/HeadlessPhone';
 import { getDistanceMiles } from '@towboard/domain';
 
-import { describeLocation, measureMiles } from '../../src/data/fleet/places';
+import { describeLocation, measureMiles } from '../../src/data/fleet/geography';
 import { runSync } from '../../src/data/sync/thunks';
 import { setUpFakeApi } from '../support/fakeApi';
 

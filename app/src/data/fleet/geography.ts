@@ -34,14 +34,14 @@ export function selectRiverMile(state: RootState, coordinate: Coordinate): River
 }
 
 /** The river mile of `coordinate`, or else its latitude and longitude. */
-export function describeRiverPlace(state: RootState, coordinate: Coordinate): string {
+export function describeRiverPosition(state: RootState, coordinate: Coordinate): string {
   const riverMile = selectRiverMile(state, coordinate);
   return riverMile ? formatRiverMile(riverMile) : formatCoordinate(coordinate);
 }
 
-/** The name of the facility at `coordinate`, or else `describeRiverPlace`. */
-export function describePlace(state: RootState, coordinate: Coordinate): string {
-  return selectFacilityFinder(state)(coordinate)?.name ?? describeRiverPlace(state, coordinate);
+/** The name of the facility at `coordinate`, or else `describeRiverPosition`. */
+export function describeCoordinate(state: RootState, coordinate: Coordinate): string {
+  return selectFacilityFinder(state)(coordinate)?.name ?? describeRiverPosition(state, coordinate);
 }
 
 /** "stopped", or the direction where the report and the waterway give one. */
@@ -61,12 +61,12 @@ export function describeLocation(state: RootState, entry: FleetEntry): string | 
   const { position, isLastKnown } = getEntryLocation(entry, selectVesselPositions(state)) ?? {};
   if (!position) return undefined;
   if (isLastKnown) {
-    return selectBargeFacility(state, entry)?.name ?? describeRiverPlace(state, position);
+    return selectBargeFacility(state, entry)?.name ?? describeRiverPosition(state, position);
   }
-  if (selectFreshness(state, position) === 'lost') return describeRiverPlace(state, position);
+  if (selectFreshness(state, position) === 'lost') return describeRiverPosition(state, position);
   const knots = position.sog_knots ?? 0;
   return joinDetails([
-    describeRiverPlace(state, position),
+    describeRiverPosition(state, position),
     describeTravel(state, position),
     knots >= MIN_MOVING_KNOTS && formatMph(knots),
   ]);

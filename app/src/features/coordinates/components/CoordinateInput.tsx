@@ -4,19 +4,19 @@ import { Button } from '../../../components/Button';
 import { ListGroup } from '../../../components/ListGroup';
 import { SheetScrollView } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
-import { usePlaceSummary } from '../hooks/usePlaceSummary';
+import { useCoordinateSummary } from '../hooks/useCoordinateSummary';
 import { parseCoordinate } from '../parseCoordinate';
-import type { PlaceInputProps } from '../types';
+import type { CoordinateInputProps } from '../types';
 
-export function CoordinateInput({ origin, onSelect }: PlaceInputProps): ReactElement {
+export function CoordinateInput({ origin, onSelect }: CoordinateInputProps): ReactElement {
   const [text, setText] = useState('');
   const [wasAttempted, setWasAttempted] = useState(false);
-  const place = parseCoordinate(text);
-  const summary = usePlaceSummary(place, origin);
+  const coordinate = parseCoordinate(text);
+  const summary = useCoordinateSummary(coordinate, origin);
 
-  function submitPlace(): void {
+  function submitCoordinate(): void {
     setWasAttempted(true);
-    if (place) onSelect(place);
+    if (coordinate) onSelect(coordinate);
   }
 
   return (
@@ -29,13 +29,13 @@ export function CoordinateInput({ origin, onSelect }: PlaceInputProps): ReactEle
           keyboardType="numbers-and-punctuation"
           value={text}
           onChangeText={setText}
-          onSubmitEditing={submitPlace}
+          onSubmitEditing={submitCoordinate}
           errorMessage={
-            wasAttempted && !place ? 'Enter decimal degrees, such as 29.9429, -90.3142' : null
+            wasAttempted && !coordinate ? 'Enter decimal degrees, such as 29.9429, -90.3142' : null
           }
         />
       </ListGroup>
-      <Button label="Use this place" onPress={submitPlace} />
+      <Button label="Use this place" onPress={submitCoordinate} />
     </SheetScrollView>
   );
 }

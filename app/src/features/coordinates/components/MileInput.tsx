@@ -13,12 +13,12 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { SheetScrollView } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
-import { selectRiverMile, selectWaterwayIndex } from '../../../data/fleet/places';
+import { selectRiverMile, selectWaterwayIndex } from '../../../data/fleet/geography';
 import { selectGroups } from '../../../data/fleet/selectors';
 import type { RootState } from '../../../data/types';
 import { useAppSelector } from '../../../hooks/useStore';
-import { usePlaceSummary } from '../hooks/usePlaceSummary';
-import type { PlaceInputProps } from '../types';
+import { useCoordinateSummary } from '../hooks/useCoordinateSummary';
+import type { CoordinateInputProps } from '../types';
 
 const MILE = /^-?\d*[.,]?\d+$/;
 
@@ -33,14 +33,14 @@ function selectLikelyWaterway(
   state: RootState,
   origin: Coordinate | undefined,
 ): Waterway | undefined {
-  const coordinate = origin ?? selectGroups(state)[0]?.position;
+  const reference = origin ?? selectGroups(state)[0]?.position;
   return (
-    (coordinate && selectRiverMile(state, coordinate)?.waterway) ??
+    (reference && selectRiverMile(state, reference)?.waterway) ??
     selectWaterwayIndex(state).waterways[0]
   );
 }
 
-export function MileInput({ origin, onSelect }: PlaceInputProps): ReactElement {
+export function MileInput({ origin, onSelect }: CoordinateInputProps): ReactElement {
   const { waterways } = useAppSelector(selectWaterwayIndex);
   const [waterway, setWaterway] = useState(
     useAppSelector(state => selectLikelyWaterway(state, origin)),
@@ -48,15 +48,15 @@ export function MileInput({ origin, onSelect }: PlaceInputProps): ReactElement {
   const [text, setText] = useState('');
   const [wasAttempted, setWasAttempted] = useState(false);
   const mileText = text.trim();
-  const place =
+  const coordinate =
     waterway && MILE.test(mileText)
       ? findMileCoordinate(waterway, Number(mileText.replace(',', '.')))
       : undefined;
-  const summary = usePlaceSummary(place, origin);
+  const summary = useCoordinateSummary(coordinate, origin);
 
-  function submitPlace(): void {
+  function submitCoordinate(): void {
     setWasAttempted(true);
-    if (place) onSelect(place);
+    if (coordinate) onSelect(coordinate);
   }
 
   if (!waterway) {
@@ -86,8 +86,8 @@ export function MileInput({ origin, onSelect }: PlaceInputProps): ReactElement {
           keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
           value={text}
           onChangeText={setText}
-          onSubmitEditing={submitPlace}
-          errorMessage={wasAttempted && !place ? describeMileError(mileText, waterway) : null}
+          onSubmitEditing={submitCoordinate}
+          errorMessage={wasAttempted && !coordinate ? describeMileError(mileText, waterway) : null}
         />
         <ListRow
           label="Waterway"
@@ -96,7 +96,7 @@ export function MileInput({ origin, onSelect }: PlaceInputProps): ReactElement {
           onPress={() => setWaterway(undefined)}
         />
       </ListGroup>
-      <Button label="Use this place" onPress={submitPlace} />
+      <Button label="Use this place" onPress={submitCoordinate} />
     </SheetScrollView>
   );
 }

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { ChipBar } from '../../../components/ChipBar';
 import { selectFacilities } from '../../../data/fleet/facilities';
 import { useAppSelector } from '../../../hooks/useStore';
-import type { PlaceInputProps } from '../types';
+import type { CoordinateInputProps } from '../types';
 import { CoordinateInput } from './CoordinateInput';
 import { FacilityInput } from './FacilityInput';
 import { MapPointInput } from './MapPointInput';
@@ -16,12 +16,12 @@ const INPUTS = {
   Coordinates: CoordinateInput,
 };
 
-interface Props extends PlaceInputProps {
+interface Props extends CoordinateInputProps {
   offersFacilities: boolean;
 }
 
 /** The body of a sheet step in which the user says where something is. */
-export function PlaceEditor({ offersFacilities, ...props }: Props): ReactElement {
+export function CoordinateEditor({ offersFacilities, ...props }: Props): ReactElement {
   const hasFacilities = useAppSelector(state => selectFacilities(state).size > 0);
   const hasWaterways = useAppSelector(state => state.cache.tables.waterways.size > 0);
   const labels: (keyof typeof INPUTS)[] = ['Map', 'Coordinates'];
