@@ -45,9 +45,10 @@ it('shows a second phone the offline drops of a user who signed out, under that 
   await waitUntilAbsent(/^Downloading|%$/);
   screen.unmount();
   await signInAndSync(api.admin);
+  await openTab('Fleet');
 
   for (const barge of barges) {
-    await openAsset(barge.number);
+    await pressControl(barge.number);
     expect(await screen.findByText(/^By deckhand/)).toBeOnTheScreen();
     await pressControl('Back');
   }
