@@ -127,6 +127,15 @@ describe('the routine refresh', () => {
       expect(phone.state.sync.failure).toBeNull();
     });
 
+    it('ends without a failure when the phone goes offline', async () => {
+      await startPhase();
+
+      phone.device.setOnline(false);
+      await waitUntil(isIdle);
+
+      expect(phone.state.sync.failure).toBeNull();
+    });
+
     it('does not delay an edit', async () => {
       await startPhase();
 

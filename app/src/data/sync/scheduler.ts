@@ -77,6 +77,7 @@ export function startSyncScheduler(): AppThunk<Unsubscribe> {
         if (isOnline === getState().sync.isDeviceOnline) return;
         dispatch(connectivityChanged(isOnline));
         if (isOnline) startSync();
+        else syncRunner.abortWait();
       }),
       services.lifecycle.subscribe(isNowForeground => {
         isForeground = isNowForeground;
