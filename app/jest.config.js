@@ -14,9 +14,6 @@ const ES_MODULE_PACKAGES = [
   'uuid',
   'p-limit',
   'yocto-queue',
-  'openid-client',
-  'oauth4webapi',
-  'jose',
 ];
 
 // Jest runs the tests that load React Native (*.test.tsx). Vitest runs the rest (*.test.ts).
