@@ -47,15 +47,16 @@ export async function findMemberByUser(database: Database, userId: string): Prom
 /** Returns the session's account and renews the session, or null when it has ended. */
 export async function resumeSession(database: Database, token: string): Promise<Account | null> {
   const tokenHash = hashToken(token);
-  const [session] = await queryRows<User & { last_used_at: Timestamp }>(
+  // Without a membership, every column of `members` is null.
+  const [session] = await queryRows<Member & { last_used_at: Timestamp }>(
     database,
-    `SELECT users.*, sessions.last_used_at
-     FROM sessions JOIN users ON users.id = sessions.user_id
+    `SELECT members.id, workspace_id, user_id, role, joined_at, name, email, last_used_at
+     FROM sessions LEFT JOIN members USING (user_id) JOIN users ON users.id = user_id
      WHERE token_hash = $1`,
     [tokenHash],
   );
   if (!session) return null;
-  const { last_used_at: lastUsedAt, ...user } = session;
+  const { last_used_at: lastUsedAt, ...member } = session;
   const idleMs = Date.now() - Date.parse(lastUsedAt);
   if (idleMs > SESSION_IDLE_TIMEOUT_MS) return null;
   if (idleMs > SESSION_RENEWAL_INTERVAL_MS) {
@@ -63,7 +64,8 @@ export async function resumeSession(database: Database, token: string): Promise<
       tokenHash,
     ]);
   }
-  return { user, member: await findMemberByUser(database, user.id) };
+  const user = { id: member.user_id, name: member.name, email: member.email };
+  return { user, member: member.id ? member : null };
 }
 
 export async function deleteExpiredSessions(database: Database, nowMs: number): Promise<number> {

@@ -1,4 +1,4 @@
-import { EventEmitter, once } from 'node:events';
+import { once } from 'node:events';
 
 import type { Logger } from 'pino';
 
@@ -7,12 +7,14 @@ import { sleepUnlessAborted } from '../sleepUnlessAborted';
 import { CHANGE_CHANNEL } from '../workspaces/queries';
 
 const RECONNECT_DELAY_MS = 1000;
-const STOP_EVENT = 'stop';
+interface Subscriber {
+  since: number;
+  onWake: () => void;
+}
 
 /** Receives the change notifications of all server processes on one database connection. */
 export class ChangeListener {
-  /** Emits each new version under its workspace's id. */
-  private readonly events = new EventEmitter().setMaxListeners(0);
+  private readonly subscribersByWorkspace = new Map<string, Set<Subscriber>>();
   private readonly abortController = new AbortController();
   private completion: Promise<void> | undefined;
 
@@ -29,7 +31,9 @@ export class ChangeListener {
 
   async stop(): Promise<void> {
     this.abortController.abort();
-    this.events.emit(STOP_EVENT);
+    for (const workspaceId of this.subscribersByWorkspace.keys()) {
+      this.wakeSubscribers(workspaceId, Infinity);
+    }
     await this.completion;
   }
 
@@ -37,12 +41,16 @@ export class ChangeListener {
    * Calls `onWake` for a version after `since`, and at `stop`. Returns the function to unsubscribe.
    */
   subscribe(workspaceId: string, since: number, onWake: () => void): () => void {
-    function handleVersion(version: number): void {
+    const subscriber = { since, onWake };
+    const subscribers = this.subscribersByWorkspace.get(workspaceId) ?? new Set();
+    this.subscribersByWorkspace.set(workspaceId, subscribers.add(subscriber));
+    return () => subscribers.delete(subscriber);
+  }
+
+  private wakeSubscribers(workspaceId: string, version: number): void {
+    for (const { since, onWake } of this.subscribersByWorkspace.get(workspaceId) ?? []) {
       if (version > since) onWake();
     }
-
-    this.events.on(workspaceId, handleVersion).on(STOP_EVENT, onWake);
-    return () => this.events.off(workspaceId, handleVersion).off(STOP_EVENT, onWake);
   }
 
   private async listenUntilStopped(
@@ -57,7 +65,7 @@ export class ChangeListener {
       client.on('error', () => undefined);
       client.on('notification', ({ payload = '' }) => {
         const [workspaceId = '', version] = payload.split(' ');
-        this.events.emit(workspaceId, Number(version));
+        this.wakeSubscribers(workspaceId, Number(version));
       });
       try {
         await client.connect();
