@@ -1,7 +1,3 @@
-import { pipeline } from 'node:stream/promises';
-
-import { from as createCopyStream } from 'pg-copy-streams';
-
 import {
   type AisReport,
   getTrackBucket,
@@ -26,8 +22,6 @@ export interface VesselReport {
   vesselId: string;
   report: AisReport;
 }
-
-const COPY_NULL = '\\N';
 
 function toJsonRows(vesselReports: VesselReport[]): string {
   return JSON.stringify(
@@ -94,55 +88,70 @@ export async function findRepeatedReports(
   return new Set(rows.flatMap(row => vesselReports[row.ordinal - 1] ?? []));
 }
 
-/** Every value is a number, a UUID, a timestamp or a validated MMSI, so none needs escaping. */
-export async function insertPositions(
-  { database, workspaceId }: WorkspaceTransaction,
-  vesselReports: VesselReport[],
-): Promise<void> {
-  const lines = vesselReports.map(({ vesselId, report }) => {
-    const { mmsi, lat, lon, sog_knots, cog_deg, heading_deg, reportedAtMs } = report;
-    const motion = [sog_knots, cog_deg, heading_deg].map(value => value ?? COPY_NULL).join('\t');
-    const position = `${mmsi}\t${lat}\t${lon}\t${motion}\t${toTimestamp(reportedAtMs)}`;
-    return `${workspaceId}\t${vesselId}\t${isSuspectReport(report)}\t${position}\n`;
-  });
-  const sql = `COPY positions (workspace_id, asset_id, is_suspect, ${POSITION_COLUMNS}) FROM STDIN`;
-  await pipeline([lines.join('')], database.query(createCopyStream(sql)));
+export interface NewReports {
+  all: VesselReport[];
+  firstOfEachBucket: VesselReport[];
+  newestOfEachVessel: VesselReport[];
 }
 
-/** Skips a report whose `bucket` already has a point. */
-export async function insertTrackPoints(
-  { database, workspaceId, version }: WorkspaceTransaction,
-  vesselReports: VesselReport[],
-): Promise<void> {
-  const columns = 'asset_id, mmsi, bucket, epoch_seconds, lat, lon';
-  await database.query(
-    `INSERT INTO track_points (workspace_id, version, ${columns})
-     SELECT $1, $2, ${columns} FROM json_populate_recordset(NULL::track_points, $3)
-     ON CONFLICT DO NOTHING`,
-    [workspaceId, version, toJsonRows(vesselReports)],
-  );
+/** Each value is a number, a boolean, a UUID or a validated MMSI, so none needs escaping. */
+function toColumnLiterals(vesselReports: VesselReport[]): string[] {
+  const fields = [
+    'mmsi',
+    'lat',
+    'lon',
+    'sog_knots',
+    'cog_deg',
+    'heading_deg',
+    'reportedAtMs',
+  ] as const;
+  const columns = [
+    vesselReports.map(({ vesselId }) => vesselId),
+    vesselReports.map(({ report }) => isSuspectReport(report)),
+    ...fields.map(field => vesselReports.map(({ report }) => report[field] ?? 'NULL')),
+  ];
+  return columns.map(values => `{${values.join()}}`);
 }
 
-/** Keeps a newer stored position, but still sets its `version`, because the track has changed. */
-export async function updateLatestPositions(
+/**
+ * Writes reports, track points and latest positions in one statement, because a live feed runs it
+ * for every workspace each second. It keeps a bucket's existing point and a later stored position,
+ * and sets the position's `version` either way, for the track.
+ */
+export async function insertReports(
   { database, workspaceId, version }: WorkspaceTransaction,
-  newestReports: VesselReport[],
+  { all, firstOfEachBucket, newestOfEachVessel }: NewReports,
 ): Promise<void> {
+  const pointColumns = 'asset_id, mmsi, bucket, epoch_seconds, lat, lon';
   await database.query(
-    `INSERT INTO current_positions (workspace_id, version, asset_id, ${POSITION_COLUMNS})
+    `WITH reports AS (
+       INSERT INTO positions (workspace_id, asset_id, is_suspect, ${POSITION_COLUMNS})
+       SELECT $1, asset_id, is_suspect, mmsi, lat, lon, sog, cog, heading, to_timestamp(ms / 1000)
+       FROM unnest(
+         $6::uuid[], $7::boolean[], $8::text[], $9::float8[], $10::float8[], $11::float8[],
+         $12::float8[], $13::integer[], $14::float8[]
+       ) AS report (asset_id, is_suspect, mmsi, lat, lon, sog, cog, heading, ms)
+     ), points AS (
+       INSERT INTO track_points (workspace_id, version, ${pointColumns})
+       SELECT $1, $2, ${pointColumns} FROM json_populate_recordset(NULL::track_points, $3)
+       ON CONFLICT DO NOTHING
+     )
+     INSERT INTO current_positions (workspace_id, version, asset_id, ${POSITION_COLUMNS})
      SELECT DISTINCT ON (asset_id) $1::uuid, $2::bigint, asset_id, ${POSITION_COLUMNS}
      FROM (
-       SELECT * FROM json_populate_recordset(NULL::current_positions, $3)
+       SELECT * FROM json_populate_recordset(NULL::current_positions, $4)
        UNION ALL
-       SELECT * FROM current_positions WHERE asset_id = ANY ($4)
+       SELECT * FROM current_positions WHERE asset_id = ANY ($5)
      ) AS candidates
      ORDER BY asset_id, reported_at DESC
      ${REPLACE_CURRENT_POSITION}`,
     [
       workspaceId,
       version,
-      toJsonRows(newestReports),
-      newestReports.map(({ vesselId }) => vesselId),
+      toJsonRows(firstOfEachBucket),
+      toJsonRows(newestOfEachVessel),
+      newestOfEachVessel.map(({ vesselId }) => vesselId),
+      ...toColumnLiterals(all),
     ],
   );
 }

@@ -17,11 +17,9 @@ import type { WorkspaceTransaction } from '../workspaces/queries';
 import { runWorkspaceWrite } from '../workspaces/transactions';
 import {
   findRepeatedReports,
-  insertPositions,
-  insertTrackPoints,
+  insertReports,
   listTrackedVessels,
   type TrackedVessel,
-  updateLatestPositions,
   type VesselReport,
 } from './queries';
 import type { ReportBatch } from './ReportBatch';
@@ -80,11 +78,11 @@ async function writeReports(
   const plausibleLists = reportLists.map(list =>
     list.filter(({ report }) => !isSuspectReport(report)),
   );
-  const newestReports = plausibleLists.flatMap(list => list.slice(-1));
-
-  await insertPositions(transaction, newReports);
-  await insertTrackPoints(transaction, plausibleLists.flatMap(listFirstOfEachBucket));
-  await updateLatestPositions(transaction, newestReports);
+  await insertReports(transaction, {
+    all: newReports,
+    firstOfEachBucket: plausibleLists.flatMap(listFirstOfEachBucket),
+    newestOfEachVessel: plausibleLists.flatMap(list => list.slice(-1)),
+  });
   const starts = await listBargesReleasedNear(database, plausibleLists.flatMap(listReportRanges));
   await markAssetsChanged(transaction, await refoldBarges(transaction, starts));
   return newReports.map(({ report }) => report);

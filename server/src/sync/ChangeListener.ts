@@ -4,8 +4,9 @@ import type { Logger } from 'pino';
 
 import { createClient } from '../database';
 import { sleepUnlessAborted } from '../sleepUnlessAborted';
-import { CHANGE_CHANNEL } from '../workspaces/queries';
 
+/** Database triggers notify this channel with a workspace's id and version, separated by a space. */
+const CHANGE_CHANNEL = 'workspace_changes';
 const RECONNECT_DELAY_MS = 1000;
 interface Subscriber {
   since: number;

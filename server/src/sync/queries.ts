@@ -12,6 +12,8 @@ import { CURRENT_POSITION_COLUMNS } from '../positions/queries';
 export interface WorkspaceVersions {
   version: number;
   records_version: number;
+  /** The version of the last change other than a vessel's position or track. */
+  last_change_version: number;
   min_sync_version: number;
   mile_markers_version: string | null;
 }
@@ -37,6 +39,8 @@ export function getWorkspaceVersions(
   return queryRow(
     database,
     `SELECT version, records_version, min_sync_version,
+       greatest(records_version, (SELECT max(version) FROM assets WHERE workspace_id = $1))
+         AS last_change_version,
        (SELECT version FROM mile_markers) AS mile_markers_version
      FROM workspaces WHERE id = $1`,
     [workspaceId],

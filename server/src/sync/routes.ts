@@ -7,7 +7,7 @@ import { requireMember } from '../auth/guards';
 import { ApiError } from '../http/errors';
 import { runWorkspaceRead } from '../workspaces/transactions';
 import type { ChangeListener } from './ChangeListener';
-import { buildEmptyPage, readSyncPage, requireKnownVersions } from './readSyncPage';
+import { buildEmptyPage, readSyncPage } from './readSyncPage';
 import { waitForChanges } from './waitForChanges';
 
 export function createSyncRouter(pool: Pool, listener: ChangeListener): Router {
@@ -16,8 +16,7 @@ export function createSyncRouter(pool: Pool, listener: ChangeListener): Router {
     const query = syncQuerySchema.parse(request.query);
 
     if (query.wait_seconds > 0 && !query.cursor) {
-      const versions = await requireKnownVersions(pool, workspaceId, query);
-      await waitForChanges({ pool, listener, workspaceId, query, response });
+      const versions = await waitForChanges({ pool, listener, workspaceId, query, response });
       if (response.closed) return;
       if (listener.isStopped) {
         // Reading a page for each of thousands of waiting phones would delay the shutdown.

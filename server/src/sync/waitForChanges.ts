@@ -3,9 +3,9 @@ import type { Pool } from 'pg';
 
 import { SECOND_MS, type SyncQuery } from '@towboard/domain';
 
-import { sleepUnlessAborted } from '../sleepUnlessAborted';
-import { hasRecordChanges } from '../workspaces/queries';
 import type { ChangeListener } from './ChangeListener';
+import type { WorkspaceVersions } from './queries';
+import { requireKnownVersions } from './readSyncPage';
 
 interface WaitOptions {
   pool: Pool;
@@ -17,7 +17,8 @@ interface WaitOptions {
 
 /**
  * Resolves at a change other than a vessel's position, after `wait_seconds`, at a shutdown, or when
- * the client disconnects. It holds no database connection meanwhile.
+ * the client disconnects. It holds no database connection meanwhile. Returns the versions from
+ * before the wait.
  */
 export async function waitForChanges({
   pool,
@@ -25,17 +26,22 @@ export async function waitForChanges({
   workspaceId,
   query,
   response,
-}: WaitOptions): Promise<void> {
-  if (response.closed || listener.isStopped) return;
-  const controller = new AbortController();
-  const endWait = (): void => controller.abort();
-  response.once('close', endWait);
-  // Subscribes before the check, so that no commit falls between the two.
-  const unsubscribe = listener.subscribe(workspaceId, query.since, endWait);
+}: WaitOptions): Promise<WorkspaceVersions> {
+  let timer: NodeJS.Timeout | undefined;
+  let unsubscribe: (() => void) | undefined;
+  // Subscribes before the versions are read, so that no commit falls between the two.
+  const waitEnd = new Promise<void>(resolve => {
+    timer = setTimeout(resolve, query.wait_seconds * SECOND_MS);
+    unsubscribe = listener.subscribe(workspaceId, query.since, resolve);
+    response.once('close', resolve);
+    if (response.closed || listener.isStopped) resolve();
+  });
   try {
-    if (await hasRecordChanges(pool, workspaceId, query.since)) return;
-    await sleepUnlessAborted(query.wait_seconds * SECOND_MS, controller.signal);
+    const versions = await requireKnownVersions(pool, workspaceId, query);
+    if (versions.last_change_version <= query.since) await waitEnd;
+    return versions;
   } finally {
-    unsubscribe();
+    clearTimeout(timer);
+    unsubscribe?.();
   }
 }

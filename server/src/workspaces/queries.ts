@@ -11,13 +11,6 @@ export interface WorkspaceTransaction {
 
 const WORKSPACE_COLUMNS = 'id, name, stale_minutes, created_at';
 
-/** A notification's payload is a workspace's id and version, separated by a space. */
-export const CHANGE_CHANNEL = 'workspace_changes';
-
-/** Whether workspace $1 has changed after version $2, apart from vessel positions and tracks. */
-const HAS_RECORD_CHANGES =
-  'greatest(records_version, (SELECT max(version) FROM assets WHERE workspace_id = $1)) > $2';
-
 export function insertWorkspace(database: Database, name: string): Promise<Workspace> {
   return queryRow(
     database,
@@ -52,31 +45,6 @@ export async function incrementVersion(database: Database, workspaceId: string):
     [workspaceId],
   );
   return version;
-}
-
-export async function hasRecordChanges(
-  database: Database,
-  workspaceId: string,
-  since: number,
-): Promise<boolean> {
-  const { rowCount } = await database.query(
-    `SELECT FROM workspaces WHERE id = $1 AND ${HAS_RECORD_CHANGES}`,
-    [workspaceId, since],
-  );
-  return rowCount === 1;
-}
-
-/** PostgreSQL delivers the notification at the commit. */
-export async function notifyRecordChanges({
-  database,
-  workspaceId,
-  version,
-}: WorkspaceTransaction): Promise<void> {
-  await database.query(
-    `SELECT pg_notify($3, id || ' ' || version) FROM workspaces
-     WHERE id = $1 AND ${HAS_RECORD_CHANGES}`,
-    [workspaceId, version - 1, CHANGE_CHANNEL],
-  );
 }
 
 /** Makes the next sync send the workspace, members, facilities and module interests. */
