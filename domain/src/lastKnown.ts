@@ -6,7 +6,7 @@ import type { TowAssignment } from './tows';
 /** A report that is further than this from a move gives only an approximate position for it. */
 export const REPORT_WINDOW_MS = 15 * MINUTE_MS;
 
-const MIN_OUTLIER_MILES = 1;
+export const MIN_OUTLIER_MILES = 1;
 
 interface Candidate {
   position: Position;

@@ -2,17 +2,18 @@ import { startServerProcess } from '@towboard/dev/serverProcess';
 import { buildBarge } from '@towboard/dev/testing/builders';
 import { createAdmin, TestClient } from '@towboard/dev/testing/TestClient';
 import { startServerDependencies } from '@towboard/dev/testing/testServer';
-import { SECOND_MS } from '@towboard/domain';
 
 import { loadConfig } from '../src/config';
 import { createPool } from '../src/database';
 import { createLogger } from '../src/logger';
 import { startServer } from '../src/server';
-import { sleepUnlessAborted } from '../src/sleepUnlessAborted';
+import { getWorkspaceVersions } from '../src/sync/queries';
+import { waitForChanges } from '../src/sync/waitForChanges';
 
-// The spies keep the implementations. They expose the server's pool and the start of each wait.
+// The spies keep the implementations. They expose the server's pool and the phases of each wait.
 vi.mock('../src/database', { spy: true });
-vi.mock('../src/sleepUnlessAborted', { spy: true });
+vi.mock('../src/sync/queries', { spy: true });
+vi.mock('../src/sync/waitForChanges', { spy: true });
 
 /** Below the default `waitSeconds` of `startWait`, so that a request that stays held rejects. */
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -35,15 +36,14 @@ afterEach(() => server?.stop());
 
 /** Resolves once the server has found no change, so that only a notification can report one. */
 async function startWait(waitSeconds = 30, signal = undefined) {
-  sleepUnlessAborted.mockClear();
+  getWorkspaceVersions.mockClear();
+  waitForChanges.mockClear();
   const pendingPage = admin.fetchReply('GET /sync', undefined, {
     params: { since, wait_seconds: waitSeconds },
     timeout: REQUEST_TIMEOUT_MS,
     signal,
   });
-  await expect
-    .poll(() => sleepUnlessAborted)
-    .toHaveBeenCalledWith(waitSeconds * SECOND_MS, expect.anything());
+  await expect.poll(() => getWorkspaceVersions).toHaveResolved();
   return { pendingPage };
 }
 
@@ -89,7 +89,7 @@ it('ends a wait when the client disconnects', async () => {
   controller.abort();
 
   await expect(pendingPage).rejects.toThrow('canceled');
-  await expect.poll(() => sleepUnlessAborted).toHaveResolved();
+  await expect.poll(() => waitForChanges).toHaveResolved();
 });
 
 it('ends a wait at a shutdown, with an empty page that keeps since', async () => {

@@ -44,6 +44,14 @@ export class ReportBatch {
     reportsByTime.set(report.reportedAtMs, report);
   }
 
+  selectVessels(mmsis: readonly string[]): ReportBatch {
+    const selection = new ReportBatch();
+    for (const mmsi of mmsis) {
+      selection.reportsByMmsi.set(mmsi, this.reportsByMmsi.get(mmsi) ?? new Map());
+    }
+    return selection;
+  }
+
   listMmsis(): string[] {
     return [...this.reportsByMmsi.keys()];
   }

@@ -1,12 +1,17 @@
 import pLimit from 'p-limit';
 import type { Pool } from 'pg';
 
+import { createConcurrencyLimiter } from '../http/concurrencyLimiter';
 import { listTrackingWorkspaces } from './queries';
 import type { IngestCounts, ReportBatch } from './ReportBatch';
 import { storeReports } from './storeReports';
 
 /** Leaves most of the pool's connections to the phones. */
-export const MAX_CONCURRENT_WORKSPACES = 3;
+export const MAX_CONCURRENT_WORKSPACES = 4;
+
+const limitWrites = pLimit(MAX_CONCURRENT_WORKSPACES);
+/** Lets a locked workspace occupy only one slot of `limitWrites`, however many requests it gets. */
+const limitWorkspace = createConcurrencyLimiter(1, 10_000);
 
 /**
  * Stores `batch` in `workspaceId`, or if that is null in every workspace that has one of its
@@ -18,9 +23,11 @@ export async function ingestBatch(
   workspaceId: string | null,
 ): Promise<IngestCounts> {
   const workspaces = await listTrackingWorkspaces(pool, batch.listMmsis(), workspaceId);
-  const limit = pLimit(MAX_CONCURRENT_WORKSPACES);
-  const writes = workspaces.map(({ workspace_id }) =>
-    limit(storeReports, pool, workspace_id, batch),
+
+  const writes = workspaces.map(({ workspace_id, mmsis }) =>
+    limitWorkspace(workspace_id, () =>
+      limitWrites(storeReports, pool, workspace_id, batch.selectVessels(mmsis)),
+    ),
   );
   await Promise.allSettled(writes);
   return batch.getCounts(new Set((await Promise.all(writes)).flat()).size);

@@ -1,5 +1,6 @@
 import {
   type AisReport,
+  type Coordinate,
   getTrackBucket,
   isSuspectReport,
   SECOND_MS,
@@ -16,6 +17,8 @@ export interface TrackedVessel {
   mmsi: string;
   /** The time of the newest stored report, suspect or not. */
   last_reported_at: Timestamp | null;
+  /** The latest position, unless one of the vessel's assignments ended after it. */
+  position_after_releases: (Coordinate & { epoch_ms: number }) | null;
 }
 
 export interface VesselReport {
@@ -64,7 +67,14 @@ export function listTrackedVessels(
   return queryRows(
     database,
     `SELECT id, mmsi,
-       (SELECT max(reported_at) FROM positions WHERE asset_id = assets.id) AS last_reported_at
+       (SELECT max(reported_at) FROM positions WHERE asset_id = assets.id) AS last_reported_at,
+       (SELECT json_build_object(
+          'lat', lat, 'lon', lon, 'epoch_ms', extract(epoch FROM reported_at) * 1000
+        )
+        FROM current_positions
+        WHERE asset_id = assets.id AND reported_at >= coalesce(
+          (SELECT max(released_at) FROM tow_assignments WHERE vessel_id = assets.id), '-infinity'
+        )) AS position_after_releases
      FROM assets
      WHERE workspace_id = $1 AND type = 'vessel' AND mmsi = ANY ($2) AND deleted_at IS NULL`,
     [workspaceId, mmsis],

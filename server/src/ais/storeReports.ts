@@ -2,9 +2,11 @@ import type { Pool } from 'pg';
 
 import {
   type AisReport,
+  getDistanceMiles,
   getTrackBucket,
   groupByKey,
   isSuspectReport,
+  MIN_OUTLIER_MILES,
   REPORT_WINDOW_MS,
   toTimestamp,
 } from '@towboard/domain';
@@ -67,6 +69,19 @@ function listReportRanges(vesselReports: VesselReport[]): ReportRange[] {
   }));
 }
 
+/**
+ * False for most live reports. They follow a stored one that is nearer in time to every release,
+ * and are too close to it to make it an outlier.
+ */
+function canMoveBarges(vessel: TrackedVessel | undefined, [first]: VesselReport[]): boolean {
+  const previous = vessel?.position_after_releases;
+  if (!previous || !first) return true;
+  return (
+    first.report.reportedAtMs < previous.epoch_ms ||
+    getDistanceMiles(previous, first.report) > MIN_OUTLIER_MILES
+  );
+}
+
 async function writeReports(
   transaction: WorkspaceTransaction,
   batch: ReportBatch,
@@ -83,7 +98,10 @@ async function writeReports(
     firstOfEachBucket: plausibleLists.flatMap(listFirstOfEachBucket),
     newestOfEachVessel: plausibleLists.flatMap(list => list.slice(-1)),
   });
-  const starts = await listBargesReleasedNear(database, plausibleLists.flatMap(listReportRanges));
+  const ranges = plausibleLists
+    .filter((list, index) => canMoveBarges(vessels[index], list))
+    .flatMap(listReportRanges);
+  const starts = await listBargesReleasedNear(database, ranges);
   await markAssetsChanged(transaction, await refoldBarges(transaction, starts));
   return newReports.map(({ report }) => report);
 }

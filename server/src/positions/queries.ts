@@ -33,7 +33,7 @@ export const REPLACE_CURRENT_POSITION = `ON CONFLICT (asset_id) DO UPDATE
 export const REPORT_WINDOW = `interval '${REPORT_WINDOW_MS} milliseconds'`;
 
 /** On each side of a time. This many leave a plausible report after a run of outliers. */
-export const NEARBY_REPORT_COUNT = 12;
+const NEARBY_REPORT_COUNT = 12;
 
 /**
  * The condition for a report with `mmsi` that is not suspect. As a plain AND, the planner would

@@ -27,7 +27,7 @@ export async function waitForChanges({
   query,
   response,
 }: WaitOptions): Promise<WorkspaceVersions> {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribe: (() => void) | undefined;
   // Subscribes before the versions are read, so that no commit falls between the two.
   const waitEnd = new Promise<void>(resolve => {

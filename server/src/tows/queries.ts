@@ -2,7 +2,7 @@ import { type Timestamp, toTimestamp, type TowAssignment } from '@towboard/domai
 
 import { type Database, formatReplacements, listColumns, queryRows } from '../database';
 import type { FoldStart } from '../moves/queries';
-import { formatUsableCondition, NEARBY_REPORT_COUNT, REPORT_WINDOW } from '../positions/queries';
+import { formatUsableCondition, REPORT_WINDOW } from '../positions/queries';
 import type { WorkspaceTransaction } from '../workspaces/queries';
 
 const ASSIGNMENT_COLUMNS = listColumns<TowAssignment>({
@@ -66,13 +66,13 @@ function formatMidpoint(left: string, right: string): string {
 
 /**
  * The barges whose last known position can depend on a report in `ranges`: those released within
- * `REPORT_WINDOW_MS` of one, or nearer to it than to the vessel's previous or next report. A fold
- * reads only `NEARBY_REPORT_COUNT` reports after a release, so later ones cannot affect it.
+ * `REPORT_WINDOW_MS` of one, or nearer to it than to the vessel's previous or next report.
  */
-export function listBargesReleasedNear(
+export async function listBargesReleasedNear(
   database: Database,
   ranges: ReportRange[],
 ): Promise<FoldStart[]> {
+  if (ranges.length === 0) return [];
   const usableReports = `FROM positions WHERE asset_id = range.vessel_id
     AND ${formatUsableCondition('(SELECT mmsi FROM assets WHERE id = range.vessel_id)')}`;
   return queryRows(
@@ -84,8 +84,6 @@ export function listBargesReleasedNear(
             ${usableReports} AND reported_at < first_time),
            '-infinity'
          )) AS start_time,
-         (SELECT reported_at ${usableReports} AND reported_at < first_time
-          ORDER BY reported_at DESC OFFSET ${NEARBY_REPORT_COUNT - 1} LIMIT 1) AS min_time,
          greatest(last_time + ${REPORT_WINDOW}, coalesce(
            (SELECT ${formatMidpoint('min(reported_at)', 'last_time')}
             ${usableReports} AND reported_at > last_time),
@@ -96,8 +94,7 @@ export function listBargesReleasedNear(
      )
      SELECT released.* FROM periods, LATERAL (
        SELECT barge_id, released_at AS from_time FROM tow_assignments
-       WHERE vessel_id = periods.vessel_id
-         AND released_at BETWEEN greatest(start_time, min_time) AND end_time
+       WHERE vessel_id = periods.vessel_id AND released_at BETWEEN start_time AND end_time
        ORDER BY released_at
      ) AS released`,
     [
