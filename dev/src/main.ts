@@ -39,7 +39,7 @@ Towboard is running. Open ${environment.previewUrl} and sign in with any test lo
 
   Server       ${server.url} (process ${server.pid})
   Phone        npm run ios, or npm run android (see docs/phones.md)
-  Sample data  Fleet > Import CSV > dev/sample-fleet.csv
+  Sample data  Fleet > Import a spreadsheet > dev/sample-fleet.csv
 
 Press Enter to stop or start the server alone, and Ctrl-C to stop everything.
 `);
