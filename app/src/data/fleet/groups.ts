@@ -85,7 +85,7 @@ export function buildVesselGroups(
 }
 
 export function getGroupFreshness(
-  group: Pick<AssetGroup, 'reportedAtMs'>,
+  group: AssetGroup,
   nowMs: number,
   staleMinutes: number,
 ): Freshness {

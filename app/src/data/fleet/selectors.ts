@@ -60,9 +60,16 @@ export function selectStaleMinutes(state: RootState): number {
   return selectKnownStaleMinutes(state) ?? DEFAULT_STALE_MINUTES;
 }
 
+export function getPositionFreshness(
+  position: Position,
+  nowMs: number,
+  staleMinutes: number,
+): Freshness {
+  return getFreshness(getAgeMinutes(Date.parse(position.reported_at), nowMs), staleMinutes);
+}
+
 export function selectFreshness(state: RootState, position: Position): Freshness {
-  const ageMinutes = getAgeMinutes(Date.parse(position.reported_at), selectNow(state));
-  return getFreshness(ageMinutes, selectStaleMinutes(state));
+  return getPositionFreshness(position, selectNow(state), selectStaleMinutes(state));
 }
 
 const selectAssetChanges = createListSelector([selectQueuedChanges], changes =>

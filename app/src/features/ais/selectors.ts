@@ -1,7 +1,7 @@
 import { selectNow } from '../../data/clock/slice';
 import { createAppSelector } from '../../data/createSelector';
-import { getGroupFreshness } from '../../data/fleet/groups';
 import {
+  getPositionFreshness,
   selectIdentifierIndex,
   selectStaleMinutes,
   selectVesselPositions,
@@ -10,17 +10,17 @@ import {
 export const selectAisSummary = createAppSelector(
   [selectIdentifierIndex, selectVesselPositions, selectNow, selectStaleMinutes],
   ({ mmsi: vessels }, positions, nowMs, staleMinutes) => {
-    const reportTimes = [...vessels.values()].flatMap(
-      ({ id }) => positions.get(id)?.reported_at ?? [],
-    );
-    const freshTimes = reportTimes.filter(
-      time =>
-        getGroupFreshness({ reportedAtMs: Date.parse(time) }, nowMs, staleMinutes) === 'fresh',
+    const reports = [...vessels.values()].flatMap(({ id }) => positions.get(id) ?? []);
+    const freshReports = reports.filter(
+      report => getPositionFreshness(report, nowMs, staleMinutes) === 'fresh',
     );
     return {
       vesselCount: vessels.size,
-      reportingCount: freshTimes.length,
-      lastReportedAt: reportTimes.sort().at(-1),
+      reportingCount: freshReports.length,
+      lastReportedAt: reports
+        .map(report => report.reported_at)
+        .sort()
+        .at(-1),
     };
   },
 );

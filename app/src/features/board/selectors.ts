@@ -5,8 +5,9 @@ import { createAppSelector, createListSelector } from '../../data/createSelector
 import type { FleetEntry } from '../../data/fleet/entries';
 import { selectFacilities, selectFacilityOccupancy } from '../../data/fleet/facilities';
 import { selectRiverMileFinder } from '../../data/fleet/geography';
-import { getGroupFreshness, listGroupEntries } from '../../data/fleet/groups';
+import { listGroupEntries } from '../../data/fleet/groups';
 import {
+  getPositionFreshness,
   selectBarges,
   selectEntries,
   selectEntriesById,
@@ -91,14 +92,7 @@ const selectSilentVessels = createListSelector(
   (vessels, positions, nowMs, staleMinutes) =>
     vessels.filter(({ asset }) => {
       const position = positions.get(asset.id);
-      return (
-        !position ||
-        getGroupFreshness(
-          { reportedAtMs: Date.parse(position.reported_at) },
-          nowMs,
-          staleMinutes,
-        ) === 'lost'
-      );
+      return !position || getPositionFreshness(position, nowMs, staleMinutes) === 'lost';
     }),
 );
 
