@@ -66,7 +66,7 @@ export class FeedWriter {
     const batch = new ReportBatch();
     for (const report of reports) batch.addReport(report);
     try {
-      const storedReports = await storeReports(this.pool, workspaceId, batch);
+      const storedReports = await storeReports(this.pool, workspaceId, batch, batch.listMmsis());
       this.storedCount += storedReports.length;
       queue.hasFailed = false;
     } catch (err) {

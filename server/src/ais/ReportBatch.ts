@@ -20,7 +20,7 @@ export interface IngestCounts extends RejectionSummary {
 
 /** The valid reports of one request or one interval of the feed, and counts of the other input. */
 export class ReportBatch {
-  inputCount = 0;
+  private inputCount = 0;
   private readonly reportsByMmsi = new Map<string, Map<number, AisReport>>();
   private readonly rejections: RejectionSummary = {
     rejected_count: 0,
@@ -42,14 +42,6 @@ export class ReportBatch {
     const previous = reportsByTime.get(report.reportedAtMs);
     if (previous && !isSuspectReport(previous) && isSuspectReport(report)) return;
     reportsByTime.set(report.reportedAtMs, report);
-  }
-
-  selectVessels(mmsis: readonly string[]): ReportBatch {
-    const selection = new ReportBatch();
-    for (const mmsi of mmsis) {
-      selection.reportsByMmsi.set(mmsi, this.reportsByMmsi.get(mmsi) ?? new Map());
-    }
-    return selection;
   }
 
   listMmsis(): string[] {

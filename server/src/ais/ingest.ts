@@ -25,9 +25,7 @@ export async function ingestBatch(
   const workspaces = await listTrackingWorkspaces(pool, batch.listMmsis(), workspaceId);
 
   const writes = workspaces.map(({ workspace_id, mmsis }) =>
-    limitWorkspace(workspace_id, () =>
-      limitWrites(storeReports, pool, workspace_id, batch.selectVessels(mmsis)),
-    ),
+    limitWorkspace(workspace_id, () => limitWrites(storeReports, pool, workspace_id, batch, mmsis)),
   );
   await Promise.allSettled(writes);
   return batch.getCounts(new Set((await Promise.all(writes)).flat()).size);

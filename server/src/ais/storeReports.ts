@@ -85,9 +85,10 @@ function canMoveBarges(vessel: TrackedVessel | undefined, [first]: VesselReport[
 async function writeReports(
   transaction: WorkspaceTransaction,
   batch: ReportBatch,
+  mmsis: string[],
 ): Promise<AisReport[]> {
   const { database } = transaction;
-  const vessels = await listTrackedVessels(transaction, batch.listMmsis());
+  const vessels = await listTrackedVessels(transaction, mmsis);
   const reportLists = await listNewReports(database, vessels, batch);
   const newReports = reportLists.flat();
   const plausibleLists = reportLists.map(list =>
@@ -107,13 +108,16 @@ async function writeReports(
 }
 
 /**
- * Stores the reports of the workspace's vessels, with the tracks, latest positions and last known
- * positions that follow from them. Returns the reports that were new.
+ * Stores the reports of the workspace's vessels in `mmsis`, with the tracks, latest positions and
+ * last known positions that follow from them. Returns the reports that were new.
  */
 export function storeReports(
   pool: Pool,
   workspaceId: string,
   batch: ReportBatch,
+  mmsis: string[],
 ): Promise<AisReport[]> {
-  return runWorkspaceWrite(pool, workspaceId, transaction => writeReports(transaction, batch));
+  return runWorkspaceWrite(pool, workspaceId, transaction =>
+    writeReports(transaction, batch, mmsis),
+  );
 }
